@@ -1,0 +1,4 @@
+import { buildInline } from './build/inline';
+import { generatedFolder, readSources } from './sources';
+
+buildInline(readSources(), generatedFolder);
