@@ -1,0 +1,26 @@
+import type { Entries } from '../entries';
+
+export const clothes: Entries = {
+  shirt: ['shirt', 'a top', 'shirts'],
+  pants: ['pants', 'trousers'],
+  shoes: ['shoes', 'worn on the feet', 'shoe'],
+  socks: ['socks', 'worn inside shoes', 'sock'],
+  coat: ['coat', 'a long, warm outer layer', 'coats'],
+  hat: ['hat', 'worn on the head', 'hats'],
+  underwear: ['underwear', 'worn under clothes'],
+  pajamas: ['pajamas', 'clothes for bed'],
+  clothes: ['clothes', 'things to wear', 'clothing'],
+  dress: ['dress', 'a one-piece garment', 'dressed, dresses, dressing'],
+  jacket: ['jacket', 'a short coat', 'jackets'],
+  bra: ['bra', 'underwear for the chest', 'bras'],
+  sweater: ['sweater', 'a knitted top', 'sweaters'],
+  shorts: ['shorts', 'short pants'],
+  skirt: ['skirt', 'hangs from the waist', 'skirts'],
+  boots: ['boots', 'tall shoes', 'boot'],
+  gloves: ['gloves', 'worn on the hands', 'glove'],
+  scarf: ['scarf', 'worn around the neck', 'scarves'],
+  swimsuit: ['swimsuit', 'clothes for swimming', 'swimsuits'],
+  zipper: ['zipper', 'a sliding fastener', 'zippers'],
+  button: ['button', 'a round fastener', 'buttons'],
+  pocket: ['pocket', 'a pouch in clothes', 'pockets'],
+};
