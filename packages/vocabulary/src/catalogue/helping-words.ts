@@ -6,6 +6,11 @@ export const helpingWords: CategorySource = {
   slots: [
     ['dont', 'negation'],
     ['cant', 'negation'],
+    'am',
+    'are',
+    'was',
+    'will',
+    'have',
     ['did', 'verb', 'type-only'],
     ['be', 'verb', 'type-only'],
     ['would', 'verb', 'type-only'],

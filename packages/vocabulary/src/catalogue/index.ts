@@ -53,6 +53,8 @@ export const CORE_ID: string = core.id;
 /** In tab order. */
 export const categories: readonly BuiltInCategory[] = sources.map(toCategory);
 
+export const definitions: readonly Word[] = sources.flatMap(definedWords);
+
 export const words: Readonly<Record<string, Word>> = Object.fromEntries(
-  sources.flatMap(definedWords).map(word => [word.id, word])
+  definitions.map(word => [word.id, word])
 );

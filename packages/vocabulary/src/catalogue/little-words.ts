@@ -4,6 +4,12 @@ export const littleWords: CategorySource = {
   id: 'little-words',
   wordClass: 'preposition',
   slots: [
+    'to',
+    'the',
+    'for',
+    'this',
+    'and',
+    'with',
     ['there', 'adverb'],
     ['of', 'preposition', 'type-only'],
     ['very', 'adverb'],

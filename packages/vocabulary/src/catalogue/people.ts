@@ -14,6 +14,7 @@ export const people: CategorySource = {
     ['teacher', 'noun'],
     ['caregiver', 'noun'],
     ['name', 'noun'],
+    'your',
     ['them', 'pronoun'],
     ['someone', 'pronoun'],
     ['anyone', 'pronoun'],

@@ -73,7 +73,7 @@ export const core: Entries = {
   him: ['him', 'that man or boy, as in help him', 'his, himself'],
   was: ['was', 'as in it was', "wasn't, were, weren't"],
   come: ['come', 'to move toward here', 'coming, came, comes'],
-  with: ['with', 'together with', 'without'],
+  with: ['with', 'together with'],
   and: ['and', 'joining two things'],
   this: ['this', 'the one right here', 'these'],
   are: ['are', 'as in you are', "aren't, were, weren't"],
