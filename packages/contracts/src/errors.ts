@@ -21,8 +21,8 @@ export const ERROR_STATUS = {
   'server-error': 500,
   'engine-failed': 502,
   'mail-failed': 502,
-  'not-configured': 503,
   unavailable: 503,
+  'not-configured': 503,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUS;

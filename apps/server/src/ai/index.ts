@@ -1,0 +1,2 @@
+export { createLlama } from './llama';
+export { aiRoutes } from './routes';

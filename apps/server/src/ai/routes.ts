@@ -1,0 +1,28 @@
+import { AI_COST, aiRequestSchema, MAX_AI_SENTENCES, type AiReply } from '@vireo/contracts';
+import { Hono } from 'hono';
+import { signedIn, subscribed } from '../account';
+import { spendAllowance, type InFlightLimit } from '../allowance';
+import { configured, limitJson, parseJson, Refusal, refuseAs, type SignedIn } from '../http';
+import type { Services } from '../services';
+
+/** Models repeat themselves and pad with "…". A reply with nothing else is not charged. */
+function usableReply(offered: string[]): AiReply {
+  const worded = offered
+    .map(sentence => sentence.replace(/[\s\p{Cc}]+/gu, ' ').trim())
+    .filter(sentence => /[\p{L}\p{N}]/u.test(sentence));
+  if (worded.length === 0) throw new Refusal('engine-failed', 'Cloud AI gave no sentences.');
+  return { sentences: [...new Set(worded)].slice(0, MAX_AI_SENTENCES) };
+}
+
+export function aiRoutes({ stores, ai }: Services, inFlight: InFlightLimit): Hono<SignedIn> {
+  return new Hono<SignedIn>()
+    .post('/ai', signedIn(stores), subscribed, inFlight, limitJson)
+    .post('/ai', parseJson(aiRequestSchema), async context => {
+      const reply = await spendAllowance(context, stores, AI_COST, gone =>
+        configured(ai, 'cloud AI')
+          .suggest(context.req.valid('json'), gone)
+          .then(usableReply, refuseAs('engine-failed', 'Cloud AI is not answering.'))
+      );
+      return context.json(reply);
+    });
+}

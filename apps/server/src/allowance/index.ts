@@ -1,0 +1,2 @@
+export { limitInFlight, type InFlightLimit } from './inFlight';
+export { spendAllowance } from './spend';

@@ -1,0 +1,13 @@
+/** An error whose message was written here, and so is known to quote nobody. */
+export class Fault extends Error {}
+
+/**
+ * A line for the log. Other libraries' messages are left out, because they quote their input:
+ * a JSON error repeats what someone said, and an SMTP error their address.
+ */
+export function describeFault(error: unknown): string {
+  if (!(error instanceof Error)) return 'unknown fault';
+  const code = 'code' in error && typeof error.code === 'string' ? ` ${error.code}` : '';
+  const own = error instanceof Fault ? error.message : `${error.name}${code}`;
+  return error.cause === undefined ? own : `${own} (${describeFault(error.cause)})`;
+}

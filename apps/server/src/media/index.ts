@@ -1,0 +1,2 @@
+export { audioType, wavHasSamples } from './audio';
+export { mediaRoutes } from './routes';

@@ -1,0 +1,2 @@
+export { createPiper } from './piper';
+export { speechRoutes } from './routes';

@@ -1,0 +1,3 @@
+export { grantSubscription, parseGrant } from './grant';
+export { createReceiptCheck } from './receipts';
+export { subscriptionRoutes } from './routes';
