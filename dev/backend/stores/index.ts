@@ -1,0 +1,3 @@
+export type { DevStores } from './devStores';
+export { createMemoryStores } from './memory';
+export { openPostgresStores } from './postgres';
