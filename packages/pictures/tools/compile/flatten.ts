@@ -12,6 +12,7 @@ interface Context {
   transform: string;
   scale: number;
   lineClass?: string;
+  joined?: boolean;
 }
 
 function enter(node: SvgNode, paint: Record<string, string>, outer: Context): Context {
@@ -23,6 +24,7 @@ function enter(node: SvgNode, paint: Record<string, string>, outer: Context): Co
     transform: `${outer.transform} ${transform}`.trim(),
     scale: outer.scale * scaleOf(transform),
     lineClass: className && className !== 'joined' ? className : outer.lineClass,
+    joined: outer.joined || className === 'joined',
   };
 }
 
@@ -61,7 +63,7 @@ function visit(node: SvgNode, outer: Context, parts: Parts): Shape[] {
 
   const children = node.tag === 'use' ? [findPart(parts, own.href)] : node.children;
   const shapes = children.flatMap(child => visit(child, context, parts));
-  return node.attributes.class === 'joined' ? joinOutlines(shapes) : shapes;
+  return context.joined && !outer.joined ? joinOutlines(shapes) : shapes;
 }
 
 /** A drawing's shapes in painting order, with its parts pulled in and every colour resolved. */

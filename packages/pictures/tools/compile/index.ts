@@ -8,7 +8,7 @@ import { attributeText, parseSvg } from './xml';
 
 export { FRAME, rootAttributes } from './frame';
 export { indexParts } from './parts';
-export { attributeText, escapeXml, parseSvg } from './xml';
+export { attributeText, escapeXml } from './xml';
 
 export interface Fault {
   id: string;
