@@ -1,0 +1,42 @@
+import { forecastAfter } from '../model/forecast';
+import { displayText, type Knowledge } from '../model/knowledge';
+import { matchCase, type Caret } from '../text/caret';
+import { hasDigit } from '../text/sentences';
+import type { PredictOptions } from '../types';
+import { completions } from './completions';
+import { corrections } from './corrections';
+import { byValue } from './offer';
+import { pairs } from './pairs';
+import type { Suggestion } from './row';
+import { QWERTY } from './slips';
+
+const SHORTEST_CORRECTED = 2;
+
+/** Words, pairs and corrections for the word being typed, best first. */
+export function wordSuggestions(
+  knowledge: Knowledge,
+  caret: Caret,
+  { count, keyRows = QWERTY, multiWord = true }: PredictOptions
+): Suggestion[] {
+  const { rules } = knowledge;
+  const forecast = forecastAfter(knowledge, caret.context);
+  const exact = completions(knowledge, forecast, caret, count);
+  const offers = multiWord ? exact.concat(pairs(knowledge, forecast, exact)) : [...exact];
+  if (exact.length < count && caret.key.length >= SHORTEST_CORRECTED && !hasDigit(caret.key)) {
+    offers.push(
+      ...corrections(knowledge, forecast, caret.key, keyRows).slice(0, count - exact.length)
+    );
+  }
+  return offers
+    .sort(byValue)
+    .slice(0, count)
+    .map(({ kind, word, second }) => {
+      const words = second ? [word, second] : [word];
+      const text = words.map(each => displayText(knowledge, each)).join(rules.reading ? '' : ' ');
+      return {
+        kind,
+        text: matchCase(text, caret.typed, caret.context.length === 0, rules),
+        replace: caret.typed.length,
+      };
+    });
+}

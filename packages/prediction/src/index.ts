@@ -1,0 +1,14 @@
+export { openPack, type Pack } from './pack/open';
+export { createPredictor } from './predictor';
+export { createSensitiveTest } from './privacy/sensitive';
+export type {
+  Chip,
+  ChipKind,
+  ChipRow,
+  LearnedChanges,
+  LearnedRow,
+  LearnedWord,
+  PredictOptions,
+  Predictor,
+  Vocabulary,
+} from './types';

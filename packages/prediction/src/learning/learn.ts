@@ -1,0 +1,82 @@
+import { segmenterOf, standardText, wordsIn, type Knowledge } from '../model/knowledge';
+import { isListed, wordOf } from '../model/word';
+import { LONGEST_WORD } from '../text/caret';
+import { isShouted } from '../text/fold';
+import { endOf, hasDigit, splitSentences, type Token } from '../text/sentences';
+import { contextsAfter, SENTENCE_MARK, SENTENCE_START } from './memory';
+import type { Said } from './table';
+
+const LONGEST_MESSAGE = 5_000;
+const LONGEST_SENTENCE = 100;
+
+/** The letters of a code such as "AB-1234" or of an address are as private as digits. */
+function maskCodes(message: string): string {
+  return message.replace(/[!-~]*[A-Za-z0-9]/g, chunk =>
+    /[0-9@]|:\/\//.test(chunk) ? '0'.repeat(chunk.length) : chunk
+  );
+}
+
+function mayLearn({ rules }: Knowledge, { text }: Token): boolean {
+  if (text.length > LONGEST_WORD || hasDigit(text)) return false;
+  const word = wordOf(text, rules);
+  return !isListed(word, rules.numberWords) && !isListed(word, rules.slurs);
+}
+
+function gramsOf(knowledge: Knowledge, message: string, tokens: readonly Token[]): string[] {
+  const first = tokens[0];
+  const last = tokens[tokens.length - 1];
+  if (!first || !last) return [];
+  const sentence = message.slice(first.start, endOf(last));
+  const shouted = isShouted(sentence);
+
+  /** Capitals that open a sentence, or fill it, say little about how a word is written. */
+  const writtenForm = (token: Token): string => {
+    if (token !== first && !shouted) return token.text;
+    const known =
+      knowledge.memory.words.get(token.spelling)?.text ?? standardText(knowledge, token.spelling);
+    return known ?? (knowledge.dictionary && !shouted ? token.text : token.spelling);
+  };
+
+  const grams: string[] = [];
+  let history = [SENTENCE_START];
+  for (const token of tokens) {
+    if (mayLearn(knowledge, token)) {
+      grams.push(
+        writtenForm(token),
+        ...contextsAfter(history).map(context => `${context} ${token.spelling}`)
+      );
+      history.push(token.spelling);
+    } else {
+      history = [];
+    }
+  }
+  const isWhole = history[0] === SENTENCE_START;
+  if (isWhole && tokens.length > 1 && sentence.length <= LONGEST_SENTENCE) {
+    const closingMark = /[.!?。！？؟।]/.exec(message.charAt(endOf(last)))?.[0] ?? '';
+    grams.push(SENTENCE_MARK + sentence + closingMark);
+  }
+  return grams;
+}
+
+/** Returns the entries that changed. */
+export function learnMessage(knowledge: Knowledge, message: string, now: number): Said[] {
+  if (message.length > LONGEST_MESSAGE || knowledge.isSensitive(message)) return [];
+  const masked = maskCodes(message);
+  return splitSentences(masked, knowledge.rules, segmenterOf(knowledge))
+    .flatMap(tokens => gramsOf(knowledge, masked, tokens))
+    .map(gram => knowledge.memory.add(gram, 1, now));
+}
+
+export function forgetWord(knowledge: Knowledge, text: string): void {
+  const { sequences, sentences, removeWord } = knowledge.memory;
+  for (const { spelling, key } of wordsIn(knowledge, text)) {
+    removeWord(spelling);
+    sequences.entries.forEach((_, gram) => {
+      if (gram.includes(spelling) && gram.split(' ').includes(spelling)) sequences.remove(gram);
+    });
+    const gap = knowledge.rules.reading ? '' : ' ';
+    sentences.entries.forEach((_, keys) => {
+      if ((gap + keys + gap).includes(gap + key + gap)) sentences.remove(keys);
+    });
+  }
+}

@@ -1,0 +1,99 @@
+import { likelyIds } from '../pack/ngrams';
+import { equalTo, startingWith, type Range, type SortedKeys } from '../pack/search';
+import { best } from './best';
+import { idsIn } from './dictionary';
+import type { Forecast } from './forecast';
+import type { Knowledge } from './knowledge';
+import type { Word } from './word';
+import type { WordList } from './word-list';
+
+/** Somewhere to look words up by their typing key. */
+export interface Source {
+  keys: SortedKeys;
+  /** A short list that holds the `limit` likeliest words of a range. */
+  likely(range: Range, limit: number): Word[];
+}
+
+function listSource<Item extends Word>(
+  list: WordList<Item>,
+  weight: (item: Item) => number
+): Source {
+  return {
+    keys: list.keys,
+    likely: ({ from, to }, limit) => best(list.items.slice(from, to), limit, weight),
+  };
+}
+
+export function sourcesOf(
+  { dictionary, board, tiles, memory }: Knowledge,
+  { ngrams }: Forecast
+): Source[] {
+  const often = listSource(memory.words, word => word.count);
+  const lately = listSource(memory.words, word => word.lastUsed);
+  const sources: Source[] = [
+    listSource(board, word => word.prior),
+    listSource(tiles, word => word.prior),
+    {
+      keys: often.keys,
+      likely: (range, limit) => [...often.likely(range, limit), ...lately.likely(range, limit)],
+    },
+  ];
+  if (!dictionary || !ngrams) return sources;
+  const { pack, wordAt } = dictionary;
+  return [
+    {
+      keys: pack.keys,
+      likely: (range, limit) => likelyIds(pack, ngrams, limit, range).map(wordAt),
+    },
+    {
+      keys: pack.aliases.keys,
+      likely: (range, limit) =>
+        best(idsIn(pack.aliases, range), limit, id => 256 - (pack.wordCosts[id] ?? 0)).map(wordAt),
+    },
+    ...sources,
+  ];
+}
+
+/** Before any letter is typed, the long lists are not worth reading through. */
+function nextWords({ dictionary, board }: Knowledge, { ngrams }: Forecast, limit: number): Word[] {
+  if (dictionary && ngrams) return likelyIds(dictionary.pack, ngrams, limit).map(dictionary.wordAt);
+  return best(board.items, limit, word => word.prior);
+}
+
+export function distinct(words: readonly Word[]): Word[] {
+  const seen = new Set<string>();
+  return words.filter(({ spelling }) => !seen.has(spelling) && seen.add(spelling));
+}
+
+/** The words worth scoring, of those whose key begins with `key`. Some may repeat. */
+export function wordsStarting(
+  knowledge: Knowledge,
+  forecast: Forecast,
+  key: string,
+  limit: number
+): Word[] {
+  const habitual = forecast.habits
+    .flatMap(({ sequences }) =>
+      best(sequences, limit, next => (next.key.startsWith(key) ? next.count : 0))
+    )
+    .flatMap(({ spelling }) => knowledge.memory.words.get(spelling) ?? []);
+  const general = key
+    ? sourcesOf(knowledge, forecast).flatMap(source =>
+        source.likely(startingWith(source.keys, key), limit)
+      )
+    : nextWords(knowledge, forecast, limit);
+  return general.concat(habitual);
+}
+
+/** The likeliest words that `key` types in full. */
+export function wordsTypedBy(
+  knowledge: Knowledge,
+  forecast: Forecast,
+  key: string,
+  limit: number
+): Word[] {
+  if (!key) return [];
+  return sourcesOf(knowledge, forecast).flatMap(source =>
+    source.likely(equalTo(source.keys, key), limit)
+  );
+}

@@ -1,0 +1,72 @@
+import { contextsAfter, SENTENCE_START, type Followers } from '../learning/memory';
+import { BOUNDARY, UNKNOWN } from '../pack/format';
+import { ngramProbability, ngramState, type NgramState } from '../pack/ngrams';
+import type { Dictionary } from './dictionary';
+import type { Knowledge } from './knowledge';
+
+/** What is likely to follow some words. */
+export interface Forecast {
+  context: readonly string[];
+  ngrams?: NgramState;
+  /** What the user has said after these words, shortest context first. */
+  habits: Followers[];
+  /** The chance that the sentence goes on. */
+  goesOn: number;
+  /** The chance of a word, given that the sentence goes on. */
+  probability(spelling: string): number;
+}
+
+/** The share of the user's own word counts, once they have said many words. */
+const OWN_WORDS_SHARE = 0.05;
+const OWN_WORDS_HALFWAY = 300;
+/** Keeps a name that was said once within reach, however much else has been said. */
+const NEW_WORD_PRIOR = 1e-4;
+const SAID_WORD_PRIOR = 1e-5;
+/** Pitman-Yor smoothing: the pack counts as this many sayings, and each count gives some up. */
+const STRENGTH = 10;
+const DISCOUNT = 0.7;
+
+function packForecast(
+  dictionary: Dictionary,
+  context: readonly string[]
+): Pick<Forecast, 'ngrams' | 'goesOn' | 'probability'> {
+  const { pack, idOf } = dictionary;
+  const ngrams = ngramState(pack, [BOUNDARY, ...context.map(idOf)]);
+  const goesOn = Math.max(0.02, 1 - ngramProbability(pack, ngrams, BOUNDARY));
+  return {
+    ngrams,
+    goesOn,
+    probability(spelling) {
+      const id = idOf(spelling);
+      return id === UNKNOWN ? 0 : ngramProbability(pack, ngrams, id) / goesOn;
+    },
+  };
+}
+
+export function forecastAfter(knowledge: Knowledge, context: readonly string[]): Forecast {
+  const { dictionary, memory, tiles, board } = knowledge;
+  const general = dictionary && packForecast(dictionary, context);
+  const habits = contextsAfter([SENTENCE_START, ...context]).flatMap(
+    words => memory.followers.get(words) ?? []
+  );
+  const perSaying = OWN_WORDS_SHARE / (memory.wordsSaid() + OWN_WORDS_HALFWAY);
+
+  function probability(spelling: string): number {
+    const fromPack = general?.probability(spelling) ?? 0;
+    const chance = fromPack + ((tiles.get(spelling) ?? board.get(spelling))?.prior ?? 0);
+    const said = memory.words.get(spelling);
+    if (!said) return chance;
+    return habits.reduce(
+      (shorter, { context: words, total, sequences }) => {
+        const count = memory.sequences.entries.get(`${words} ${spelling}`)?.count ?? DISCOUNT;
+        return (
+          (count - DISCOUNT + (STRENGTH + DISCOUNT * sequences.length) * shorter) /
+          (total + STRENGTH)
+        );
+      },
+      chance + said.count * perSaying + (fromPack > 0 ? SAID_WORD_PRIOR : NEW_WORD_PRIOR)
+    );
+  }
+
+  return { context, ngrams: general?.ngrams, habits, goesOn: general?.goesOn ?? 1, probability };
+}

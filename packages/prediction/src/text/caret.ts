@@ -1,0 +1,63 @@
+import type { LanguageRules } from '../languages';
+import { isCapitalised, isShouted, keyOf, spellingOf, upperCase } from './fold';
+import { endOf, splitSentences, type Segmenter, type Token } from './sentences';
+
+/** What lies just before the caret. */
+export interface Caret {
+  /** The word or reading typed so far, which may be empty, with its spelling and typing key. */
+  typed: string;
+  spelling: string;
+  key: string;
+  /** The spellings of the sentence's finished words. */
+  context: string[];
+  /** The sentence so far, as typed. */
+  sentence: string;
+}
+
+/** Only this much is read, so that a long message costs no more than a short one. */
+const WINDOW = 120;
+export const LONGEST_WORD = 40;
+
+function unfinishedWord(text: string, last: Token | undefined): string {
+  return last && /^['‘’]?$/.test(text.slice(endOf(last))) ? text.slice(last.start) : '';
+}
+
+export function readCaret(
+  before: string,
+  rules: LanguageRules,
+  segment?: Segmenter,
+  composing?: number
+): Caret {
+  const text = before.slice(-WINDOW);
+  const readingLength = rules.reading
+    ? (composing ?? rules.reading.exec(text)?.[0].length ?? 0)
+    : 0;
+  const settled = text.slice(0, Math.max(0, text.length - readingLength));
+  const tokens = splitSentences(settled, rules, segment).pop() ?? [];
+  const typed = rules.reading
+    ? text.slice(settled.length)
+    : unfinishedWord(text, tokens[tokens.length - 1]);
+  const typedStart = text.length - typed.length;
+  const spelling = spellingOf(typed, rules);
+  return {
+    typed,
+    spelling,
+    key: keyOf(spelling, rules),
+    context: tokens.filter(token => token.start < typedStart).map(token => token.spelling),
+    sentence: text.slice(tokens[0]?.start ?? typedStart),
+  };
+}
+
+/** Gives a suggestion the case of the text that it replaces. */
+export function matchCase(
+  text: string,
+  replaced: string,
+  opensSentence: boolean,
+  rules: LanguageRules
+): string {
+  if (rules.reading) return text;
+  if (isShouted(replaced)) return upperCase(text, rules);
+  // A word such as "iPad" is written one way wherever it stands.
+  if (isCapitalised(text.slice(1)) || !(opensSentence || isCapitalised(replaced))) return text;
+  return upperCase(text.charAt(0), rules) + text.slice(1);
+}

@@ -1,0 +1,140 @@
+import type { LanguageRules } from '../../src/languages';
+import { isListed, wordOf, type Word } from '../../src/model/word';
+import { BOUNDARY, FIRST_WORD, UNKNOWN } from '../../src/pack/format';
+import { byKey } from '../../src/pack/search';
+import { LONGEST_WORD } from '../../src/text/caret';
+import { keyOf, spellingOf } from '../../src/text/fold';
+import { hasDigit } from '../../src/text/sentences';
+import { add } from '../numbers';
+import type { Recipe } from '../recipes';
+import type { Corpus } from './read';
+import { eachPosition, type Text } from './tokenise';
+
+export interface PackWord extends Word {
+  aliases: string[];
+  /** On the board, or one of the recipe's extra words. */
+  required: boolean;
+}
+
+interface Tally extends Word {
+  count: number;
+  edited: number;
+  /** The evidence for writing it as `text`. */
+  support: number;
+}
+
+const LEAST_EDITED_SHARE = 0.03;
+/** A name that edited text lacks is still no typo if it is this frequent. */
+const FREQUENT_NAME = 30;
+/** Titles capitalise ordinary words, so a capital needs a clear majority. */
+const LOWER_CASE_ADVANTAGE = 4;
+const EDITED_ADVANTAGE = 10;
+
+function tally(
+  text: Text,
+  forms: readonly string[],
+  recipe: Recipe,
+  rules: LanguageRules
+): Tally[] {
+  const counts = new Float64Array(forms.length);
+  const edited = new Float64Array(forms.length);
+  const midSentence = new Float64Array(forms.length);
+  for (const [source, sentences] of text.sources) {
+    const isEdited = recipe.editedSources?.includes(source) ?? true;
+    eachPosition(text, sentences, at => {
+      const form = text.tokens[at] ?? 0;
+      add(counts, form, 1);
+      if (isEdited) add(edited, form, 1);
+      if (text.tokens[at - 1] !== BOUNDARY) add(midSentence, form, isEdited ? EDITED_ADVANTAGE : 1);
+    });
+  }
+  const tallies = new Map<string, Tally>();
+  forms.forEach((form, number) => {
+    if (number < FIRST_WORD) return;
+    const word = wordOf(form, rules);
+    const total = tallies.get(word.spelling) ?? {
+      ...word,
+      text: word.spelling,
+      count: 0,
+      edited: 0,
+      support: 0,
+    };
+    tallies.set(word.spelling, total);
+    total.count += counts[number] ?? 0;
+    total.edited += edited[number] ?? 0;
+    const support =
+      (midSentence[number] ?? 0) * (form === word.spelling ? LOWER_CASE_ADVANTAGE : 1);
+    if (support > total.support) Object.assign(total, { text: form, support });
+  });
+  return [...tallies.values()];
+}
+
+function isTypo({ text, spelling, count, edited }: Tally): boolean {
+  const isName = text !== spelling && count >= FREQUENT_NAME && text.length > 3;
+  return edited < count * LEAST_EDITED_SHARE && !isName;
+}
+
+interface WordSources {
+  text: Text;
+  forms: readonly string[];
+  required: readonly string[];
+  readings: Corpus['readings'];
+}
+
+/** The pack's words in the order of their ids, from FIRST_WORD on. */
+export function chooseWords(
+  { text, forms, required, readings }: WordSources,
+  recipe: Recipe,
+  rules: LanguageRules
+): PackWord[] {
+  const frequent = tally(text, forms, recipe, rules)
+    .filter(word => word.count >= recipe.minCount && !isTypo(word) && !hasDigit(word.text))
+    .sort((a, b) => b.count - a.count)
+    .slice(0, recipe.maxWords);
+  const needed = new Map(
+    required.map(form => wordOf(form, rules)).map(word => [word.spelling, word])
+  );
+  const chosen = new Map<string, Word>(needed);
+  for (const word of frequent) {
+    // The board's "turkey" and "march" stay ordinary words, however the text mostly uses them.
+    if (needed.get(word.spelling)?.text !== word.spelling) chosen.set(word.spelling, word);
+  }
+  return [...chosen.values()]
+    .filter(
+      word =>
+        !isListed(word, rules.slurs) && !hasDigit(word.text) && word.text.length <= LONGEST_WORD
+    )
+    .map(word => {
+      const readingKeys = (readings.get(word.text) ?? []).map(reading =>
+        keyOf(spellingOf(reading, rules), rules)
+      );
+      const [key = word.key, ...aliases] = new Set([...readingKeys, word.key]);
+      return {
+        text: word.text,
+        spelling: word.spelling,
+        key,
+        aliases,
+        required: needed.has(word.spelling),
+      };
+    })
+    .sort(byKey);
+}
+
+/** Turns forms into word ids. One that only lacks an accent or apostrophe counts as that word. */
+export function withWordIds(
+  text: Text,
+  forms: readonly string[],
+  words: readonly PackWord[],
+  rules: LanguageRules
+): Text {
+  const bySpelling = new Map(words.map((word, index) => [word.spelling, FIRST_WORD + index]));
+  const byTypingKey = new Map(words.map((word, index) => [word.key, FIRST_WORD + index]));
+  const ids = forms.map((form, number) => {
+    if (number < FIRST_WORD) return number;
+    const spelling = spellingOf(form, rules);
+    return (
+      bySpelling.get(spelling) ?? (rules.reading ? undefined : byTypingKey.get(spelling)) ?? UNKNOWN
+    );
+  });
+  return { ...text, tokens: text.tokens.map(form => ids[form] ?? UNKNOWN) };
+}

@@ -1,0 +1,34 @@
+import { english } from '@vireo/vocabulary';
+import { anyWord } from '../../src/languages/common';
+import type { Recipe } from './types';
+
+export const en: Recipe = {
+  lexicon: english,
+  maxBytes: 5_000_000,
+  maxWords: 32_000,
+  minCount: 4,
+  targetSource: 'imagine-train',
+  editedSources: [
+    'tatoeba',
+    'common-voice',
+    'pratham-stories',
+    'synthetic-persona-chat',
+    'mts-dialog',
+  ],
+  stockNames: {
+    tatoeba: anyWord(
+      `Tom Mary John Alice Boston Australia French Sami Layla Fadil Dania Ziri Rima Yanni Skura
+      Mennad Baya Dan Linda Ken Algeria Algerians? Algiers Berbers? Kabyles? Kabylie Esperanto
+      Tatoeba`,
+      "['’](?:s|ll|d)"
+    ),
+  },
+  extraWords: `AAC ALS MND aphasia apraxia dysarthria dysphagia dystonia palsy autism autistic
+    nonverbal nonspeaking stim stimming meltdown overstimulated sensory seizure spasm spasms
+    spasticity cramping catheter commode bedpan urinal hoist sling splint powerchair footrest
+    headrest armrest recline reposition suction ventilator trach tracheostomy nebulizer inhaler
+    BiPAP CPAP stoma colostomy saliva phlegm mucus drooling constipated laxative nauseous bedsore
+    ibuprofen paracetamol Tylenol caregiver carer physio physiotherapist respite hospice iPad wifi
+    lol haha okay OK abuser assault assaulted molest molested groped neglect neglected restrained
+    rapist genitals nipple nipples clitoris scrotum rectum groin`.split(/\s+/),
+};

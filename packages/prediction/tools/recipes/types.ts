@@ -1,0 +1,25 @@
+import type { Lexicon } from '@vireo/vocabulary';
+import type { Rewrite } from '../../src/languages';
+import type { Segmenter } from '../../src/text/sentences';
+
+/** How one language's pack is built. A source is named by its file, less `.txt.gz`. */
+export interface Recipe {
+  lexicon: Lexicon;
+  maxBytes: number;
+  /** The most words taken from the text. The board's words and `extraWords` come on top. */
+  maxWords: number;
+  /** A word that occurs less often is left out. */
+  minCount: number;
+  /** Words that users need and the text lacks, as they are written. */
+  extraWords?: readonly string[];
+  /** For each source, names that it overuses, as written. They count as "some unknown word". */
+  stockNames?: Readonly<Record<string, RegExp>>;
+  /** Sources with few typos. A word that hardly occurs in them is taken for one. */
+  editedSources?: readonly string[];
+  /** The source most like what users say. Sentences that resemble it get more weight. */
+  targetSource?: string;
+  /** Applied to each line, to settle spelling variants. */
+  lineFolds?: readonly Rewrite[];
+  /** Replaces longest match over the readings, in a language without spaces. */
+  loadSegmenter?(): Promise<Segmenter>;
+}
