@@ -7,18 +7,27 @@ export interface Period {
   secondsUntilReset: number;
 }
 
-function startOfMonth(time: number): DateTime {
-  return DateTime.fromMillis(time, { zone: 'utc' }).startOf('month');
+// Every request asks, and nearly always about the same month as the last.
+let month = { start: 0, end: 0, periodStart: '' };
+
+function monthAt(time: number): typeof month {
+  if (time < month.start || time >= month.end) {
+    const first = DateTime.fromMillis(time, { zone: 'utc' }).startOf('month');
+    month = {
+      start: first.toMillis(),
+      end: first.plus({ months: 1 }).toMillis(),
+      periodStart: first.toJSDate().toISOString(),
+    };
+  }
+  return month;
 }
 
 /** When the allowance that is current at `time` resets. Both are epoch milliseconds. */
 export function nextReset(time: number): number {
-  return startOfMonth(time).plus({ months: 1 }).toMillis();
+  return monthAt(time).end;
 }
 
 export function periodAt(time: number): Period {
-  return {
-    periodStart: startOfMonth(time).toJSDate().toISOString(),
-    secondsUntilReset: Math.ceil((nextReset(time) - time) / 1000),
-  };
+  const { periodStart, end } = monthAt(time);
+  return { periodStart, secondsUntilReset: Math.ceil((end - time) / 1000) };
 }
