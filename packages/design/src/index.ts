@@ -1,0 +1,7 @@
+export { AppearanceContext, useAppearance, useTheme, type Appearance } from './appearance';
+export { FittedText } from './FittedText';
+export { fitHeight, fitText, LINE_HEIGHT, type Fit } from './fitText';
+export { Text, useTextStyle } from './Text';
+export { textWidth } from './textWidth';
+export { tilePaint } from './tilePaint';
+export * from './tokens';
