@@ -32,6 +32,8 @@ export const pictureSets: ReadonlyMap<string, readonly WantedPicture[]> = new Ma
   ],
 ]);
 
+const bird: WantedPicture = { id: 'vireo', folder: 'brand', alt: 'Vireo', wordClass: 'noun' };
+
 export const wantedPictures: ReadonlyMap<string, WantedPicture> = new Map(
-  [...pictureSets.values()].flat().map(picture => [picture.id, picture])
+  [...pictureSets.values(), bird].flat().map(picture => [picture.id, picture])
 );
