@@ -1,0 +1,40 @@
+import type { BillingService, Network, TokenStore } from './cloud';
+import type { Database } from './database';
+import type { Clock, OwnerCheck, Sharing } from './device';
+import type { Files } from './files';
+import type { Drawings, Photos } from './pictures';
+import type { AudioPlayer, DeviceVoices, Volume } from './sound';
+
+/** All that the app needs from a phone or a browser. A member is absent where a host lacks it. */
+export interface Host {
+  openDatabase(): Promise<Database>;
+  /** Present while another window holds the database: asks it to hand over. */
+  takeOver?(): void;
+  files: Files;
+
+  voices: DeviceVoices;
+  audio: AudioPlayer;
+  volume?: Volume;
+
+  drawings: Drawings;
+  photos: Photos;
+
+  clock: Clock;
+  sharing: Sharing;
+  ownerCheck: OwnerCheck;
+  /** The user's languages, best first, as BCP 47 tags. */
+  languageTags: readonly string[];
+  /** The system's text size, on a host that does not report it through `fontScale`. */
+  textScale?: number;
+  randomBytes(count: number): Uint8Array;
+  hapticTap(): void;
+  /** Keeps the screen on while the app is in front. */
+  keepAwake(): void;
+
+  /** Absent in a build that has no server. */
+  serverUrl?: string;
+  /** Absent in a build that has no store. */
+  billing?: BillingService;
+  network: Network;
+  tokenStore: TokenStore;
+}

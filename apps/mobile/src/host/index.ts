@@ -1,0 +1,10 @@
+export type * from './cloud';
+export type * from './database';
+export { LATE, within } from './deadline';
+export type * from './device';
+export type * from './files';
+export type * from './host';
+export type * from './pictures';
+export * from './service';
+export type * from './sound';
+export { systemClock } from './systemClock';
