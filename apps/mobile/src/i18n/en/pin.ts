@@ -1,0 +1,23 @@
+export const pin = {
+  title: 'Caregiver PIN',
+  choose:
+    'Choose {{min}} to {{max}} digits to guard editing and settings. Speaking never needs a PIN.',
+  repeat: 'Type the same PIN again.',
+  tooShort: 'A PIN has {{min}} to {{max}} digits.',
+  mismatch: 'The two did not match. Start again.',
+  enter: 'Type the PIN to edit words and settings.',
+  entered_one: '{{count}} digit typed',
+  entered_other: '{{count}} digits typed',
+  erase: 'Erase',
+  unlock: 'Unlock',
+  wrong_one: 'Wrong PIN. {{count}} try left.',
+  wrong_other: 'Wrong PIN. {{count}} tries left.',
+  lockedOut_one: 'Locked. Try again in {{count}} second.',
+  lockedOut_other: 'Locked. Try again in {{count}} seconds.',
+  isSet: 'On. Change or remove it.',
+  isNotSet: 'Off. Anyone can edit words and settings.',
+  remove: 'Remove PIN',
+  removeQuestion: 'Remove the PIN?',
+  removeWarning: 'Anyone who holds this device will be able to edit words and settings.',
+  saved: 'The PIN is set',
+} as const;

@@ -1,0 +1,21 @@
+import { createInstance, type i18n } from 'i18next';
+import * as en from './en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+export function createTranslator(): i18n {
+  const translator = createInstance();
+  void translator.init({
+    lng: 'en',
+    fallbackLng: 'en',
+    resources: { en: { translation: { ...en } } },
+    initAsync: false,
+    // React shows strings as text, so escaping would only garble apostrophes.
+    interpolation: { escapeValue: false },
+  });
+  return translator;
+}

@@ -1,0 +1,2 @@
+export { localeOf, useLanguage } from './locale';
+export { numberIn, ranges, settingsOf, useSetting, type Range, type Settings } from './settings';
