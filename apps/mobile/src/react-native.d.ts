@@ -1,0 +1,23 @@
+import type { NativeSyntheticEvent } from 'react-native';
+
+// Props that React Native or react-native-web accept and the typings leave out.
+declare module 'react-native' {
+  interface ViewProps {
+    onClick?(event: NativeSyntheticEvent<object>): void;
+    dir?: 'ltr' | 'rtl';
+    lang?: string;
+    inert?: boolean;
+    'aria-current'?: boolean;
+  }
+  interface TextProps {
+    'aria-level'?: number;
+  }
+  interface TextInputProps {
+    'aria-invalid'?: boolean;
+  }
+  interface ViewStyle {
+    touchAction?: 'none';
+    visibility?: 'hidden';
+    userSelect?: 'auto' | 'none' | 'text' | 'contain' | 'all';
+  }
+}

@@ -1,0 +1,3 @@
+export { SelectionScope } from './scope';
+export { Selectable, type SelectableProps } from './Selectable';
+export { SelectionSurface } from './SelectionSurface';
