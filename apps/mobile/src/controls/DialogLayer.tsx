@@ -1,0 +1,70 @@
+import { radius, space, Text, useTheme } from '@vireo/design';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useService, useServiceState } from '../host';
+import { SelectionScope } from '../selection';
+import { Button } from './Button';
+import { Cover } from './Cover';
+import { dialogsOf, type Question } from './dialogs';
+import { painted } from './paint';
+
+function Dialog({ title, body, choices, cancelLabel }: Question): ReactNode {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const { answer } = useService(dialogsOf);
+  return (
+    <ScrollView style={{ backgroundColor: theme.scrim }} contentContainerStyle={styles.scrim}>
+      <View
+        role="alertdialog"
+        aria-label={title}
+        style={[styles.dialog, painted(theme.tones.plain)]}
+      >
+        <Text variant="heading" role="alert">
+          {title}
+        </Text>
+        {body !== undefined && <Text>{body}</Text>}
+        {choices.map(({ id, label, tone }) => (
+          <Button key={id} label={label} tone={tone} onSelect={() => answer(id)} />
+        ))}
+        <Button
+          label={cancelLabel ?? t('common.cancel')}
+          tone="quiet"
+          onSelect={() => answer(null)}
+        />
+      </View>
+    </ScrollView>
+  );
+}
+
+interface Props {
+  /** True on a caregiver's screens, whose dialogs need no hold or debounce. */
+  direct: boolean;
+  children: ReactNode;
+}
+
+/** Shows the open question over the screen, leaving the frame and Emergency within reach. */
+export function DialogLayer({ direct, children }: Props): ReactNode {
+  const question = useServiceState(dialogsOf, state => state.question);
+  const dialog = question && (
+    <SelectionScope direct={direct}>
+      <Dialog {...question} />
+    </SelectionScope>
+  );
+  return (
+    <Cover by={dialog} seeThrough>
+      {children}
+    </Cover>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.md },
+  dialog: {
+    width: '100%',
+    maxWidth: 440,
+    gap: space.md,
+    padding: space.lg,
+    borderRadius: radius.lg,
+  },
+});

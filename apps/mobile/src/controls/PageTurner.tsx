@@ -1,0 +1,61 @@
+import { MIN_TARGET } from '@vireo/design';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from './ActionButton';
+import type { Layout } from './layout';
+import { useLayout } from './LayoutProvider';
+
+const buttonWidths = ({ width }: Layout): [number, number] =>
+  width >= 900 ? [76, 92] : [MIN_TARGET + 4, 60];
+
+/** The width of both buttons and the gap between them. */
+export function pageTurnerWidth(layout: Layout): number {
+  const [previous, next] = buttonWidths(layout);
+  return previous + layout.gap + next;
+}
+
+interface Props {
+  /** From zero. */
+  page: number;
+  pageCount: number;
+  onTurn(page: number): void;
+  lit?: 'previous' | 'next';
+}
+
+/** Two buttons that turn pages either way, and go round at the ends. */
+export function PageTurner({ page, pageCount, onTurn, lit }: Props): ReactNode {
+  const { t } = useTranslation();
+  const layout = useLayout();
+  const [previousWidth, nextWidth] = buttonWidths(layout);
+  const both = {
+    height: layout.rowHeight,
+    fontSize: 12,
+    disabled: pageCount < 2,
+    directional: true,
+  };
+  const place = { page: page + 1, pages: pageCount };
+  return (
+    <>
+      <ActionButton
+        {...both}
+        width={previousWidth}
+        icon={ChevronLeft}
+        label={t('common.previous')}
+        accessibleName={t('common.previousPage')}
+        lit={lit === 'previous'}
+        onSelect={() => onTurn((page + pageCount - 1) % pageCount)}
+      />
+      <ActionButton
+        {...both}
+        width={nextWidth}
+        icon={ChevronRight}
+        label={t('common.page', place)}
+        accessibleName={t('common.nextPage', place)}
+        lit={lit === 'next'}
+        onSelect={() => onTurn((page + 1) % pageCount)}
+      />
+    </>
+  );
+}

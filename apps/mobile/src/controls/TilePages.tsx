@@ -1,0 +1,97 @@
+import { FittedText, fitText, useAppearance } from '@vireo/design';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton } from './ActionButton';
+import { densestGrid, roomiestGrid } from './grids';
+import type { Size } from './layout';
+import { useLayout } from './LayoutProvider';
+import { PageTurner, pageTurnerWidth } from './PageTurner';
+import { Row } from './Stage';
+import { TileGrid } from './TileGrid';
+
+interface Props<Item> extends Size {
+  title: string;
+  items: readonly Item[];
+  /** The page holds as many tiles of at least this size as fit. */
+  minTile: Size;
+  /** Lets a short list's tiles grow to fill the page. Not for a list that grows: it would move them. */
+  enlarge?: boolean;
+  renderTile(item: Item, size: Size): ReactNode;
+  /** The page that holds this item opens first. */
+  startAt?: number;
+  /** Shown when there are no items. */
+  empty?: ReactNode;
+  onClose?(): void;
+}
+
+/** A communicator's list: a title over pages of large tiles, so that nothing needs a scroll. */
+export function TilePages<Item>(props: Props<Item>): ReactNode {
+  const { title, items, minTile, renderTile, width, height, startAt = 0, empty, onClose } = props;
+  const { t } = useTranslation();
+  const { theme, textScale } = useAppearance();
+  const layout = useLayout();
+  const { gap, rowHeight } = layout;
+
+  const area = { width, height: height - rowHeight - gap };
+  const densest = densestGrid(area, minTile, gap);
+  const grid = props.enlarge ? roomiestGrid(area, densest, items.length) : densest;
+  const perPage = grid.rows * grid.cols;
+  const pageCount = Math.max(1, Math.ceil(items.length / perPage));
+  const [wanted, setPage] = useState(Math.floor(startAt / perPage));
+  const page = Math.min(wanted, pageCount - 1);
+
+  const closeWidth = width >= 600 ? 110 : 60;
+  const titleWidth =
+    width - (onClose ? closeWidth + gap : 0) - (pageCount > 1 ? pageTurnerWidth(layout) + gap : 0);
+  const fit = fitText(title, {
+    width: titleWidth - 8,
+    height: rowHeight,
+    minSize: 11,
+    maxSize: 20 * textScale,
+  });
+
+  return (
+    <View style={{ width, height, gap }}>
+      <Row>
+        <View
+          accessible
+          role="heading"
+          style={[styles.title, { width: titleWidth, height: rowHeight }]}
+        >
+          <FittedText fit={fit} color={theme.text}>
+            {title}
+          </FittedText>
+        </View>
+        {pageCount > 1 && <PageTurner page={page} pageCount={pageCount} onTurn={setPage} />}
+        {onClose && (
+          <ActionButton
+            width={closeWidth}
+            height={rowHeight}
+            icon={X}
+            iconPlace="beside"
+            fontSize={15}
+            label={t('common.close')}
+            onSelect={onClose}
+          />
+        )}
+      </Row>
+      {items.length === 0 ? (
+        empty
+      ) : (
+        <TileGrid
+          {...area}
+          grid={grid}
+          spacing={gap}
+          items={items.slice(page * perPage, (page + 1) * perPage)}
+          renderTile={renderTile}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { justifyContent: 'center', alignItems: 'flex-start', paddingHorizontal: 4 },
+});
