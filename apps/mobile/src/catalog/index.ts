@@ -1,0 +1,7 @@
+export { builtInCategoryRows, builtInTileRows } from './builtIns';
+export { catalogOf, type CatalogState } from './catalog';
+export { coreRank } from './coreSlots';
+export { cellsOf, pageCountOf, pageOf, pagingOf, type Paging } from './pages';
+export { colourOfWord, resolveTile, type Category, type Tile } from './resolve';
+export { NO_PICTURE, type CategoryRow, type TileRow } from './rows';
+export { shown, tabCategories, visibleWords } from './visible';
