@@ -1,0 +1,19 @@
+import type { Volume } from '../host';
+
+/** Turns the volume right up, and back to where it was. Nobody waits for either. */
+export function createLoudness(volume: Volume | undefined): (loud: boolean) => void {
+  let isLoud = false;
+  let usual: number | undefined;
+  let changes: Promise<unknown> = Promise.resolve();
+
+  async function change(device: Volume, loud: boolean): Promise<void> {
+    if (loud) usual = await device.get();
+    if (usual !== undefined) await device.set(loud ? 1 : usual);
+  }
+
+  return loud => {
+    if (!volume || loud === isLoud) return;
+    isLoud = loud;
+    changes = Promise.allSettled([changes.then(() => change(volume, loud))]);
+  };
+}

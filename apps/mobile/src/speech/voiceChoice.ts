@@ -1,0 +1,46 @@
+import type { Voice } from '../host';
+import type { Language } from '../i18n';
+
+/** Languages whose voices can at least sound out each other's letters. */
+const LATIN_SCRIPT = /^(en|es|fr|de|it|pt|nl|pl|ro|tr|id|in|sv|cs|da|nb|no|fi)(-|$)/;
+
+const normalTag = (tag: string): string => tag.toLowerCase().replaceAll('_', '-');
+
+const hasPrefix = (tag: string, prefix: string): boolean => `${tag}-`.startsWith(`${prefix}-`);
+
+/** The local voices that speak a language, best first: the user's own region leads. */
+export function voicesFor(
+  voices: readonly Voice[],
+  language: Language,
+  userTags: readonly string[]
+): Voice[] {
+  const ownTags = userTags
+    .map(normalTag)
+    .filter(tag => language.voiceTags.some(prefix => hasPrefix(tag, prefix)));
+  const prefixes = [...ownTags.filter(tag => tag.includes('-')), ...language.voiceTags];
+  const rank = (voice: Voice): number =>
+    prefixes.findIndex(prefix => hasPrefix(normalTag(voice.language), prefix));
+  return voices
+    .filter(voice => voice.local && rank(voice) >= 0)
+    .sort((a, b) => rank(a) - rank(b) || Number(b.preferred) - Number(a.preferred));
+}
+
+/** Every voice worth trying, in order. A foreign accent comes last, since it beats silence. */
+export function voicesToTry(
+  voices: readonly Voice[],
+  language: Language,
+  userTags: readonly string[],
+  chosenId: string | undefined
+): Voice[] {
+  const local = voices.filter(voice => voice.local);
+  const accented = LATIN_SCRIPT.test(language.code)
+    ? local.filter(voice => LATIN_SCRIPT.test(normalTag(voice.language)))
+    : [];
+  return [
+    ...new Set([
+      ...local.filter(voice => voice.id === chosenId),
+      ...voicesFor(local, language, userTags),
+      ...accented,
+    ]),
+  ];
+}
