@@ -1,0 +1,7 @@
+export { splice, spliceWord, type Draft, type MessageWord } from './draft';
+export { messageOf } from './message';
+export { MessageBar, messageBarHeight } from './MessageBar';
+export { piecesOf, removeLastPiece } from './pieces';
+export { Strip } from './Strip';
+export { talkOf, type TalkEvent } from './talk';
+export { ToolsPanel } from './ToolsPanel';
