@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { catalogOf, tabCategories } from '../catalog';
+import { PictureTile, TilePages, type Size } from '../controls';
+import { useService, useServiceState } from '../host';
+import { boardOf } from './state';
+
+const SMALLEST: Size = { width: 72, height: 60 };
+
+export function CategoriesPanel({
+  litId,
+  ...size
+}: Size & { litId: string | undefined }): ReactNode {
+  const { t } = useTranslation();
+  const { open, showPanel } = useService(boardOf);
+  const { rows, cols } = useServiceState(catalogOf, state => state.grid);
+  const all = tabCategories(useServiceState(catalogOf, state => state.categories));
+  // Someone who chose a few large tiles gets categories nearly as large.
+  const minTile =
+    rows * cols <= 9
+      ? { width: size.width / (cols + 1.5), height: size.height / (rows + 1.5) }
+      : SMALLEST;
+  return (
+    <TilePages
+      {...size}
+      title={t('board.categories')}
+      items={all}
+      minTile={minTile}
+      enlarge
+      startAt={Math.max(
+        0,
+        all.findIndex(({ id }) => id === litId)
+      )}
+      onClose={() => showPanel(null)}
+      renderTile={({ id, name, pictureId, colour }, tile) => (
+        <PictureTile
+          {...tile}
+          {...{ pictureId, colour }}
+          testID="tab"
+          label={name}
+          lit={id === litId}
+          onSelect={() => open(id)}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,136 @@
+import { space, Text, useTheme } from '@vireo/design';
+import Delete from 'lucide-react-native/icons/delete';
+import X from 'lucide-react-native/icons/x';
+import { memo, useCallback, useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { catalogOf, visibleWords } from '../catalog';
+import {
+  ActionButton,
+  PictureTile,
+  Row,
+  TextBox,
+  TileGrid,
+  useLayout,
+  type Size,
+} from '../controls';
+import { useService, useServiceState } from '../host';
+import { boardOf } from './state';
+import { createTileSearch } from './search';
+
+interface LettersProps extends Size {
+  letters: readonly string[];
+  onType(letter: string): void;
+}
+
+const Letters = memo(function Letters({ letters, onType, ...size }: LettersProps): ReactNode {
+  const { gap, device } = useLayout();
+  const rows = { phone: 4, tablet: 3, sidewaysPhone: 2 }[device];
+  return (
+    <TileGrid
+      {...size}
+      grid={{ rows, cols: Math.max(1, Math.ceil(letters.length / rows)) }}
+      spacing={gap}
+      items={letters}
+      renderTile={(letter, key) => (
+        <ActionButton
+          {...key}
+          testID="key"
+          label={letter}
+          fontSize={26}
+          rollover
+          onSelect={() => onType(letter)}
+        />
+      )}
+    />
+  );
+});
+
+/** Looks a word up. Choosing a result lights the way to its tile, so that its place is learned. */
+export function FindPanel({ width, height }: Size): ReactNode {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const { gap, rowHeight, device } = useLayout();
+  const { seek, showPanel } = useService(boardOf);
+  const catalog = useServiceState(catalogOf, state => state);
+  const search = useMemo(() => createTileSearch(visibleWords(catalog)), [catalog]);
+  const [query, setQuery] = useState('');
+  const type = useCallback((letter: string) => setQuery(typed => typed + letter), []);
+
+  const found = search.find(query);
+  const below = height - rowHeight - 2 * gap;
+  const results = { width, height: Math.round(below * 0.42) };
+  const grid = { rows: device === 'phone' ? 2 : 1, cols: device === 'phone' ? 4 : 6 };
+  const button = {
+    width: device === 'phone' ? 60 : 110,
+    height: rowHeight,
+    fontSize: 15,
+    iconPlace: 'beside',
+  } as const;
+
+  return (
+    <View style={{ width, height, gap }}>
+      <Row>
+        <TextBox
+          value={query}
+          onChangeText={setQuery}
+          aria-label={t('board.findWord')}
+          placeholder={t('board.findWord')}
+          autoCapitalize="none"
+          autoCorrect={false}
+          maxLength={40}
+          style={[styles.field, { height: rowHeight }]}
+        />
+        <ActionButton
+          {...button}
+          icon={Delete}
+          directional
+          label={t('board.erase')}
+          onSelect={() => setQuery(typed => typed.slice(0, -1))}
+        />
+        <ActionButton
+          {...button}
+          icon={X}
+          label={t('common.close')}
+          onSelect={() => showPanel(null)}
+        />
+      </Row>
+      {found.length > 0 ? (
+        <TileGrid
+          {...results}
+          grid={grid}
+          spacing={gap}
+          items={found}
+          renderTile={(tile, size) => (
+            <PictureTile
+              {...size}
+              testID="tile"
+              label={tile.label}
+              accessibleName={tile.altText}
+              pictureId={tile.pictureId}
+              colour={tile.colour}
+              onSelect={() => seek(tile)}
+            />
+          )}
+        />
+      ) : (
+        <View style={[results, styles.advice]}>
+          <Text role="status" centred color={theme.mutedText}>
+            {t(query ? 'board.notFound' : 'board.findAdvice')}
+          </Text>
+        </View>
+      )}
+      <Letters
+        width={width}
+        height={below - results.height}
+        letters={search.letters}
+        onType={type}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { flex: 1, minWidth: 0, paddingVertical: 0 },
+  advice: { justifyContent: 'center', paddingHorizontal: space.lg },
+});

@@ -1,0 +1,48 @@
+import WholeWord from 'lucide-react-native/icons/whole-word';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { colourOfWord } from '../catalog';
+import { EmptyState, PictureTile, TilePages, type Size } from '../controls';
+import { useHost, useServiceState } from '../host';
+import { messageOf, talkOf } from '../message';
+import { localeOf } from '../settings';
+import { boardOf } from './state';
+import { formsOfLastWord, type Form } from './forms';
+
+export function FormsPanel(size: Size): ReactNode {
+  const { t } = useTranslation();
+  const host = useHost();
+  const draft = useServiceState(messageOf, state => state.draft);
+  const lexicon = useServiceState(localeOf, state => state.lexicon);
+  const close = (): void => boardOf(host).showPanel(null);
+
+  function choose({ word, apply }: Form): void {
+    talkOf(host).echo(word.spokenText);
+    messageOf(host).edit(apply);
+    close();
+  }
+
+  return (
+    <TilePages
+      {...size}
+      title={t('board.forms')}
+      items={formsOfLastWord(draft, lexicon)}
+      minTile={{ width: 96, height: 64 }}
+      enlarge
+      onClose={close}
+      empty={
+        <EmptyState icon={WholeWord} title={t('board.noForms')} advice={t('board.noFormsAdvice')} />
+      }
+      renderTile={(form, tile) => (
+        <PictureTile
+          {...tile}
+          testID="tile"
+          label={form.word.label}
+          pictureId={form.word.pictureId}
+          colour={colourOfWord(form.word.wordId)}
+          onSelect={() => choose(form)}
+        />
+      )}
+    />
+  );
+}

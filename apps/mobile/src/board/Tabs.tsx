@@ -1,0 +1,67 @@
+import { CORE_ID } from '@vireo/vocabulary';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { catalogOf, tabCategories } from '../catalog';
+import { ActionButton, share, useLayout } from '../controls';
+import { useService, useServiceState } from '../host';
+import { boardOf } from './state';
+import { MOST_TABS, TAB_HEIGHT } from './boardLayout';
+import { Tab } from './Tab';
+
+interface Props {
+  width: number;
+  /** Null shows only Core, the last category and All. */
+  columns: number | null;
+  currentId: string;
+  litId: string | undefined;
+}
+
+export function Tabs({ width, columns, currentId, litId }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { gap, rowHeight } = useLayout();
+  const { showPanel } = useService(boardOf);
+  const recentId = useServiceState(boardOf, state => state.recentId);
+  const all = tabCategories(useServiceState(catalogOf, state => state.categories));
+
+  const recent = all.find(({ id }) => id === recentId) ?? all.find(({ id }) => id !== CORE_ID);
+  const tabs =
+    columns === null
+      ? [...all.filter(({ id }) => id === CORE_ID), ...(recent ? [recent] : [])]
+      : all.slice(0, all.length > MOST_TABS ? MOST_TABS - 1 : MOST_TABS);
+  // Rounded down, so that a row's last tab never wraps.
+  const size = {
+    width: Math.floor(share(width, columns ?? 3, gap) * 2) / 2,
+    height: columns ? TAB_HEIGHT : rowHeight,
+  };
+
+  return (
+    <View style={[styles.tabs, { width, gap }]}>
+      {tabs.map(category => (
+        <Tab
+          key={category.id}
+          {...size}
+          category={category}
+          current={category.id === currentId}
+          lit={category.id === litId}
+          align={columns ? 'flex-start' : 'center'}
+        />
+      ))}
+      {tabs.length < all.length && (
+        <ActionButton
+          {...size}
+          tone="quiet"
+          icon={LayoutGrid}
+          iconPlace="beside"
+          fontSize={size.width > 130 ? 16 : 12}
+          label={t('board.all', { total: all.length })}
+          lit={litId !== undefined && !tabs.some(({ id }) => id === litId)}
+          onSelect={() => showPanel('categories')}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ tabs: { flexDirection: 'row', flexWrap: 'wrap' } });

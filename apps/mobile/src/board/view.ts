@@ -1,0 +1,69 @@
+import { CORE_ID } from '@vireo/vocabulary';
+import {
+  cellsOf,
+  pageCountOf,
+  pageOf,
+  pagingOf,
+  shown,
+  type CatalogState,
+  type Paging,
+  type Tile,
+} from '../catalog';
+
+/** One page of the board, as it is shown. */
+export interface BoardView {
+  categoryId: string;
+  paging: Paging;
+  page: number;
+  pageCount: number;
+  cells: (Tile | null)[];
+}
+
+export function boardView(
+  { categories, tiles, grid }: CatalogState,
+  wantedId: string,
+  wantedPage: number
+): BoardView {
+  const category = shown(categories).find(({ id }) => id === wantedId) ?? {
+    id: CORE_ID,
+    ownGrid: null,
+  };
+  const paging = pagingOf(category, grid);
+  const visible = shown(tiles[category.id]);
+  const pageCount = pageCountOf(visible, paging);
+  const page = Math.min(wantedPage, pageCount - 1);
+  return {
+    categoryId: category.id,
+    paging,
+    page,
+    pageCount,
+    cells: cellsOf(page, paging, visible, shown(tiles[CORE_ID])),
+  };
+}
+
+/** The control to select next on the way to a tile. */
+export interface Step {
+  tabId?: string;
+  turn?: 'previous' | 'next';
+  tileId?: string;
+}
+
+export function stepToward(sought: Tile, view: BoardView, catalog: CatalogState): Step {
+  const visited = new Set<string>();
+  for (let goal = sought; ;) {
+    if (view.cells.some(cell => cell?.id === goal.id)) return { tileId: goal.id };
+    const { categoryId } = goal;
+    if (categoryId === view.categoryId) {
+      const ahead = (pageOf(goal.slot, view.paging) - view.page + view.pageCount) % view.pageCount;
+      return { turn: ahead <= view.pageCount / 2 ? 'next' : 'previous' };
+    }
+    // A category without a tab is reached through the tile that opens it.
+    const parentId = catalog.categories.find(({ id }) => id === categoryId)?.parentId;
+    const link = parentId
+      ? catalog.tiles[parentId]?.find(tile => tile.opensCategoryId === categoryId)
+      : undefined;
+    if (!link || visited.has(categoryId)) return { tabId: categoryId };
+    visited.add(categoryId);
+    goal = link;
+  }
+}
