@@ -1,0 +1,1 @@
+export { EmergencyTiles } from './EmergencyTiles';

@@ -1,0 +1,17 @@
+import type { LucideIcon } from 'lucide-react-native';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Lock from 'lucide-react-native/icons/lock';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import Siren from 'lucide-react-native/icons/siren';
+
+export const destinationIcons = {
+  Board: LayoutGrid,
+  Phrases: MessageSquareText,
+  Caregiver: Lock,
+  Emergency: Siren,
+} satisfies Record<string, LucideIcon>;
+
+export type Destination = keyof typeof destinationIcons;
+
+/** In the order of the navigation bar. */
+export const destinations = Object.keys(destinationIcons) as Destination[];

@@ -1,0 +1,3 @@
+export { CrashGuard } from './CrashGuard';
+export { destinations, type Destination } from './destinations';
+export { Frame } from './Frame';

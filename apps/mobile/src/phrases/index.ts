@@ -1,0 +1,1 @@
+export { PhraseTiles } from './PhraseTiles';

@@ -1,0 +1,3 @@
+export { pinOf, pinRecordOf } from './pin';
+export { PinGate } from './PinGate';
+export { useNewPin } from './useNewPin';

@@ -1,0 +1,22 @@
+import { createElement, use, type ComponentType, type ReactNode } from 'react';
+
+const loaders: (() => Promise<unknown>)[] = [];
+
+/** Like `React.lazy`, except that a screen which has been preloaded never shows a spinner. */
+export function lazyScreen<Props extends object>(
+  importScreen: () => Promise<{ default: ComponentType<Props> }>
+): ComponentType<Props> {
+  let screen: ComponentType<Props> | undefined;
+  let loading: Promise<ComponentType<Props>> | undefined;
+  const load = (): Promise<ComponentType<Props>> =>
+    (loading ??= importScreen().then(module => (screen = module.default)));
+  loaders.push(load);
+  return function LazyScreen(props: Props): ReactNode {
+    return createElement(screen ?? use(load()), props);
+  };
+}
+
+/** One at a time, so that no tap waits for long. */
+export async function preloadScreens(): Promise<void> {
+  for (const load of loaders) await Promise.allSettled([load()]);
+}

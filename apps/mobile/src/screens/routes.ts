@@ -1,0 +1,27 @@
+import type { ComponentType } from 'react';
+import BoardScreen from './BoardScreen';
+import ElsewhereScreen from './ElsewhereScreen';
+import EmergencyScreen from './EmergencyScreen';
+import { lazyScreen } from './lazyScreen';
+import type { RouteName, ScreenProps } from './routeParams';
+
+type Routes = { [Name in RouteName]?: ComponentType<ScreenProps<Name>> };
+
+/** The Board and Emergency come with the app's first chunk, so neither can fail to load. */
+export const openRoutes: Routes = {
+  FirstRun: lazyScreen(() => import('./FirstRunScreen')),
+  Elsewhere: ElsewhereScreen,
+  Board: BoardScreen,
+  Phrases: lazyScreen(() => import('./PhrasesScreen')),
+  Emergency: EmergencyScreen,
+};
+
+/** Behind the PIN. */
+export const caregiverRoutes: Routes = {
+  Caregiver: lazyScreen(() => import('./CaregiverScreen')),
+  Settings: lazyScreen(() => import('./SettingsScreen')),
+  Language: lazyScreen(() => import('./LanguageScreen')),
+  Voice: lazyScreen(() => import('./VoiceScreen')),
+  Grid: lazyScreen(() => import('./GridScreen')),
+  Pin: lazyScreen(() => import('./PinScreen')),
+};

@@ -1,0 +1,38 @@
+import { catalogOf } from './catalog';
+import { defineService, LATE, within, type Host } from './host';
+import { noticesOf } from './notices';
+import { phrasebookOf } from './phrasebook';
+import { pinOf } from './pin';
+import type { RouteName } from './screens';
+import { settingsOf } from './settings';
+import { voiceListOf } from './speech';
+import { storageOf } from './storage';
+
+const OPEN_TIMEOUT_MS = 20_000;
+
+/** Reads what the first screen needs, and names that screen. It never rejects. */
+export const startupOf = defineService(async (host): Promise<RouteName> => {
+  const storage = storageOf(host);
+  voiceListOf(host);
+  try {
+    if ((await within(OPEN_TIMEOUT_MS, storage.open())) === LATE) storage.giveUp();
+    await catalogOf(host).open();
+  } catch {
+    storage.giveUp();
+    await catalogOf(host).open();
+  }
+
+  if (host.takeOver) return 'Elsewhere';
+  if (storage.state.getState().usable)
+    return settingsOf(host).state.getState().firstRunDone ? 'Board' : 'FirstRun';
+  noticesOf(host).show('storage.unusable');
+  return 'Board';
+});
+
+/** The work that can wait until the first screen is up. */
+export async function finishStartup(host: Host): Promise<void> {
+  host.keepAwake();
+  pinOf(host);
+  await phrasebookOf(host).load();
+  await catalogOf(host).loadAll();
+}

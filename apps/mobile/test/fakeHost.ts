@@ -1,0 +1,40 @@
+import { systemClock, type Files, type Host } from '../src/host';
+import { fakeVoices } from './fakeVoices';
+
+export function memoryFiles(stored = new Map<string, Uint8Array<ArrayBuffer>>()) {
+  const read = async (path: string) =>
+    stored.get(path) ?? Promise.reject(new Error('No such file'));
+  const files: Files = {
+    read,
+    write: async (path, bytes) => void stored.set(path, bytes),
+    remove: async path => void stored.delete(path),
+    list: async folder => [...stored.keys()].filter(path => path.startsWith(`${folder}/`)),
+    uri: path => read(path).then(() => `file:///${path}`),
+  };
+  return { ...files, stored };
+}
+
+/** Every edge of a device but its database, in memory. */
+export function fakeHost() {
+  let token: string | null = null;
+  return {
+    files: memoryFiles(),
+    voices: fakeVoices(),
+    audio: { play: async () => {}, stop() {} },
+    drawings: { has: () => true, View: () => null },
+    photos: { pick: async () => ({ outcome: 'cancelled' }) },
+    clock: systemClock,
+    sharing: { copy: async () => {} },
+    ownerCheck: { enrol: async () => null, verify: async () => false },
+    languageTags: ['en-US'],
+    randomBytes: count => Uint8Array.from({ length: count }, () => Math.random() * 256),
+    hapticTap() {},
+    keepAwake() {},
+    network: { isOnline: () => true },
+    tokenStore: {
+      read: async () => token,
+      write: async value => void (token = value),
+      clear: async () => void (token = null),
+    },
+  } satisfies Omit<Host, 'openDatabase'>;
+}
