@@ -1,0 +1,41 @@
+import type { Photos, PhotoSource } from '@vireo/mobile/host';
+
+function chooseFile(source: PhotoSource): Promise<File | undefined> {
+  return new Promise(resolve => {
+    const input = Object.assign(document.createElement('input'), {
+      type: 'file',
+      accept: 'image/*',
+    });
+    if (source === 'camera') input.setAttribute('capture', 'environment');
+    input.onchange = input.oncancel = () => resolve(input.files?.[0]);
+    input.click();
+  });
+}
+
+/** Drawing the pixels afresh leaves the location and all other metadata behind. */
+async function redraw(file: File, maxSide: number): Promise<Uint8Array<ArrayBuffer>> {
+  const image = await createImageBitmap(file);
+  const scale = Math.min(1, maxSide / Math.max(image.width, image.height));
+  const canvas = new OffscreenCanvas(
+    Math.ceil(image.width * scale),
+    Math.ceil(image.height * scale)
+  );
+  const pen = canvas.getContext('2d') as OffscreenCanvasRenderingContext2D;
+  pen.fillStyle = 'white';
+  pen.fillRect(0, 0, canvas.width, canvas.height);
+  pen.imageSmoothingQuality = 'high';
+  pen.drawImage(image, 0, 0, canvas.width, canvas.height);
+  const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.85 });
+  return new Uint8Array(await jpeg.arrayBuffer());
+}
+
+export const photos: Photos = {
+  async pick(source, maxSide) {
+    const file = await chooseFile(source);
+    if (!file) return { outcome: 'cancelled' };
+    return redraw(file, maxSide).then(
+      jpeg => ({ outcome: 'picked', jpeg }),
+      () => ({ outcome: 'unreadable' })
+    );
+  },
+};

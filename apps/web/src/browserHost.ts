@@ -1,0 +1,35 @@
+import { systemClock, type Host } from '@vireo/mobile/host';
+import { createAudioPlayer } from './adapters/audioPlayer';
+import { drawings } from './adapters/drawings';
+import { files } from './adapters/files';
+import { keepAwake } from './adapters/keepAwake';
+import { ownerCheck } from './adapters/ownerCheck';
+import { photos } from './adapters/photos';
+import { sharing } from './adapters/sharing';
+import { tokenStore } from './adapters/tokenStore';
+import { createVoices } from './adapters/voices';
+import type { DatabaseAccess } from './database/claim';
+
+const USUAL_FONT_PX = 16;
+
+export function createBrowserHost(database: DatabaseAccess): Host {
+  return {
+    ...database,
+    files,
+    voices: createVoices(window.speechSynthesis),
+    audio: createAudioPlayer(),
+    drawings,
+    photos,
+    clock: systemClock,
+    sharing,
+    ownerCheck,
+    languageTags: navigator.languages,
+    textScale: parseFloat(getComputedStyle(document.documentElement).fontSize) / USUAL_FONT_PX,
+    randomBytes: count => crypto.getRandomValues(new Uint8Array(count)),
+    hapticTap: () => navigator.vibrate?.(10),
+    keepAwake,
+    serverUrl: import.meta.env.VIREO_SERVER_URL || undefined,
+    network: { isOnline: () => navigator.onLine },
+    tokenStore,
+  };
+}

@@ -1,0 +1,2 @@
+export { createAudioPlayer } from './adapters/audioPlayer';
+export { launch } from './launch';
