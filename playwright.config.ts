@@ -1,0 +1,21 @@
+import { defineConfig } from '@playwright/test';
+import { launchOptions } from './e2e/support/chromium';
+import { TABLET } from './e2e/support/screens';
+
+export default defineConfig({
+  testDir: 'e2e',
+  globalSetup: './e2e/support/serveRelease.ts',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    launchOptions,
+    viewport: TABLET,
+    hasTouch: true,
+    locale: 'en-US',
+    timezoneId: 'America/New_York',
+  },
+});
