@@ -1,0 +1,84 @@
+import { space, Text, useAppearance } from '@vireo/design';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button, PictureTile, share, TextBox } from '../controls';
+import { createPictureSearch, type BundledPicture } from './search';
+
+const LEAST_SIDE = 80;
+const FIRST_ROWS = 2;
+const MORE_ROWS = 4;
+
+interface Props {
+  pictures: readonly BundledPicture[];
+  /** Searched for until something is typed. */
+  hint: string;
+  chosenId: string | null;
+  onChoose(id: string): void;
+}
+
+export function PictureSearch({ pictures, hint, chosenId, onChoose }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { textScale } = useAppearance();
+  const [typed, setTyped] = useState('');
+  const [rows, setRows] = useState(FIRST_ROWS);
+  const [width, setWidth] = useState(0);
+
+  const query = typed.trim() || hint.trim();
+  const search = useMemo(() => createPictureSearch(pictures), [pictures]);
+  const found = useMemo(() => search(query), [search, query]);
+  const least = LEAST_SIDE * Math.min(textScale, 1.5);
+  const columns = Math.max(1, Math.floor((width + space.sm) / (least + space.sm)));
+  const side = Math.floor(share(width, columns, space.sm));
+  const listed = width > 0 ? found.slice(0, rows * columns) : [];
+
+  return (
+    <View style={styles.search} onLayout={event => setWidth(event.nativeEvent.layout.width)}>
+      <TextBox
+        aria-label={t('pictures.search')}
+        placeholder={t('pictures.search')}
+        inputMode="search"
+        autoCapitalize="none"
+        value={typed}
+        onChangeText={text => {
+          setTyped(text);
+          setRows(FIRST_ROWS);
+        }}
+      />
+      {listed.length > 0 && (
+        <View role="radiogroup" aria-label={t('pictures.title')} style={styles.found}>
+          {listed.map(({ id, label, alt }) => (
+            <PictureTile
+              key={id}
+              role="radio"
+              width={side}
+              height={side}
+              label={label}
+              accessibleName={alt}
+              pictureId={id}
+              colour="grey"
+              checked={id === chosenId}
+              lit={id === chosenId}
+              onSelect={() => onChoose(id)}
+            />
+          ))}
+        </View>
+      )}
+      {found.length > rows * columns && (
+        <Button
+          tone="quiet"
+          label={t('pictures.more')}
+          onSelect={() => setRows(rows + MORE_ROWS)}
+        />
+      )}
+      {query !== '' && found.length === 0 && (
+        <Text variant="caption">{t('pictures.notFound')}</Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { gap: space.sm },
+  found: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+});

@@ -1,0 +1,3 @@
+export { photosOf, PICTURE_HOLDERS } from './photos';
+export { PictureField } from './PictureField';
+export { bundledPictures } from './search';
