@@ -1,0 +1,1 @@
+export { purgeLegacyPictures } from './purge';
