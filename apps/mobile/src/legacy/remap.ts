@@ -15,7 +15,7 @@ const holderRow = z.object({ id: z.string(), label: z.nullable(z.string()) });
 const labelKey = (label: string): string =>
   sameTextKey(label)
     .toUpperCase()
-    .replace(/[ \u0307]/g, '');
+    .replace(/ |\u0307/g, '');
 
 /** Finds a label's bundled picture in the user's language, or else in English. */
 function createLabelMatch(host: Host): (label: string) => string | undefined {
