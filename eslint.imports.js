@@ -13,6 +13,7 @@ const layers = [
     'pin',
     'preferences',
     'editor',
+    'legacy',
     'notes',
     'insights',
     'backup',

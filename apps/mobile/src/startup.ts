@@ -1,5 +1,6 @@
 import { catalogOf } from './catalog';
 import { defineService, LATE, within, type Host } from './host';
+import { purgeLegacyPictures } from './legacy';
 import { noticesOf } from './notices';
 import { phrasebookOf } from './phrasebook';
 import { pinOf } from './pin';
@@ -9,6 +10,8 @@ import { voiceListOf } from './speech';
 import { storageOf } from './storage';
 
 const OPEN_TIMEOUT_MS = 20_000;
+/** Removing thousands of old files can carry on behind the Board. */
+const PURGE_WAIT_MS = 2000;
 
 /** Reads what the first screen needs, and names that screen. It never rejects. */
 export const startupOf = defineService(async (host): Promise<RouteName> => {
@@ -16,6 +19,7 @@ export const startupOf = defineService(async (host): Promise<RouteName> => {
   voiceListOf(host);
   try {
     if ((await within(OPEN_TIMEOUT_MS, storage.open())) === LATE) storage.giveUp();
+    await within(PURGE_WAIT_MS, purgeLegacyPictures(host));
     await catalogOf(host).open();
   } catch {
     storage.giveUp();
@@ -35,4 +39,7 @@ export async function finishStartup(host: Host): Promise<void> {
   pinOf(host);
   await phrasebookOf(host).load();
   await catalogOf(host).loadAll();
+  // Imported late, because its forms must stay out of the web app's first chunk.
+  const choice = await import('./picture-choice').catch(() => null);
+  await choice?.photosOf(host).removeUnused();
 }

@@ -3,6 +3,7 @@ export * from './common';
 export * from './emergency';
 export * from './message';
 export * from './phrases';
+export * from './pictures';
 export * from './pin';
 export * from './settings';
 export * from './speech';
