@@ -53,6 +53,6 @@ const offline = VitePWA({
 export default defineConfig(({ mode }) =>
   mergeConfig(reactNativeWeb(false), {
     plugins: [contentSecurityPolicy(loadEnv(mode, '.', 'VIREO_SERVER_').VIREO_SERVER_URL), offline],
-    build: { assetsInlineLimit: 0, chunkSizeWarningLimit: 3000 },
+    build: { sourcemap: 'hidden', assetsInlineLimit: 0, chunkSizeWarningLimit: 3000 },
   })
 );
