@@ -16,6 +16,7 @@ const PURGE_WAIT_MS = 2000;
 /** Reads what the first screen needs, and names that screen. It never rejects. */
 export const startupOf = defineService(async (host): Promise<RouteName> => {
   const storage = storageOf(host);
+  const notices = noticesOf(host);
   voiceListOf(host);
   try {
     if ((await within(OPEN_TIMEOUT_MS, storage.open())) === LATE) storage.giveUp();
@@ -26,11 +27,12 @@ export const startupOf = defineService(async (host): Promise<RouteName> => {
     await catalogOf(host).open();
   }
 
-  if (host.takeOver) return 'Elsewhere';
-  if (storage.state.getState().usable)
-    return settingsOf(host).state.getState().firstRunDone ? 'Board' : 'FirstRun';
-  noticesOf(host).show('storage.unusable');
-  return 'Board';
+  if (host.takeOver) {
+    notices.dismiss();
+    return 'Elsewhere';
+  }
+  const isNew = storage.state.getState().usable && !settingsOf(host).state.getState().firstRunDone;
+  return isNew ? 'FirstRun' : 'Board';
 });
 
 /** The work that can wait until the first screen is up. */

@@ -19,7 +19,9 @@ export function formsOfLastWord(draft: Draft, lexicon: Lexicon): Form[] {
     const text = lexicon.words[id];
     return text?.forms.length ? [text.label, ...text.forms] : [];
   };
-  const candidates = [piece.mark?.wordId ?? key, ...Object.keys(lexicon.words)];
+  const ids = Object.keys(lexicon.words);
+  const ownId = piece.mark?.wordId ?? ids.find(id => labelsOf(id)[0]?.toLowerCase() === key);
+  const candidates = ownId ? [ownId] : ids;
   const wordId = candidates.find(id => labelsOf(id).some(label => label.toLowerCase() === key));
   if (wordId === undefined) return [];
 

@@ -86,7 +86,7 @@ export function resolveTile(row: TileRow, { lexicon, grid, showMatureWords }: Vi
     wordId: row.wordId,
     slot: row.categoryId === CORE_ID ? coreSlot(row.position, grid) : row.position,
     label,
-    spokenText: row.spokenText ?? label,
+    spokenText: row.spokenText ?? text?.spoken ?? label,
     altText: text?.alt ?? label,
     forms: text?.forms ?? [],
     pictureId: pictureOf(row.pictureId, word?.pictureId),

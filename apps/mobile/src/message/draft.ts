@@ -62,7 +62,8 @@ export function spliceWord(
 
 /** Adds a tile's word at the end, with the language's spacing on both sides. */
 export function appendWord(draft: Draft, word: MessageWord, separator: string): Draft {
-  const text = /\S/.test(draft.text.slice(-1)) ? draft.text + separator : draft.text;
+  const before = runTogether(draft.text + word.label, draft.text.length) ? ' ' : separator;
+  const text = /\S/.test(draft.text.slice(-1)) ? draft.text + before : draft.text;
   return spliceWord({ ...draft, text }, text.length, text.length, word, separator);
 }
 
