@@ -18,7 +18,7 @@ describe('categories', () => {
   });
 
   it.each([
-    ['food', ['eat', 'drink', 'more']],
+    ['food', ['eat', 'drink']],
     ['body', ['hurt']],
     ['feelings', ['feel']],
     ['health', ['hurt', 'cant-breathe', 'choking']],

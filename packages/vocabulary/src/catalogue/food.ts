@@ -7,7 +7,6 @@ export const food: CategorySource = {
     ['water', 'noun'],
     'eat',
     'drink',
-    'more',
     ['milk', 'noun'],
     ['juice', 'noun'],
     ['coffee', 'noun'],

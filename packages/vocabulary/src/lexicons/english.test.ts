@@ -46,9 +46,4 @@ describe('english', () => {
   ])('gives %s the forms %j', (id, forms) => {
     expect(english.words[id]?.forms).toEqual(forms);
   });
-
-  it('keeps a voice from saying "capital I"', () => {
-    expect(english.words['i']).toMatchObject({ label: 'I', spoken: 'i' });
-    expect(english.words['want']).not.toHaveProperty('spoken');
-  });
 });

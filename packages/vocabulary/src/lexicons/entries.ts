@@ -7,7 +7,7 @@ export type Entries = Readonly<
 
 export function toWordTexts(
   groups: readonly Entries[],
-  spokenById: Readonly<Record<string, string>>
+  spokenById: Readonly<Record<string, string>> = {}
 ): Record<string, WordText> {
   const texts: Record<string, WordText> = {};
   for (const entries of groups) {

@@ -48,9 +48,6 @@ const entries = [
   numbersColours,
 ];
 
-// Some voices read a lone "I" as "capital I".
-const spoken = { i: 'i' };
-
 export const english: Lexicon = {
   categories: {
     core: 'Core',
@@ -76,5 +73,5 @@ export const english: Lexicon = {
     time: 'Time',
     'numbers-colours': 'Numbers, colors',
   },
-  words: toWordTexts(entries, spoken),
+  words: toWordTexts(entries),
 };
