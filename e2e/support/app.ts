@@ -50,7 +50,7 @@ export function driveApp(page: Page) {
       await next();
       if (grid) await this.setGrid(grid);
       await next();
-      for (const digits of pin ? [pin, pin] : ['']) {
+      for (const digits of pin ? [pin, pin, ''] : ['']) {
         await press(...digits);
         await next();
       }

@@ -4,6 +4,7 @@ import type { NativeSyntheticEvent } from 'react-native';
 declare module 'react-native' {
   interface ViewProps {
     onClick?(event: NativeSyntheticEvent<object>): void;
+    onKeyDownCapture?(): void;
     dir?: 'ltr' | 'rtl';
     lang?: string;
     inert?: boolean;

@@ -1,57 +1,46 @@
-import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Cover } from '../controls';
-import { Page } from '../forms';
+import { StyleSheet, View } from 'react-native';
+import { Cover } from '../controls';
 import { useService, useServiceState } from '../host';
-import { MOST_TRIES, PIN_LENGTH, pinOf, pinRecordOf } from './pin';
-import { PinPad } from './PinPad';
+import { DigitsPage } from './DigitsPage';
+import { PIN_LENGTH, pinOf, pinRecordOf } from './pin';
+import { Recovery } from './Recovery';
+import { useAutoLock } from './useAutoLock';
 
 function PinEntry(): ReactNode {
   const { t } = useTranslation();
-  const { tryUnlock } = useService(pinOf);
-  const { pinFailCount, lockoutMs } = useServiceState(pinRecordOf, record => record);
-  const [digits, setDigits] = useState('');
-
-  const lockedOut = lockoutMs > 0;
-  const wrong = pinFailCount > 0 ? t('pin.wrong', { count: MOST_TRIES - pinFailCount }) : undefined;
-  const error = lockedOut ? t('pin.lockedOut', { count: Math.ceil(lockoutMs / 1000) }) : wrong;
-
-  function submit(): void {
-    tryUnlock(digits);
-    setDigits('');
-  }
-
+  const { tryPin } = useService(pinOf);
+  const [forgot, setForgot] = useState(false);
+  if (forgot) return <Recovery onCancel={() => setForgot(false)} />;
   return (
-    <Page
+    <DigitsPage
       title={t('pin.title')}
-      footer={
-        <Button
-          grows
-          tone="primary"
-          icon={LockOpen}
-          label={t('pin.unlock')}
-          disabled={digits.length < PIN_LENGTH.min}
-          onSelect={submit}
-        />
-      }
-    >
-      <PinPad
-        prompt={t('pin.enter')}
-        error={error}
-        digits={digits}
-        disabled={lockedOut}
-        onChange={setDigits}
-      />
-    </Page>
+      prompt={t('pin.enter')}
+      length={PIN_LENGTH}
+      otherWay={{ label: t('pin.forgot'), onSelect: () => setForgot(true) }}
+      onSubmit={tryPin}
+    />
   );
 }
 
 /** Asks for the PIN, if one is set. A page that locks while open keeps what was typed into it. */
-export function PinGate({ children }: { children: ReactNode }): ReactNode {
+export function PinGate({
+  focused,
+  children,
+}: {
+  focused: boolean;
+  children: ReactNode;
+}): ReactNode {
   const hasPin = useServiceState(pinRecordOf, record => record.pinHash !== null);
   const isOpen = useServiceState(pinOf, state => state.unlocked) || !hasPin;
   const [hasOpened, setHasOpened] = useState(isOpen);
   if (isOpen && !hasOpened) setHasOpened(true);
-  return <Cover by={!isOpen && <PinEntry />}>{hasOpened && children}</Cover>;
+  return (
+    <View style={styles.fill} {...useAutoLock(focused && hasPin && isOpen)}>
+      <Cover by={!isOpen && <PinEntry />}>{hasOpened && children}</Cover>
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

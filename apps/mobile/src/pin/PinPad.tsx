@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton, directed, useLayout } from '../controls';
-import { PIN_LENGTH } from './pin';
 
 const KEY_WIDTH = 88;
 
@@ -12,11 +11,12 @@ interface Props {
   prompt: string;
   error?: string;
   digits: string;
+  length: { min: number; max: number };
   disabled?: boolean;
   onChange(digits: string): void;
 }
 
-export function PinPad({ prompt, error, digits, disabled, onChange }: Props): ReactNode {
+export function PinPad({ prompt, error, digits, length, disabled, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const theme = useTheme();
   const { height, device } = useLayout();
@@ -27,7 +27,7 @@ export function PinPad({ prompt, error, digits, disabled, onChange }: Props): Re
       {...key}
       label={digit}
       fontSize={26}
-      onSelect={() => onChange((digits + digit).slice(0, PIN_LENGTH.max))}
+      onSelect={() => onChange((digits + digit).slice(0, length.max))}
     />
   );
 
@@ -41,7 +41,7 @@ export function PinPad({ prompt, error, digits, disabled, onChange }: Props): Re
           aria-label={t('pin.entered', { count: digits.length })}
           style={styles.dots}
         >
-          {Array.from({ length: Math.max(PIN_LENGTH.min, digits.length) }, (_, index) => (
+          {Array.from({ length: Math.max(length.min, digits.length) }, (_, index) => (
             <View
               key={index}
               style={[

@@ -22,14 +22,13 @@ export default function FirstRunScreen({ navigation }: ScreenProps<'FirstRun'>):
   const [grid, setGrid] = useState<Grid>({ rows: 4, cols: layout.device === 'tablet' ? 5 : 4 });
   const step = STEPS[index] ?? 'pin';
 
-  function next(): void {
+  async function next(): Promise<void> {
     if (step !== 'pin') return setIndex(index + 1);
-    const pin = newPin.untouched ? null : newPin.submit();
+    const pin = newPin.untouched ? null : await newPin.submit();
     if (pin === undefined) return;
-    void pinOf(host).set(pin);
-    void settingsOf(host)
-      .update({ gridRows: grid.rows, gridCols: grid.cols, firstRunDone: true })
-      .then(() => navigation.reset({ routes: [{ name: 'Board' }] }));
+    await pinOf(host).set(pin);
+    await settingsOf(host).update({ gridRows: grid.rows, gridCols: grid.cols, firstRunDone: true });
+    navigation.reset({ routes: [{ name: 'Board' }] });
   }
 
   const footer = (
@@ -58,7 +57,7 @@ export default function FirstRunScreen({ navigation }: ScreenProps<'FirstRun'>):
           <Picture id="vireo" size={Math.min(160, layout.height / 4)} />
         </View>
       )}
-      {step === 'pin' ? newPin.pad : <Text>{t(`firstRun.advice.${step}`)}</Text>}
+      {step === 'pin' ? newPin.view : <Text>{t(`firstRun.advice.${step}`)}</Text>}
       {step === 'language' && <LanguagePicker />}
       {step === 'voice' && <VoicePicker />}
       {step === 'grid' && (

@@ -14,7 +14,7 @@ export default function PinScreen({ navigation }: ScreenProps<'Pin'>): ReactNode
   const hasPin = useServiceState(pinRecordOf, record => record.pinHash !== null);
 
   async function next(): Promise<void> {
-    const pin = newPin.submit();
+    const pin = await newPin.submit();
     if (pin === undefined || !(await pinOf(host).set(pin))) return;
     noticesOf(host).show('pin.saved');
     navigation.goBack();
@@ -37,7 +37,7 @@ export default function PinScreen({ navigation }: ScreenProps<'Pin'>): ReactNode
   );
   return (
     <Page title={t('pin.title')} onBack={navigation.goBack} footer={footer}>
-      {newPin.pad}
+      {newPin.view}
     </Page>
   );
 }

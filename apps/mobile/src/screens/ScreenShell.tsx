@@ -13,10 +13,11 @@ export function ScreenShell({
   guarded: boolean;
   children: ReactNode;
 }): ReactNode {
+  const focused = useIsFocused();
   const screen = <Suspense fallback={<Loading />}>{children}</Suspense>;
   return (
-    <SelectionScope active={useIsFocused()}>
-      <CrashGuard>{guarded ? <PinGate>{screen}</PinGate> : screen}</CrashGuard>
+    <SelectionScope active={focused}>
+      <CrashGuard>{guarded ? <PinGate focused={focused}>{screen}</PinGate> : screen}</CrashGuard>
     </SelectionScope>
   );
 }
