@@ -1,0 +1,42 @@
+import { visibleWords, type CatalogState, type Tile } from '../catalog';
+
+/** The board, as prediction sees it. */
+export interface BoardWords {
+  /** The tiles that may be suggested, by their exact label. */
+  byLabel: ReadonlyMap<string, Tile>;
+  labels: ReadonlySet<string>;
+  /** The same tiles by their label or any of their forms, in lower case. */
+  bySpelling: ReadonlyMap<string, Tile>;
+  /** Those of the labels that a caregiver wrote. */
+  ownLabels: string[];
+  /** What a caregiver wrote on Safety and private tiles, hidden ones included. */
+  ownSensitive: string[];
+}
+
+const isOwn = (tile: Tile): boolean => tile.row.label !== null;
+
+/** Where two tiles share a key the earlier wins, which favours Core's sense of a word. */
+const firstOfEach = (entries: (readonly [string, Tile])[]): Map<string, Tile> =>
+  entries.reduce(
+    (map, [key, tile]) => (map.has(key) ? map : map.set(key, tile)),
+    new Map<string, Tile>()
+  );
+
+export function boardWordsOf(catalog: CatalogState): BoardWords {
+  // Built-in Safety words are on every board, but a caregiver's own would tell this user's story.
+  const tiles = visibleWords(catalog).filter(tile => !(tile.sensitive && isOwn(tile)));
+  const byLabel = firstOfEach(tiles.map(tile => [tile.label, tile]));
+  return {
+    byLabel,
+    labels: new Set(byLabel.keys()),
+    bySpelling: firstOfEach([
+      ...tiles.map(tile => [tile.label.toLowerCase(), tile] as const),
+      ...tiles.flatMap(tile => tile.forms.map(form => [form.toLowerCase(), tile] as const)),
+    ]),
+    ownLabels: tiles.filter(isOwn).map(tile => tile.label),
+    ownSensitive: Object.values(catalog.tiles)
+      .flat()
+      .filter(tile => tile.sensitive)
+      .flatMap(({ row }) => [row.label, row.spokenText].filter(text => text !== null)),
+  };
+}

@@ -1,0 +1,85 @@
+import {
+  createPredictor,
+  createSensitiveTest,
+  openPack,
+  type LearnedWord,
+  type Vocabulary,
+} from '@vireo/prediction';
+import { catalogOf } from '../catalog';
+import type { Host } from '../host';
+import type { TalkEvent } from '../message';
+import { phrasebookOf } from '../phrasebook';
+import { boardWordsOf } from './boardWords';
+import { readLearned, writeLearned } from './learnedRows';
+import { createSuggester, type Sources, type Suggester } from './suggester';
+
+/** The engine for one language, joined to the user's tiles, phrases and learned words. */
+export interface Session {
+  suggester(): Suggester;
+  /** Resolves to whether the pack is in use. Without it, the board's words are predicted. */
+  loadPack(): Promise<boolean>;
+  /** Resolves to whether the learned words could be read. */
+  remembered: Promise<boolean>;
+  followTiles(): void;
+  followPhrases(): void;
+  learn(event: Exclude<TalkEvent, { type: 'tile' }>): Promise<void>;
+  learnedWords(): LearnedWord[];
+  /** Resolves to whether the word is gone from the disk too. */
+  forget(word: string): Promise<boolean>;
+}
+
+export function openSession(host: Host, vocabulary: Vocabulary): Session {
+  const { language } = vocabulary;
+  const predictor = createPredictor(vocabulary);
+  const remembered = readLearned(host, language, predictor.loadLearned).then(
+    () => true,
+    () => false
+  );
+
+  function takeTiles(): Omit<Sources, 'phrases'> {
+    const board = boardWordsOf(catalogOf(host).state.getState());
+    predictor.setTiles(board.ownLabels);
+    return { board, isSensitive: createSensitiveTest({ ...vocabulary, own: board.ownSensitive }) };
+  }
+
+  function takePhrases({ board, isSensitive }: Omit<Sources, 'phrases'>): Sources {
+    const saved = phrasebookOf(host).state.getState().phrases ?? [];
+    const offered = saved.filter(
+      ({ text, spokenText }) => !isSensitive(`${text} ${spokenText ?? ''}`)
+    );
+    predictor.setPhrases(offered.map(({ text }) => text));
+    const phrases = new Map(offered.map(phrase => [phrase.text.toLowerCase(), phrase]));
+    return { board, isSensitive, phrases };
+  }
+
+  let sources = takePhrases(takeTiles());
+
+  return {
+    remembered,
+    suggester: () => createSuggester(predictor, sources),
+    followTiles: () => void (sources = takePhrases(takeTiles())),
+    followPhrases: () => void (sources = takePhrases(sources)),
+    async loadPack() {
+      try {
+        predictor.setPack(openPack(await host.packs.read(language)));
+        return true;
+      } catch {
+        await Promise.allSettled([host.packs.discard?.(language)]);
+        return false;
+      }
+    },
+    async learn(event) {
+      const { board, phrases, isSensitive } = sources;
+      // Quick replies and Emergency's phrases are not the user's own way of putting things.
+      const isLearnable =
+        event.type === 'phrase'
+          ? phrases.has(event.text.toLowerCase())
+          : !event.words.some(word => board.ownSensitive.includes(word.label));
+      // Counts that could not be read must not be overwritten.
+      if (!isLearnable || isSensitive(event.text) || !(await remembered)) return;
+      void writeLearned(host, predictor.learn(event.text, host.clock.now()));
+    },
+    learnedWords: predictor.learnedWords,
+    forget: word => writeLearned(host, predictor.forget(word)),
+  };
+}

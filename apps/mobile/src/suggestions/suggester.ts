@@ -1,0 +1,61 @@
+import type { Chip, ChipRow, PredictOptions, Predictor } from '@vireo/prediction';
+import type { Tile } from '../catalog';
+import type { MessageWord } from '../message';
+import type { Phrase } from '../phrasebook';
+import type { BoardWords } from './boardWords';
+
+/** A chip, with the picture and the spoken text of the tile or phrase that it stands for. */
+export interface Suggestion extends MessageWord {
+  /** The text that it follows. What lies between that and the caret is replaced. */
+  follows: string;
+}
+
+type TypingOptions = Pick<PredictOptions, 'count' | 'keyRows'>;
+
+/** What is known at one moment. A new one takes its place whenever that changes. */
+export interface Suggester {
+  /** One entry for each position, where null is an empty one. */
+  forTyping(textBeforeCaret: string, options: TypingOptions): (Suggestion | null)[];
+  /** The visible tiles most likely to follow a text whose last word is finished. */
+  forBoard(text: string, count: number): Tile[];
+}
+
+export interface Sources {
+  board: BoardWords;
+  /** By their text in lower case. */
+  phrases: ReadonlyMap<string, Phrase>;
+  isSensitive(text: string): boolean;
+}
+
+function wordFor({ text, kind }: Chip, { board, phrases }: Sources): MessageWord {
+  const spelling = text.toLowerCase();
+  const phrase = kind === 'phrase' ? phrases.get(spelling) : undefined;
+  const tile = phrase ? undefined : board.bySpelling.get(spelling);
+  const isRespelled = tile?.label.toLowerCase() === spelling && tile.spokenText !== tile.label;
+  return {
+    label: text,
+    spokenText: isRespelled ? tile.spokenText : (phrase?.spokenText ?? text),
+    pictureId: (phrase ?? tile)?.pictureId ?? null,
+    wordId: tile?.wordId ?? null,
+  };
+}
+
+export function createSuggester(predictor: Predictor, sources: Sources): Suggester {
+  const { board, isSensitive } = sources;
+  let previous: ChipRow = [];
+  return {
+    forTyping(text, options) {
+      previous = predictor.predict(text, { ...options, previous });
+      return previous.map(chip =>
+        // A sentence may have been learned before a caregiver put one of its words in Safety.
+        chip === null || (chip.kind === 'phrase' && isSensitive(chip.text))
+          ? null
+          : { ...wordFor(chip, sources), follows: text.slice(0, chip.start) }
+      );
+    },
+    forBoard: (text, count) =>
+      predictor
+        .predict(text, { count, allowed: board.labels, composing: 0 })
+        .flatMap(chip => (chip && board.byLabel.get(chip.text)) ?? []),
+  };
+}
