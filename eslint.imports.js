@@ -8,7 +8,8 @@ const layers = [
   ['forms'],
   ['account', 'catalog', 'phrasebook'],
   ['speech', 'usage', 'picture-choice'],
-  ['message', 'suggestions'],
+  ['message'],
+  ['suggestions'],
   ['board', 'keyboard', 'phrases', 'emergency', 'schedule', 'games', 'hands-free'].concat([
     'pin',
     'preferences',

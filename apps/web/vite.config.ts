@@ -42,7 +42,7 @@ const offline = VitePWA({
     ),
   },
   workbox: {
-    globPatterns: ['**/*.{html,js,css,wasm,woff2}'],
+    globPatterns: ['**/*.{html,js,css,wasm,woff2}', 'assets/en-*.pack'],
     maximumFileSizeToCacheInBytes: 6_000_000,
     clientsClaim: true,
     // An update waits until every tab has closed, so the page never changes under someone.

@@ -8,6 +8,7 @@ import type { RouteName } from './screens';
 import { settingsOf } from './settings';
 import { voiceListOf } from './speech';
 import { storageOf } from './storage';
+import { suggestionsOf } from './suggestions';
 
 const OPEN_TIMEOUT_MS = 20_000;
 /** Removing thousands of old files can carry on behind the Board. */
@@ -41,6 +42,7 @@ export async function finishStartup(host: Host): Promise<void> {
   pinOf(host);
   await phrasebookOf(host).load();
   await catalogOf(host).loadAll();
+  await suggestionsOf(host).load();
   // Imported late, because its forms must stay out of the web app's first chunk.
   const choice = await import('./picture-choice').catch(() => null);
   await choice?.photosOf(host).removeUnused();

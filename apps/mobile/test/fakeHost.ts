@@ -19,6 +19,7 @@ export function fakeHost() {
   let token: string | null = null;
   return {
     files: memoryFiles(),
+    packs: { read: () => Promise.reject(new Error('No such pack')) },
     voices: fakeVoices(),
     audio: { play: async () => {}, stop() {} },
     drawings: { has: () => true, View: () => null },

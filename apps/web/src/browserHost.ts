@@ -4,7 +4,9 @@ import { drawings } from './adapters/drawings';
 import { files } from './adapters/files';
 import { keepAwake } from './adapters/keepAwake';
 import { ownerCheck } from './adapters/ownerCheck';
+import { packs } from './adapters/packs';
 import { photos } from './adapters/photos';
+import { revealCaret } from './adapters/revealCaret';
 import { sharing } from './adapters/sharing';
 import { tokenStore } from './adapters/tokenStore';
 import { createVoices } from './adapters/voices';
@@ -16,6 +18,7 @@ export function createBrowserHost(database: DatabaseAccess): Host {
   return {
     ...database,
     files,
+    packs,
     voices: createVoices(window.speechSynthesis),
     audio: createAudioPlayer(),
     drawings,
@@ -28,6 +31,7 @@ export function createBrowserHost(database: DatabaseAccess): Host {
     randomBytes: count => crypto.getRandomValues(new Uint8Array(count)),
     hapticTap: () => navigator.vibrate?.(10),
     keepAwake,
+    revealCaret,
     serverUrl: import.meta.env.VIREO_SERVER_URL || undefined,
     network: { isOnline: () => navigator.onLine },
     tokenStore,

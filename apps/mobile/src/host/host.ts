@@ -2,6 +2,7 @@ import type { BillingService, Network, TokenStore } from './cloud';
 import type { Database } from './database';
 import type { Clock, OwnerCheck, Sharing } from './device';
 import type { Files } from './files';
+import type { Packs } from './packs';
 import type { Drawings, Photos } from './pictures';
 import type { AudioPlayer, DeviceVoices, Volume } from './sound';
 
@@ -11,6 +12,7 @@ export interface Host {
   /** Present while another window holds the database: asks it to hand over. */
   takeOver?(): void;
   files: Files;
+  packs: Packs;
 
   voices: DeviceVoices;
   audio: AudioPlayer;
@@ -30,6 +32,8 @@ export interface Host {
   hapticTap(): void;
   /** Keeps the screen on while the app is in front. */
   keepAwake(): void;
+  /** Scrolls a text field to a caret that the app has moved, where fields do not do so themselves. */
+  revealCaret?(field: unknown): void;
 
   /** Absent in a build that has no server. */
   serverUrl?: string;

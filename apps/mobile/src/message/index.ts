@@ -1,4 +1,4 @@
-export { splice, spliceWord, type Draft, type MessageWord } from './draft';
+export { MAX_MESSAGE_LENGTH, splice, spliceWord, type Draft, type MessageWord } from './draft';
 export { messageOf } from './message';
 export { MessageBar, messageBarHeight } from './MessageBar';
 export { piecesOf, removeLastPiece } from './pieces';

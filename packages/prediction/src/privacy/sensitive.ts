@@ -13,9 +13,14 @@ function stemsOf(text: string, rules: LanguageRules): string {
   return rules.reading ? stems.join('') : ` ${stems.join(' ')} `;
 }
 
+interface SensitiveVocabulary extends Vocabulary {
+  /** What a caregiver wrote on Safety and private tiles. */
+  own?: readonly string[];
+}
+
 /** Makes the test of whether a text holds a Safety or private body word, in any form or case. */
 export function createSensitiveTest(
-  { language, lexicon }: Vocabulary,
+  { language, lexicon, own = [] }: SensitiveVocabulary,
   rules: LanguageRules = rulesFor(language)
 ): (text: string) => boolean {
   const builtIn = Object.values(words).flatMap(({ id, sensitive }) => {
@@ -23,7 +28,7 @@ export function createSensitiveTest(
     return sensitive && text ? [text.label, ...text.forms] : [];
   });
   const sought = [
-    ...new Set([...builtIn, ...rules.sensitive].map(text => stemsOf(text, rules))),
+    ...new Set([...builtIn, ...rules.sensitive, ...own].map(text => stemsOf(text, rules))),
   ].filter(stems => stems.trim() !== '');
   return text => {
     const stems = stemsOf(text, rules);
