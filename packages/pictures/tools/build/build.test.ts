@@ -2,6 +2,7 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync } from 'node:f
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
+import { categories, words } from '@vireo/vocabulary';
 import sharp from 'sharp';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { unpack } from '../../src/unpack';
@@ -30,6 +31,13 @@ describe('the inline build', () => {
       expect(markup).not.toMatch(/ (id|href|class)=|url\(|currentColor|context-fill/);
     }
     expect(inlinePicture('constructor')).toBeUndefined();
+  });
+
+  it('has a picture for every word and category that wants one', () => {
+    const inlinePicture = unpack(pack(compileOrThrow(readSources())));
+    const wanted = [...Object.values(words), ...categories].flatMap(item => item.pictureId ?? []);
+    expect(wanted.length).toBeGreaterThan(1000);
+    expect(wanted.filter(id => !inlinePicture(id))).toEqual([]);
   });
 
   it('stays within 400 kB gzipped', () => {
