@@ -1,6 +1,7 @@
 import { catalogOf } from './catalog';
 import { defineService, LATE, within, type Host } from './host';
 import { purgeLegacyPictures } from './legacy';
+import { messageOf, talkOf } from './message';
 import { noticesOf } from './notices';
 import { phrasebookOf } from './phrasebook';
 import { pinOf } from './pin';
@@ -36,11 +37,29 @@ export const startupOf = defineService(async (host): Promise<RouteName> => {
   return isNew ? 'FirstRun' : 'Board';
 });
 
+/** The record stays out of the web app's first chunk, and hears of what is said while it loads. */
+async function startUsageRecord(host: Host): Promise<void> {
+  const message = messageOf(host).state;
+  const loading = import('./usage').then(
+    ({ usageOf }) => usageOf(host),
+    () => null
+  );
+  talkOf(host).onTalk(async event => {
+    const { draft } = message.getState();
+    (await loading)?.count(event, draft);
+  });
+  // In a later task, as talk events are, so that an edit is drawn first.
+  message.subscribe((now, before) =>
+    setTimeout(async () => (await loading)?.follow(now, before), 0)
+  );
+  void (await loading)?.prune();
+}
+
 /** The work that can wait until the first screen is up. */
 export async function finishStartup(host: Host): Promise<void> {
   host.keepAwake();
   pinOf(host);
-  await phrasebookOf(host).load();
+  await Promise.all([startUsageRecord(host), phrasebookOf(host).load()]);
   await catalogOf(host).loadAll();
   await suggestionsOf(host).load();
   // Imported late, because its forms must stay out of the web app's first chunk.

@@ -56,6 +56,7 @@ const initialSchema = [
   sql`CREATE TABLE note (
     id TEXT PRIMARY KEY, body TEXT NOT NULL, createdAt INTEGER NOT NULL, updatedAt INTEGER NOT NULL
   )`,
+  sql`CREATE INDEX noteByTime ON note (createdAt, id)`,
   sql`CREATE TABLE usageEvent (
     id INTEGER PRIMARY KEY, tileId TEXT, text TEXT NOT NULL, words INTEGER NOT NULL,
     spokenAt INTEGER NOT NULL

@@ -9,8 +9,6 @@ export interface BoardWords {
   bySpelling: ReadonlyMap<string, Tile>;
   /** Those of the labels that a caregiver wrote. */
   ownLabels: string[];
-  /** What a caregiver wrote on Safety and private tiles, hidden ones included. */
-  ownSensitive: string[];
 }
 
 const isOwn = (tile: Tile): boolean => tile.row.label !== null;
@@ -34,9 +32,5 @@ export function boardWordsOf(catalog: CatalogState): BoardWords {
       ...tiles.flatMap(tile => tile.forms.map(form => [form.toLowerCase(), tile] as const)),
     ]),
     ownLabels: tiles.filter(isOwn).map(tile => tile.label),
-    ownSensitive: Object.values(catalog.tiles)
-      .flat()
-      .filter(tile => tile.sensitive)
-      .flatMap(({ row }) => [row.label, row.spokenText].filter(text => text !== null)),
   };
 }

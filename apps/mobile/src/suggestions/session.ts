@@ -1,14 +1,9 @@
-import {
-  createPredictor,
-  createSensitiveTest,
-  openPack,
-  type LearnedWord,
-  type Vocabulary,
-} from '@vireo/prediction';
+import { createPredictor, openPack, type LearnedWord, type Vocabulary } from '@vireo/prediction';
 import { catalogOf } from '../catalog';
 import type { Host } from '../host';
 import type { TalkEvent } from '../message';
 import { phrasebookOf } from '../phrasebook';
+import { sensitiveTestOf } from '../usage';
 import { boardWordsOf } from './boardWords';
 import { readLearned, writeLearned } from './learnedRows';
 import { createSuggester, type Sources, type Suggester } from './suggester';
@@ -39,7 +34,7 @@ export function openSession(host: Host, vocabulary: Vocabulary): Session {
   function takeTiles(): Omit<Sources, 'phrases'> {
     const board = boardWordsOf(catalogOf(host).state.getState());
     predictor.setTiles(board.ownLabels);
-    return { board, isSensitive: createSensitiveTest({ ...vocabulary, own: board.ownSensitive }) };
+    return { board, isSensitive: sensitiveTestOf(host) };
   }
 
   function takePhrases({ board, isSensitive }: Omit<Sources, 'phrases'>): Sources {
@@ -69,12 +64,12 @@ export function openSession(host: Host, vocabulary: Vocabulary): Session {
       }
     },
     async learn(event) {
-      const { board, phrases, isSensitive } = sources;
+      const { phrases, isSensitive } = sources;
       // Quick replies and Emergency's phrases are not the user's own way of putting things.
       const isLearnable =
         event.type === 'phrase'
           ? phrases.has(event.text.toLowerCase())
-          : !event.words.some(word => board.ownSensitive.includes(word.label));
+          : !event.words.some(word => isSensitive(word.label));
       // Counts that could not be read must not be overwritten.
       if (!isLearnable || isSensitive(event.text) || !(await remembered)) return;
       void writeLearned(host, predictor.learn(event.text, host.clock.now()));
