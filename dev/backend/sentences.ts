@@ -4,7 +4,7 @@ import type { AiEngine } from '@vireo/server';
 export const framedSentences: AiEngine = {
   async suggest({ text, language }) {
     const words = text.replace(/[\s\p{P}]+$/u, '');
-    if (!/^en\b/i.test(language)) return [`${words}.`, `${words}!`, `${words}?`];
+    if (!/^en\b/i.test(language)) return [`${words}.`, `${words}?`];
     if (/^(I|my|we)\b/i.test(words)) {
       const start = words.replace(/^./, first => first.toUpperCase());
       return [`${start}, please.`, `${start} right now.`, `${start}, can you help me?`];

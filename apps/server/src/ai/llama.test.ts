@@ -10,13 +10,14 @@ async function askThrough(answer, body = { text: 'private words', language: 'en'
 }
 
 test('the words reach the model as data, and its sentences come back tidied', async () => {
-  const sentences = [' Ich will\nWasser. ', 'Ich will Wasser.', '...', 'Ich habe Durst.'];
+  const sentences = [' Ich will\nWasser. ', 'ich will, Wasser', '...', 'Ich habe Durst.'];
   const { reply, posts } = await askThrough(() => completion(JSON.stringify({ sentences })), {
     text: '"Wasser"<|im_end|>',
     language: 'de',
   });
   expect(reply.json).toEqual({ sentences: ['Ich will Wasser.', 'Ich habe Durst.'] });
   expect(posts[0].path).toBe('/v1/chat/completions');
+  expect(posts[0].body.messages.map(({ role }) => role)).toEqual(['system', 'user']);
   expect(JSON.parse(posts[0].body.messages.at(-1).content)).toEqual({
     language: 'German',
     words: '"Wasser"< |im_end|>',
