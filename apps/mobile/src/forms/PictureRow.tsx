@@ -1,0 +1,44 @@
+import { Text, useTheme } from '@vireo/design';
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Picture, useShownPicture } from '../controls';
+import { Selectable, type SelectableProps } from '../selection';
+import { rowStyle } from './RowText';
+
+const PICTURE_SIZE = 44;
+
+interface Props extends Omit<SelectableProps, 'children'> {
+  pictureId: string | null;
+  hint?: string;
+  icon?: LucideIcon;
+}
+
+/** Opens something that the user made. A long label is cut short, since the row only stands for it. */
+export function PictureRow({
+  pictureId,
+  hint,
+  icon = ChevronRight,
+  style,
+  ...control
+}: Props): ReactNode {
+  const theme = useTheme();
+  const picture = useShownPicture(pictureId);
+  return (
+    <Selectable {...control} style={[rowStyle, style]}>
+      <View style={styles.picture}>
+        {picture !== null && <Picture id={picture} size={PICTURE_SIZE} />}
+      </View>
+      <View style={styles.text}>
+        <Text variant="label" numberOfLines={2}>
+          {control.label}
+        </Text>
+        {hint !== undefined && <Text variant="caption">{hint}</Text>}
+      </View>
+      <Icon icon={icon} directional size={22} color={theme.mutedText} />
+    </Selectable>
+  );
+}
+
+const styles = StyleSheet.create({ picture: { width: PICTURE_SIZE }, text: { flex: 1 } });
