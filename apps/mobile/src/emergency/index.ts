@@ -1,1 +1,5 @@
-export { EmergencyTiles } from './EmergencyTiles';
+export { EmergencyBoard } from './EmergencyBoard';
+export { EmergencySetup } from './EmergencySetup';
+export { InfoCardForm } from './InfoCardForm';
+export { MessageForm } from './MessageForm';
+export { emergencyMessagesOf, useEmergencyMessages, type EmergencyMessage } from './messages';

@@ -1,0 +1,1 @@
+export { InfoCardForm as default } from '../emergency';
