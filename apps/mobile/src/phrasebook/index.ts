@@ -1,1 +1,3 @@
-export { MAX_PHRASE_LENGTH, phrasebookOf, SAVED_FOLDER, type Phrase } from './phrasebook';
+export { folderIdFor, folderName, foldersOf, SAVED_FOLDER, type Folder } from './folders';
+export { MAX_PHRASE_LENGTH, type Phrase } from './phrase';
+export { phrasebookOf } from './phrasebook';

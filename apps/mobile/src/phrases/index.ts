@@ -1,1 +1,5 @@
-export { PhraseTiles } from './PhraseTiles';
+export { FolderForm } from './FolderForm';
+export { FolderList } from './FolderList';
+export { FolderPage } from './FolderPage';
+export { PhraseBoard } from './PhraseBoard';
+export { PhraseForm } from './PhraseForm';

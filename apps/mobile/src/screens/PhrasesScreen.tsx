@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { Stage } from '../controls';
-import { PhraseTiles } from '../phrases';
+import { PhraseBoard } from '../phrases';
 
 export default function PhrasesScreen(): ReactNode {
   return (
     <Stage>
-      <PhraseTiles />
+      <PhraseBoard />
     </Stage>
   );
 }

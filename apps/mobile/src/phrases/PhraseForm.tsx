@@ -1,0 +1,109 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod/mini';
+import { ChoiceRow, FormPage, Section, TextField, textRule } from '../forms';
+import { useService } from '../host';
+import {
+  folderIdFor,
+  folderName,
+  MAX_PHRASE_LENGTH,
+  phrasebookOf,
+  SAVED_FOLDER,
+} from '../phrasebook';
+import { PictureField } from '../picture-choice';
+import { folderNameRule } from './rules';
+import { useFolders } from './useFolders';
+
+interface Props {
+  /** Absent for a new phrase. */
+  phraseId?: string;
+  folderId?: string;
+}
+
+const AS_EDIT = { shouldDirty: true };
+
+export function PhraseForm({ phraseId, folderId = SAVED_FOLDER }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { state, add, edit, remove } = useService(phrasebookOf);
+  const folders = useFolders() ?? [];
+  const [stored] = useState(() => state.getState().phrases?.find(({ id }) => id === phraseId));
+  /** Null while a new folder is being named. */
+  const [chosenId, setChosenId] = useState(
+    folders.some(({ id }) => id === folderId) ? folderId : null
+  );
+
+  const rules = z.object({
+    text: textRule(t, { max: MAX_PHRASE_LENGTH }),
+    pictureId: z.nullable(z.string()),
+    folderName: folderNameRule(t),
+    onWatch: z.boolean(),
+  });
+  const form = useForm({
+    resolver: zodResolver(rules),
+    defaultValues: {
+      text: stored?.text ?? '',
+      pictureId: stored?.pictureId ?? null,
+      folderName: folderName(folderId, t),
+      onWatch: stored?.onWatch ?? false,
+    },
+  });
+  const { control, setValue, watch } = form;
+
+  function choose(id: string | null, name: string): void {
+    if (id === chosenId) return;
+    setChosenId(id);
+    setValue('folderName', name, AS_EDIT);
+  }
+
+  function save({ folderName: name, ...values }: z.infer<typeof rules>): Promise<boolean> {
+    const fields = { ...values, folder: chosenId ?? folderIdFor(name, folders) };
+    return stored ? edit(stored.id, fields) : add(fields);
+  }
+
+  return (
+    <FormPage
+      title={t(stored ? 'phrases.edit' : 'phrases.add')}
+      form={form}
+      onSave={save}
+      deletion={
+        stored && {
+          question: t('phrases.deleteQuestion'),
+          body: stored.text,
+          onDelete: () => remove([stored.id]),
+        }
+      }
+    >
+      <TextField control={control} name="text" label={t('phrases.text')} multiline />
+      <PictureField
+        value={watch('pictureId')}
+        searchHint={watch('text')}
+        onChange={id => setValue('pictureId', id, AS_EDIT)}
+      />
+      <Section title={t('phrases.folder')} choiceOf={t('phrases.folder')}>
+        {folders.map(({ id, name }) => (
+          <ChoiceRow
+            key={id}
+            label={name}
+            chosen={id === chosenId}
+            onSelect={() => choose(id, name)}
+          />
+        ))}
+        <ChoiceRow
+          label={t('phrases.newFolder')}
+          chosen={chosenId === null}
+          onSelect={() => choose(null, '')}
+        />
+      </Section>
+      {chosenId === null && (
+        <TextField
+          control={control}
+          name="folderName"
+          label={t('phrases.folderName')}
+          autoFocus={watch('folderName') === ''}
+        />
+      )}
+    </FormPage>
+  );
+}
