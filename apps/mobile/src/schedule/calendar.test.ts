@@ -1,0 +1,12 @@
+import { DateTime } from 'luxon';
+import { expect, it } from 'vitest';
+import { weeksOfMonth } from './calendar';
+
+it.each([
+  ['en-US', '2027-01-31', '2026-12-27', '2027-02-06'],
+  ['de', '2027-01-31', '2026-12-28', '2027-01-31'],
+  ['de', '2027-02-10', '2027-02-01', '2027-02-28'],
+])('in %s, the month of %s runs from %s to %s', (locale, date, first, last) => {
+  const days = weeksOfMonth(DateTime.fromISO(date, { locale })).flat();
+  expect([days[0]?.toISODate(), days.at(-1)?.toISODate()]).toEqual([first, last]);
+});

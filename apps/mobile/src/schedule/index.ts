@@ -1,0 +1,4 @@
+export { ScheduleForm } from './ScheduleForm';
+export { ScheduleList } from './ScheduleList';
+export { Today } from './Today';
+export { WithPlan } from './WithPlan';
