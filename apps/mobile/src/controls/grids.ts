@@ -13,7 +13,11 @@ export function tileMeasures(area: Size, grid: Grid, spacing: number): { tile: S
   const gap = Math.round((spacing * cell) / ROOMY_CELL);
   return {
     gap,
-    tile: { width: share(area.width, grid.cols, gap), height: share(area.height, grid.rows, gap) },
+    tile: {
+      width: share(area.width, grid.cols, gap),
+      // The list rounds each row's height, so fractions would add up and clip the last row.
+      height: Math.floor(share(area.height, grid.rows, gap)),
+    },
   };
 }
 

@@ -14,6 +14,7 @@ export { PageTurner, pageTurnerWidth } from './PageTurner';
 export { litStyle, painted } from './paint';
 export { Picture, USER_PICTURE_PREFIX, useShownPicture } from './Picture';
 export { PictureTile } from './PictureTile';
+export { sentenceBox, SentenceTile } from './SentenceTile';
 export { Row, Stage } from './Stage';
 export { TileGrid } from './TileGrid';
 export { TilePages } from './TilePages';

@@ -1,5 +1,7 @@
 export { Callout } from './Callout';
+export { FormPage } from './FormPage';
 export { Page } from './Page';
+export { PictureRow } from './PictureRow';
 export { ChoiceRow, LinkRow, SwitchRow } from './rows';
 export { Section } from './Section';
 export { StepperRow } from './StepperRow';

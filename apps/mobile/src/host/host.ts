@@ -26,6 +26,8 @@ export interface Host {
   ownerCheck: OwnerCheck;
   /** The user's languages, best first, as BCP 47 tags. */
   languageTags: readonly string[];
+  /** The system's choice of a 12- or 24-hour clock, where it can be read. */
+  hourCycle?: 'h12' | 'h23';
   /** The system's text size, on a host that does not report it through `fontScale`. */
   textScale?: number;
   randomBytes(count: number): Uint8Array;

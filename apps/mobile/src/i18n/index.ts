@@ -1,4 +1,4 @@
 export type { ParseKeys as StringKey } from 'i18next';
 export { languageByCode, languages, type Language } from './languages';
 export { createTranslator } from './translator';
-export { sameTextKey, searchKey, tidy } from './text';
+export { plainDigits, sameTextKey, searchKey, tidy } from './text';

@@ -1,4 +1,7 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Settings from 'lucide-react-native/icons/settings';
+import Siren from 'lucide-react-native/icons/siren';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Callout, LinkRow, Page, Section } from '../forms';
@@ -13,6 +16,24 @@ export default function CaregiverScreen({ navigation }: ScreenProps<'Caregiver'>
     <Page title={t('frame.Caregiver')}>
       {!usable && <Callout warning>{t('storage.unusable')}</Callout>}
       <Section>
+        <LinkRow
+          icon={MessageSquareText}
+          label={t('phrases.editorTitle')}
+          hint={t('phrases.editorHint')}
+          onSelect={() => navigation.navigate('PhraseFolders')}
+        />
+        <LinkRow
+          icon={CalendarCheck}
+          label={t('schedule.editorTitle')}
+          hint={t('schedule.editorHint')}
+          onSelect={() => navigation.navigate('ScheduleList')}
+        />
+        <LinkRow
+          icon={Siren}
+          label={t('emergency.editorTitle')}
+          hint={t('emergency.editorHint')}
+          onSelect={() => navigation.navigate('EmergencySetup')}
+        />
         <LinkRow
           icon={Settings}
           label={t('settings.title')}

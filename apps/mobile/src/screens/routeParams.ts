@@ -5,9 +5,19 @@ export type RouteParams = {
   Elsewhere: undefined;
   Board: undefined;
   Phrases: undefined;
+  Schedule: undefined;
   Emergency: undefined;
 
   Caregiver: undefined;
+  PhraseFolders: undefined;
+  PhraseFolder: { folderId: string };
+  PhraseFolderEdit: { folderId: string };
+  PhraseEdit: { folderId?: string; phraseId?: string };
+  ScheduleList: undefined;
+  ScheduleEdit: { scheduleId?: string };
+  EmergencySetup: undefined;
+  EmergencyCard: undefined;
+  EmergencyMessage: { messageId?: string };
   Settings: undefined;
   Language: undefined;
   Voice: undefined;

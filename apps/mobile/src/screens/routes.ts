@@ -13,12 +13,22 @@ export const openRoutes: Routes = {
   Elsewhere: ElsewhereScreen,
   Board: BoardScreen,
   Phrases: lazyScreen(() => import('./PhrasesScreen')),
+  Schedule: lazyScreen(() => import('./ScheduleScreen')),
   Emergency: EmergencyScreen,
 };
 
 /** Behind the PIN. */
 export const caregiverRoutes: Routes = {
   Caregiver: lazyScreen(() => import('./CaregiverScreen')),
+  PhraseFolders: lazyScreen(() => import('./PhraseFoldersScreen')),
+  PhraseFolder: lazyScreen(() => import('./PhraseFolderScreen')),
+  PhraseFolderEdit: lazyScreen(() => import('./PhraseFolderEditScreen')),
+  PhraseEdit: lazyScreen(() => import('./PhraseEditScreen')),
+  ScheduleList: lazyScreen(() => import('./ScheduleListScreen')),
+  ScheduleEdit: lazyScreen(() => import('./ScheduleEditScreen')),
+  EmergencySetup: lazyScreen(() => import('./EmergencySetupScreen')),
+  EmergencyCard: lazyScreen(() => import('./EmergencyCardScreen')),
+  EmergencyMessage: lazyScreen(() => import('./EmergencyMessageScreen')),
   Settings: lazyScreen(() => import('./SettingsScreen')),
   Language: lazyScreen(() => import('./LanguageScreen')),
   Voice: lazyScreen(() => import('./VoiceScreen')),

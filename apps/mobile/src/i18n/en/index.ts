@@ -5,5 +5,6 @@ export * from './message';
 export * from './phrases';
 export * from './pictures';
 export * from './pin';
+export * from './schedule';
 export * from './settings';
 export * from './speech';
