@@ -8,7 +8,7 @@ const idsIn = (lexicon, query, has = () => true) =>
 test.each([
   ['  APPLE ', 'apple'],
   ['bana', 'banana'],
-  ['went', 'go'],
+  ['eaten', 'eat'],
   ['ice  créam!', 'ice-cream'],
   ['I want a banana', 'banana'],
   ['back of the body', 'back-body'],

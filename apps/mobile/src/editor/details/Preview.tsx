@@ -1,0 +1,47 @@
+import { space, Text } from '@vireo/design';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { PictureTile, type Size } from '../../controls';
+import { useService } from '../../host';
+import { speechOf } from '../../speech';
+
+const LARGEST: Size = { width: 200, height: 120 };
+
+export interface PreviewProps {
+  label: string;
+  spokenText?: string;
+  pictureId: string | null;
+  colour: string;
+  /** On the board. A large tile is shown smaller. */
+  size?: Size;
+}
+
+export function Preview({
+  label,
+  spokenText = '',
+  size = LARGEST,
+  ...look
+}: PreviewProps): ReactNode {
+  const { t } = useTranslation();
+  const speech = useService(speechOf);
+  const scale = Math.min(1, LARGEST.width / size.width, LARGEST.height / size.height);
+  return (
+    <View style={styles.preview}>
+      <PictureTile
+        {...look}
+        testID="preview"
+        width={size.width * scale}
+        height={size.height * scale}
+        label={label}
+        accessibleName={t('editor.preview', { label })}
+        onSelect={() => speech.say(spokenText.trim() || label, 'word')}
+      />
+      <Text variant="caption" centred>
+        {t('editor.previewAdvice')}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ preview: { alignItems: 'center', gap: space.xs } });

@@ -1,0 +1,82 @@
+import { space, Text, useTextStyle } from '@vireo/design';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { dialogsOf, Loading, useLayout } from '../../controls';
+import { useHost, useServiceState } from '../../host';
+import { noticesOf } from '../../notices';
+import { editorOf } from '../state';
+import { applyEditOf, setTilesHidden, type Place } from '../edits';
+import { useBoards } from '../useBoards';
+import { EditorGrid } from './EditorGrid';
+import { Toolbar } from './Toolbar';
+import { editorView, type EditorView } from './view';
+
+interface Props {
+  onEditTile(place: Place): void;
+  onEditCategory(id: string): void;
+  onCategories(): void;
+  onRestore(): void;
+}
+
+/** The board's own grid, on which a tap edits, moves or hides a tile. */
+export function VocabularyEditor({
+  onEditTile,
+  onEditCategory,
+  onCategories,
+  onRestore,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const host = useHost();
+  const { device } = useLayout();
+  const { lineHeight = 0 } = useTextStyle('caption');
+  const boards = useBoards();
+  const { categoryId, page, tool, carried } = useServiceState(editorOf, state => state);
+  const { takeTool } = editorOf(host);
+
+  // Whoever comes next must not move or hide a word with their first tap.
+  useEffect(() => () => takeTool('edit'), [takeTool]);
+
+  async function offerMore({ category, cells }: EditorView): Promise<void> {
+    const tiles = cells.flatMap(({ tile, place }) => (tile && place ? tile : []));
+    const actions = [
+      ...(tiles.some(({ hidden }) => !hidden) ? (['hidePage'] as const) : []),
+      ...(tiles.some(({ row }) => row.hidden) ? (['showPage'] as const) : []),
+      ...(['editCategory', 'restore'] as const),
+    ];
+    const action = await dialogsOf(host).ask({
+      title: category.name,
+      choices: actions.map(id => ({ id, label: t(`editor.${id}`) })),
+    });
+    if (action === null) return;
+    if (action === 'editCategory') return onEditCategory(category.id);
+    if (action === 'restore') return onRestore();
+
+    const ids = tiles.map(({ id }) => id);
+    const isStored = await applyEditOf(host)(setTilesHidden(ids, action === 'hidePage'));
+    if (!isStored || action === 'showPage') return;
+    takeTool('hide');
+    noticesOf(host).show('editor.pageHidden');
+  }
+
+  const view = boards && editorView(boards, categoryId, page);
+  if (!view) return <Loading />;
+  // Room for the longest advice, so that the grid holds still when a tile is picked up.
+  const minHeight = lineHeight * (device === 'phone' ? 2 : 1);
+  return (
+    <View style={styles.editor}>
+      <Toolbar view={view} onCategories={onCategories} onMore={() => void offerMore(view)} />
+      <View style={[styles.advice, { minHeight }]}>
+        <Text variant="caption" centred aria-live="polite">
+          {carried ? t('editor.placeAdvice', { label: carried.label }) : t(`editor.${tool}Advice`)}
+        </Text>
+      </View>
+      <EditorGrid view={view} onEdit={onEditTile} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  editor: { flexGrow: 1, gap: space.xs, marginBottom: -space.lg },
+  advice: { justifyContent: 'center' },
+});
