@@ -1,40 +1,57 @@
 import { radius } from '@vireo/design';
 import { Image } from 'expo-image';
-import { use, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import * as z from 'zod/mini';
-import { defineService, useService, type DrawingProps } from '../host';
+import { createStore } from 'zustand';
+import { defineService, useService, useServiceState, type DrawingProps } from '../host';
 import { sql, storageOf } from '../storage';
 
 const pathRow = z.object({ localPath: z.string() });
 
-/** Finds a stored picture's address once. Null means that its file is gone. */
+/** The address of each stored picture. One that was not found is sought again when next shown. */
 const pictureUrisOf = defineService(host => {
-  const uris = new Map<string, Promise<string | null>>();
-  async function locate(id: string): Promise<string | null> {
+  const state = createStore<Record<string, string>>(() => ({}));
+  const sought = new Set<string>();
+
+  async function uriOf(id: string): Promise<string | null> {
     const [row] = await storageOf(host).read(
       pathRow,
       sql`SELECT localPath FROM picture WHERE id = ${id}`
     );
     return row ? host.files.uri(row.localPath) : null;
   }
-  return (id: string): Promise<string | null> => {
-    const uri = uris.get(id) ?? locate(id).catch(() => null);
-    uris.set(id, uri);
-    return uri;
-  };
+
+  async function locate(id: string): Promise<void> {
+    if (sought.has(id)) return;
+    sought.add(id);
+    const uri = await uriOf(id).catch(() => null);
+    if (uri) state.setState({ [id]: uri });
+    else sought.delete(id);
+  }
+
+  return { state, locate };
 });
 
 export default function UserPicture({ id, size }: DrawingProps): ReactNode {
-  const uri = use(useService(pictureUrisOf)(id));
+  const { locate } = useService(pictureUrisOf);
+  const uri = useServiceState(pictureUrisOf, uris => uris[id]);
+  // Not Suspense, which holds back what it reveals for up to 300 ms.
+  useEffect(() => void locate(id), [locate, id]);
   if (!uri) return null;
   return (
-    <Image
-      source={{ uri }}
-      recyclingKey={id}
-      alt=""
-      contentFit="contain"
-      cachePolicy="memory"
-      style={{ width: size, height: size, borderRadius: radius.sm }}
-    />
+    <View style={styles.untouchable}>
+      <Image
+        source={{ uri }}
+        recyclingKey={id}
+        alt=""
+        contentFit="contain"
+        cachePolicy="memory"
+        style={{ width: size, height: size, borderRadius: radius.sm }}
+      />
+    </View>
   );
 }
+
+// A browser would drag the image, or offer to save it, under a hand that is holding to select.
+const styles = StyleSheet.create({ untouchable: { pointerEvents: 'none' } });
