@@ -1,6 +1,6 @@
 import { english } from '@vireo/vocabulary';
 import * as z from 'zod/mini';
-import { NO_PICTURE } from '../catalog';
+import { catalogOf, NO_PICTURE } from '../catalog';
 import type { Host, Statement } from '../host';
 import { sameTextKey } from '../i18n';
 import { bundledPictures, PICTURE_HOLDERS } from '../picture-choice';
@@ -46,8 +46,12 @@ export async function replaceLegacyPictures(host: Host): Promise<boolean> {
   }
 
   const updates = await Promise.all(Object.entries(PICTURE_HOLDERS).map(remap));
-  return storage.write([
+  const isStored = await storage.write([
     ...updates.flat(),
     { text: `DELETE FROM picture WHERE id IN (${LEGACY_IDS})`, params: [] },
   ]);
+  // On a slow device the Board does not wait for this, and may have read the old rows.
+  const catalog = catalogOf(host);
+  await catalog.refresh(Object.keys(catalog.state.getState().tiles));
+  return isStored;
 }
