@@ -8,12 +8,12 @@ import { tileMeasures, type Size } from '../../controls';
 import { Callout, Section, SwitchRow, TextField, textRule, useConfirmDelete } from '../../forms';
 import { useHost } from '../../host';
 import { useSetting } from '../../settings';
-import { newId } from '../../storage';
 import {
   currentBoards,
   deleteTile,
   findCategory,
   isEditedWord,
+  newTileId,
   resetTile,
   saveTile,
   tileAt,
@@ -41,7 +41,7 @@ export function TileForm({ place, boardArea, onBack }: Props): ReactNode {
   const confirmDelete = useConfirmDelete();
   const [boards] = useState(() => currentBoards(host));
   const tile = tileAt(boards, place);
-  const [id] = useState(() => tile?.id ?? newId());
+  const [id] = useState(() => tile?.id ?? newTileId(place));
   const category = findCategory(boards, place.categoryId);
   const opened = tile && findCategory(boards, tile.opensCategoryId);
 

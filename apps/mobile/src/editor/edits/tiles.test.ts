@@ -9,6 +9,7 @@ import {
   allTiles,
   deleteTile,
   moveTile,
+  newTileId,
   resetTile,
   restorables,
   restore,
@@ -144,6 +145,15 @@ test('hidden words are revealed one by one, and showing them all shows no mature
   expect(shown()).not.toContain(mature.id);
   await apply(toggleTile(mature.id));
   expect(shown()).toContain(mature.id);
+});
+
+test('a word made in Safety stays private wherever it is moved', async () => {
+  const { apply, tile } = await startEditing();
+  const inSafety = { categoryId: 'safety', slot: 200 };
+  const id = newTileId(inSafety);
+  await apply(saveTile(id, inSafety, word('he shouts')));
+  await apply(moveTile(id, { categoryId: 'people', slot: 200 }));
+  expect(tile(id)).toMatchObject({ categoryId: 'people', sensitive: true });
 });
 
 test('a swap that cannot be stored moves neither tile, and says so', async () => {

@@ -9,6 +9,7 @@ import {
   type Viewpoint,
 } from '../../catalog';
 import { tidy } from '../../i18n';
+import { newId } from '../../storage';
 import {
   allTiles,
   endOf,
@@ -29,6 +30,9 @@ export interface Place {
 export type TileValues = Pick<Tile, 'label' | 'spokenText' | 'pictureId' | 'colour' | 'hidden'>;
 
 const UNEDITED = { label: null, spokenText: null, pictureId: null, colour: null };
+
+/** Like a built-in tile's, the id names its first category: a Safety word stays private if moved. */
+export const newTileId = ({ categoryId }: Place): string => `${categoryId}/${newId()}`;
 
 export const tileAt = ({ tiles }: CatalogState, { categoryId, slot }: Place): Tile | undefined =>
   tiles[categoryId]?.find(tile => tile.slot === slot);
