@@ -2,6 +2,13 @@ export { builtInCategoryRows, builtInTileRows } from './builtIns';
 export { catalogOf, type CatalogState } from './catalog';
 export { coreRank } from './coreSlots';
 export { cellsOf, pageCountOf, pageOf, pagingOf, type Paging } from './pages';
-export { colourOfWord, resolveTile, type Category, type Tile } from './resolve';
+export {
+  colourOfWord,
+  resolveCategory,
+  resolveTile,
+  type Category,
+  type Tile,
+  type Viewpoint,
+} from './resolve';
 export { NO_PICTURE, type CategoryRow, type TileRow } from './rows';
 export { shown, tabCategories, visibleWords } from './visible';

@@ -92,7 +92,8 @@ export function resolveTile(row: TileRow, { lexicon, grid, showMatureWords }: Vi
     pictureId: pictureOf(row.pictureId, word?.pictureId),
     colour: row.colour ?? colourOfWord(row.wordId),
     hidden: row.hidden ?? (word?.mature === true && !showMatureWords),
-    sensitive: word?.sensitive === true || row.categoryId === 'safety',
+    sensitive:
+      word?.sensitive === true || row.categoryId === 'safety' || row.id.startsWith('safety/'),
     opensCategoryId: row.opensCategoryId,
     row,
   };

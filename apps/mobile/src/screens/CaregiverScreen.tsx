@@ -1,5 +1,6 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Settings from 'lucide-react-native/icons/settings';
 import Siren from 'lucide-react-native/icons/siren';
 import type { ReactNode } from 'react';
@@ -16,6 +17,12 @@ export default function CaregiverScreen({ navigation }: ScreenProps<'Caregiver'>
     <Page title={t('frame.Caregiver')}>
       {!usable && <Callout warning>{t('storage.unusable')}</Callout>}
       <Section>
+        <LinkRow
+          icon={LayoutGrid}
+          label={t('editor.title')}
+          hint={t('editor.hint')}
+          onSelect={() => navigation.navigate('Vocabulary')}
+        />
         <LinkRow
           icon={MessageSquareText}
           label={t('phrases.editorTitle')}

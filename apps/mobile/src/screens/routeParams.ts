@@ -18,6 +18,11 @@ export type RouteParams = {
   EmergencySetup: undefined;
   EmergencyCard: undefined;
   EmergencyMessage: { messageId?: string };
+  Vocabulary: undefined;
+  VocabularyRestore: undefined;
+  Tile: { categoryId: string; slot: number };
+  CategoryList: undefined;
+  Category: { id?: string };
   Settings: undefined;
   Language: undefined;
   Voice: undefined;

@@ -1,5 +1,6 @@
 export * from './board';
 export * from './common';
+export * from './editor';
 export * from './emergency';
 export * from './message';
 export * from './phrases';
