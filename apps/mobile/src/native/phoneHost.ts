@@ -1,0 +1,70 @@
+import NetInfo from '@react-native-community/netinfo';
+import { bitmaps } from '@vireo/pictures/bitmaps';
+import { Asset } from 'expo-asset';
+import * as Clipboard from 'expo-clipboard';
+import { getRandomValues } from 'expo-crypto';
+import { File } from 'expo-file-system';
+import { Image } from 'expo-image';
+import * as Manipulator from 'expo-image-manipulator';
+import { activateKeepAwakeAsync } from 'expo-keep-awake';
+import * as LocalAuthentication from 'expo-local-authentication';
+import { getLocales } from 'expo-localization';
+import { AppState, Platform, Share } from 'react-native';
+import { AudioContext } from 'react-native-audio-api';
+import * as fs from 'react-native-fs';
+import Haptics from 'react-native-haptic-feedback';
+import * as picker from 'react-native-image-picker';
+import * as Keychain from 'react-native-keychain';
+import { Images } from 'react-native-nitro-image';
+import { open } from 'react-native-nitro-sqlite';
+import Tts from 'react-native-tts';
+import { VisionCamera } from 'react-native-vision-camera';
+import { VolumeManager } from 'react-native-volume-manager';
+import { systemClock, type Host } from '../host';
+import { createAudioPlayer } from './audioPlayer';
+import { openDatabase } from './database';
+import { createDrawings } from './drawings';
+import { createFiles } from './files';
+import { createNetwork } from './network';
+import { createOwnerCheck } from './ownerCheck';
+import { packAssets } from './packAssets';
+import { createPacks } from './packs';
+import { createPhotos } from './photos';
+import { createSharing } from './sharing';
+import { createTokenStore } from './tokenStore';
+import { createVoices } from './voices';
+import { createVolume } from './volume';
+
+// The bundler writes the value in, from the build's environment.
+declare const process: { env: { EXPO_PUBLIC_SERVER_URL?: string } };
+
+export function createPhoneHost(): Host {
+  const system = Platform.OS === 'ios' ? 'ios' : 'android';
+  return {
+    openDatabase: () => openDatabase(open, fs),
+    files: createFiles(fs),
+    packs: createPacks({ Asset, File }, packAssets),
+    voices: createVoices(Tts, AppState, system),
+    audio: createAudioPlayer(() => new AudioContext()),
+    volume: createVolume(VolumeManager, system),
+    drawings: createDrawings(Image, bitmaps),
+    photos: createPhotos({
+      picker,
+      camera: VisionCamera,
+      manipulator: Manipulator,
+      images: Images,
+      fs,
+    }),
+    clock: systemClock,
+    sharing: createSharing(Clipboard, Share),
+    ownerCheck: createOwnerCheck(LocalAuthentication),
+    languageTags: getLocales().map(locale => locale.languageTag),
+    randomBytes: count => getRandomValues(new Uint8Array(count)),
+    hapticTap: () => Haptics.trigger('impactLight'),
+    // A refusal only means that the screen sleeps as usual.
+    keepAwake: () => void Promise.allSettled([activateKeepAwakeAsync()]),
+    serverUrl: process.env.EXPO_PUBLIC_SERVER_URL || undefined,
+    network: createNetwork(NetInfo),
+    tokenStore: createTokenStore(Keychain),
+  };
+}

@@ -1,0 +1,68 @@
+import type * as Manipulator from 'expo-image-manipulator';
+import type * as Picker from 'react-native-image-picker';
+import type { Images } from 'react-native-nitro-image';
+import type { PhotoResult, Photos, PhotoSource } from '../host';
+import type { FileSystem } from './folder';
+
+interface Libraries {
+  picker: Pick<typeof Picker, 'launchCamera' | 'launchImageLibrary'>;
+  camera: { requestCameraPermission(): Promise<boolean> };
+  manipulator: Pick<typeof Manipulator, 'ImageManipulator' | 'SaveFormat'>;
+  images: typeof Images;
+  fs: FileSystem;
+}
+
+const JPEG_QUALITY = 85;
+const PAPER = { r: 1, g: 1, b: 1, a: 1 };
+
+const pathOf = (uri: string): string => decodeURI(uri.replace('file://', ''));
+
+export function createPhotos({ picker, camera, manipulator, images, fs }: Libraries): Photos {
+  /** Drawing the pixels afresh turns them upright, and leaves the location behind. */
+  async function shrink(uri: string, maxSide: number): Promise<string> {
+    const context = manipulator.ImageManipulator.manipulate(uri);
+    const whole = await context.renderAsync();
+    if (Math.max(whole.width, whole.height) > maxSide)
+      context.resize(whole.width > whole.height ? { width: maxSide } : { height: maxSide });
+    const small = await context.renderAsync();
+    const saved = await small.saveAsync({ format: manipulator.SaveFormat.PNG });
+    [context, whole, small].forEach(pixels => pixels.release());
+    return saved.uri;
+  }
+
+  /** On Android a JPEG turns what was clear to black, which would swallow a drawing's outlines. */
+  async function onWhite(uri: string): Promise<Uint8Array<ArrayBuffer>> {
+    const image = await images.loadFromFileAsync(pathOf(uri));
+    const paper = await images.createBlankImageAsync(image.width, image.height, true, PAPER);
+    const flat = await paper.renderIntoAsync(image, 0, 0, image.width, image.height);
+    return new Uint8Array((await flat.toEncodedImageDataAsync('jpg', JPEG_QUALITY)).buffer);
+  }
+
+  async function pick(source: PhotoSource, maxSide: number, made: string[]): Promise<PhotoResult> {
+    // The picker does not report a refused camera as such. The library needs no permission.
+    if (source === 'camera' && !(await camera.requestCameraPermission()))
+      return { outcome: 'denied' };
+    const launch = source === 'camera' ? picker.launchCamera : picker.launchImageLibrary;
+    const { didCancel, errorCode, assets } = await launch({ mediaType: 'photo' });
+    if (didCancel) return { outcome: 'cancelled' };
+    const copy = assets?.[0]?.uri;
+    if (!copy) return { outcome: errorCode === 'permission' ? 'denied' : 'unreadable' };
+    made.push(copy);
+    const small = await shrink(copy, maxSide);
+    made.push(small);
+    return { outcome: 'picked', jpeg: await onWhite(small) };
+  }
+
+  return {
+    async pick(source, maxSide) {
+      const temporary: string[] = [];
+      try {
+        return await pick(source, maxSide, temporary);
+      } catch {
+        return { outcome: 'unreadable' };
+      } finally {
+        await Promise.allSettled(temporary.map(async uri => fs.unlink(pathOf(uri))));
+      }
+    },
+  };
+}
