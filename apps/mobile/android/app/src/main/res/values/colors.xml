@@ -1,0 +1,3 @@
+<resources>
+  <color name="brand">#047857</color>
+</resources>
