@@ -1,0 +1,4 @@
+import 'intl-pluralrules';
+import { launch } from './src/native';
+
+launch(host => host);

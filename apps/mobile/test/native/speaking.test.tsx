@@ -1,0 +1,65 @@
+import 'intl-pluralrules';
+import { expect, jest, test } from '@jest/globals';
+import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import { AppState, Platform } from 'react-native';
+import { App } from '../../src/App';
+import { openDatabase } from '../../src/native/database';
+import { createFiles } from '../../src/native/files';
+import { fakeFs } from '../../src/native/test/fakeFs';
+import { fakeNitroSqlite } from '../../src/native/test/fakeNitroSqlite';
+import { fakeTts, USUAL_VOICE } from '../../src/native/test/fakeTts';
+import { createVoices } from '../../src/native/voices';
+import { fakeHost } from '../fakeHost';
+import { touch } from './touch';
+
+jest.useFakeTimers();
+
+/** A suggestion may offer the same word as a tile. */
+const button = async (name: string) =>
+  (await screen.findAllByRole('button', { name })).find(({ props }) => props.testID !== 'chip');
+
+function newPhone() {
+  const engine = fakeTts(Platform.OS);
+  const fs = fakeFs().library;
+  const sqlite = fakeNitroSqlite(globalThis.newSqlite()).library;
+
+  async function launch() {
+    const host = {
+      ...fakeHost(),
+      openDatabase: () => openDatabase(sqlite, fs),
+      files: createFiles(fs),
+      voices: createVoices(engine.library, AppState, Platform.OS),
+    };
+    render(<App host={host} />);
+    const insets = { top: 47, bottom: 34, left: 0, right: 0 };
+    await act(async () => fireEvent(screen.root, 'insetsChange', { nativeEvent: { insets } }));
+  }
+
+  async function tap(name: string) {
+    await touch(await button(name));
+    await act(async () => {
+      engine.play();
+      await jest.advanceTimersByTimeAsync(500);
+    });
+  }
+  return { engine, launch, tap };
+}
+
+test('after first run, tapping "I want water" speaks it, and it survives a restart', async () => {
+  const complaints = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')];
+  const { engine, launch, tap } = newPhone();
+  await launch();
+  for (let step = 0; step < 4; step++) await userEvent.press(await screen.findByTestId('next'));
+
+  for (const name of ['I', 'want', 'Food', 'water', 'Speak']) await tap(name);
+  const voice = { voice: USUAL_VOICE[Platform.OS], rate: Platform.OS === 'ios' ? 0.5 : 1 };
+  expect(engine.spoken).toEqual(
+    ['i', 'want', 'water', 'I want water'].map(text => ({ text, audible: true, ...voice }))
+  );
+
+  screen.unmount();
+  await launch();
+  await tap('Speak');
+  expect(engine.spoken.slice(4)).toMatchObject([{ text: 'I want water' }]);
+  expect(complaints.flatMap(spy => spy.mock.calls)).toEqual([]);
+});
