@@ -1,12 +1,14 @@
 import { radius, useTheme } from '@vireo/design';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Face, painted, Picture, useShownPicture, type Size } from '../controls';
 import { Selectable } from '../selection';
 
 interface Props extends Size {
-  label: string;
-  pictureId: string | null;
+  /** Undefined in a place that has no suggestion just now. */
+  label: string | undefined;
+  pictureId: string | null | undefined;
   /** A dashed pill, which the Board uses so that a suggestion is not taken for a tile that stays. */
   pill?: boolean;
   onSelect(): void;
@@ -14,24 +16,26 @@ interface Props extends Size {
 
 /** A suggested word, with its picture where it has one. */
 export function Chip({ label, pictureId, pill, onSelect, width, height }: Props): ReactNode {
+  const { t } = useTranslation();
   const paint = useTheme().tones[pill ? 'plain' : 'current'];
   const picture = useShownPicture(pictureId);
   const inset = pill ? height / 12 : 0;
   return (
     <Selectable
-      testID="chip"
-      label={label}
+      testID={label && 'chip'}
+      label={label ?? t('keyboard.noSuggestion')}
       onSelect={onSelect}
       style={[
         painted(paint),
         { width, height, paddingHorizontal: inset },
         pill ? styles.pill : { borderRadius: height > 56 ? radius.lg : radius.md },
+        !label && styles.empty,
       ]}
     >
       <Face
         width={width - 2 * inset}
         height={height}
-        label={label}
+        label={label ?? ''}
         color={paint.ink}
         fontSize={Math.max(16, Math.min(height * 0.35, width / 6.5))}
         art={picture ? size => <Picture id={picture} size={size} /> : undefined}
@@ -42,4 +46,7 @@ export function Chip({ label, pictureId, pill, onSelect, width, height }: Props)
   );
 }
 
-const styles = StyleSheet.create({ pill: { borderStyle: 'dashed', borderRadius: radius.pill } });
+const styles = StyleSheet.create({
+  pill: { borderStyle: 'dashed', borderRadius: radius.pill },
+  empty: { opacity: 0.3 },
+});

@@ -1,0 +1,109 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import KeyboardIcon from 'lucide-react-native/icons/keyboard';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { directed, useLayout, type Size } from '../controls';
+import { useService, useServiceState } from '../host';
+import { useLanguage } from '../settings';
+import { CharacterKey, Key, keyGap, ShiftKey } from './Key';
+import { keyboardFor, SHIFT, type Rows } from './languages';
+import { keyboardSettingsOf } from './settings';
+import { typingOf } from './typing';
+
+function SpaceRow({ page, width, height }: Size & { page: number | null }): ReactNode {
+  const { t } = useTranslation();
+  const { press, moveCaret, showPage } = useService(typingOf);
+  const { update } = useService(keyboardSettingsOf);
+  const { code, direction } = useLanguage();
+  const { pages, endMarks } = keyboardFor(code);
+  const nextPage = page === null ? 0 : (page + 1) % pages.length;
+  const pageLabel = pages[nextPage]?.label ?? '';
+  // As near 44 pt as leaves the space bar the widest key.
+  const key = { width: Math.max(width / 10, Math.min(46, width / 7.2)), height };
+
+  const pageKey = (
+    <Key
+      {...key}
+      label={pageLabel}
+      accessibleName={t('keyboard.otherKeys', { keys: pageLabel })}
+      onSelect={() => showPage(nextPage)}
+    />
+  );
+  return (
+    <View style={styles.row}>
+      {page === null ? (
+        pageKey
+      ) : (
+        <Key {...key} label={t('keyboard.letters')} onSelect={() => showPage(null)} />
+      )}
+      {page === null ? (
+        <Key
+          {...key}
+          icon={KeyboardIcon}
+          label={t('keyboard.systemKeys')}
+          onSelect={() => void update({ usesSystemKeys: true })}
+        />
+      ) : (
+        pageKey
+      )}
+      <Key
+        {...key}
+        icon={ChevronLeft}
+        label={t('keyboard.left')}
+        onSelect={() => moveCaret(direction === 'rtl')}
+      />
+      <Key
+        width={width - 6 * key.width}
+        height={height}
+        label={t('keyboard.space')}
+        onSelect={() => press(' ')}
+      />
+      <Key
+        {...key}
+        icon={ChevronRight}
+        label={t('keyboard.right')}
+        onSelect={() => moveCaret(direction === 'ltr')}
+      />
+      {endMarks.map(mark => (
+        <CharacterKey key={mark} {...key} character={mark} />
+      ))}
+    </View>
+  );
+}
+
+interface Props extends Size {
+  letters: Rows;
+}
+
+/** Vireo's own keys. They know nothing of the message, so typing does not draw them again. */
+export const Keys = memo(function Keys({ letters, ...size }: Props): ReactNode {
+  const gap = keyGap(useLayout());
+  const { pages } = keyboardFor(useLanguage().code);
+  const page = useServiceState(typingOf, state => state.page);
+  const rows = ((page === null ? null : pages[page]?.rows) ?? letters).map(row => row.split(' '));
+  const width = size.width + gap;
+  const height = (size.height + gap) / (rows.length + 1);
+  const key = { width: width / Math.max(...rows.map(row => row.length)), height };
+
+  return (
+    // Every script's rows are written as they are seen, so they are never mirrored.
+    <View {...directed('ltr', { width, margin: -gap / 2 })}>
+      {rows.map((row, line) => (
+        <View key={line} style={styles.row}>
+          {row.map((character, column) =>
+            character === SHIFT ? (
+              <ShiftKey key={column} {...key} />
+            ) : (
+              <CharacterKey key={column} {...key} character={character} />
+            )
+          )}
+        </View>
+      ))}
+      <SpaceRow page={page} width={width} height={height} />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row', justifyContent: 'center' } });

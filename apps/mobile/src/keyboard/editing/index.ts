@@ -1,0 +1,6 @@
+export { capitalOf, isShifted, type Shift } from './capitals';
+export { eraseCharacter, stepCaret } from './characters';
+export { insertChip } from './chips';
+export { difference } from './difference';
+export { typeKey } from './keys';
+export { writingOf, type Writing } from './writing';

@@ -1,0 +1,77 @@
+import { splice, type Draft } from '../../message';
+import { capitalOf, isShifted, opensSentence, type Shift } from './capitals';
+import { difference } from './difference';
+import { isOneOf, lastRun, textBefore, type Writing } from './writing';
+
+export interface KeyContext {
+  writing: Writing;
+  shift: Shift;
+  /** The space before the caret came with a chip or a tile, not from the user. */
+  afterGivenSpace: boolean;
+  /** Our own keys save a selection by adding the space after punctuation. A typist types it. */
+  addsSpaces: boolean;
+}
+
+export interface Typed {
+  draft: Draft;
+  /** The typed word that this key ended. */
+  ended?: string;
+}
+
+const insert = (draft: Draft, text: string): Draft => splice(draft, draft.caret, draft.caret, text);
+
+/** Changes the text just before the caret, touching as little of it as it can. */
+function rewrite(draft: Draft, from: string, to: string): Draft {
+  const offset = draft.caret - from.length;
+  const { start, end, inserted } = difference(from, to, to.length);
+  return splice(draft, offset + start, offset + end, inserted);
+}
+
+function endWord(draft: Draft, key: string, { wordFixes }: Writing): Typed {
+  const before = textBefore(draft);
+  const fixed = wordFixes.reduce((text, [pattern, fix]) => text.replace(pattern, fix), before);
+  const word = lastRun(fixed);
+  // Only a space ends a number, which may yet go on as "3.5" or "10:30".
+  const hasEnded =
+    /\p{L}\p{M}*['’"]?$/u.test(word) || (key.trim() === '' && /\p{N}\P{L}*$/u.test(word));
+  return { draft: rewrite(draft, before, fixed + key), ...(hasEnded && { ended: word }) };
+}
+
+/** Puts a mark against the word before a given space. The space stays only if more text needs it. */
+function takeBackSpace(draft: Draft, mark: string, { closingMarks }: Writing): Draft {
+  const { text, caret } = draft;
+  if (!/\S/.test(text.charAt(caret))) return splice(draft, caret - 1, caret, mark);
+  const marked = splice(draft, caret - 1, caret - 1, mark);
+  return isOneOf(closingMarks, mark) ? { ...marked, caret: caret + 1 } : marked;
+}
+
+/** After "yes," or "no." but not in "a.m.", "3.5" or an address. */
+function lacksSpace(run: string): boolean {
+  if (/[@/]|^www\./i.test(run)) return false;
+  return /[^\s][,;!?…،؟।]$|^[^.]*[\p{L}\p{M}]{2}\.+$|\p{N}\.$/u.test(run);
+}
+
+function typeLetter(draft: Draft, key: string, { writing, shift, addsSpaces }: KeyContext): Draft {
+  const needsSpace = addsSpaces && shift !== 'small' && lacksSpace(lastRun(textBefore(draft)));
+  const spaced = needsSpace ? insert(draft, writing.separator) : draft;
+  const before = textBefore(spaced);
+  const isCapital = isShifted(shift) || (shift === 'auto' && opensSentence(before, writing));
+  // Letters that only spell the reading of a character have no use for capitals.
+  const letter =
+    isCapital && !(writing.reading && shift === 'auto') ? capitalOf(key, writing) : key;
+  const word = lastRun(before);
+  return rewrite(spaced, word, writing.compose?.(word, letter) ?? word + letter);
+}
+
+/** What one key does to the message. */
+export function typeKey(draft: Draft, key: string, context: KeyContext): Typed {
+  const { writing, afterGivenSpace } = context;
+  const isClosing = isOneOf(writing.closingMarks, key);
+  if (afterGivenSpace && key === ' ') return { draft };
+  if (afterGivenSpace && (isClosing || isOneOf(writing.joiningMarks, key)))
+    return { draft: takeBackSpace(draft, key, writing) };
+  if (isClosing || key.trim() === '') return endWord(draft, key, writing);
+  return {
+    draft: /^[\p{L}\p{M}]/u.test(key) ? typeLetter(draft, key, context) : insert(draft, key),
+  };
+}

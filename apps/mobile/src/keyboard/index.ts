@@ -1,0 +1,3 @@
+export { Keyboard } from './Keyboard';
+export { KeyboardOptions } from './KeyboardOptions';
+export { LearnedWords } from './LearnedWords';

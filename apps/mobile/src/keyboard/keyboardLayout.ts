@@ -1,0 +1,41 @@
+import type { Layout, Size } from '../controls';
+import { messageBarHeight } from '../message';
+import { SHIFT, type KeyboardLanguage, type KeyOrder, type Rows } from './languages';
+
+export interface KeyboardLayout {
+  fieldHeight: number;
+  chips: Size;
+  keys: Size;
+}
+
+const isUpright = ({ width, height }: Size): boolean => height > width;
+
+/** Shares the screen among the message, the chips and the keys, which keep at least half of it. */
+export function keyboardLayout(layout: Layout): KeyboardLayout {
+  const { device, width, height, gap, rowHeight, stripHeight } = layout;
+  const halfScreen = (height + layout.topBarHeight + layout.navigationSize) / 2 + layout.padding;
+  const chipHeight = Math.max(rowHeight, Math.round(stripHeight * 0.88));
+  const shared = height - messageBarHeight(layout, 0) - chipHeight - 2 * gap;
+  const tallestField = device === 'phone' ? Infinity : stripHeight * (isUpright(layout) ? 2 : 1);
+  const fieldHeight = Math.max(
+    stripHeight,
+    Math.min(tallestField, Math.floor(shared - halfScreen))
+  );
+  return {
+    fieldHeight,
+    chips: { width, height: chipHeight },
+    keys: { width, height: Math.max(rowHeight, shared - fieldHeight) },
+  };
+}
+
+export function letterRows(keyboard: KeyboardLanguage, order: KeyOrder, layout: Layout): Rows {
+  const { rows, upright } = keyboard.letters[order];
+  if (layout.device !== 'phone' && !isUpright(layout)) return rows;
+  // An upright tablet has height to spare for the digits.
+  const digits = layout.device === 'tablet' ? keyboard.pages[0].rows.slice(0, 1) : [];
+  return upright ?? [...digits, ...rows];
+}
+
+/** The rows as the engine takes them, for correcting a neighbouring key: a character a column. */
+export const neighbourRows = (rows: Rows): string[] =>
+  rows.map(row => row.replaceAll(' ', '').replace(SHIFT, ' '));

@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+import { Keyboard } from '../keyboard';
+
+export default function KeyboardScreen(): ReactNode {
+  return <Keyboard />;
+}
