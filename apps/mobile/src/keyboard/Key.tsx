@@ -29,8 +29,8 @@ export function Key({ width, height, tone = 'quiet', icon, ...control }: Props):
   const gap = keyGap(layout);
   const { fill, ink } = tones[tone];
   const side = Math.min(width - gap, height - gap);
-  const isCharacter = tone === 'plain';
-  const wanted = isCharacter ? Math.max(24, side * 0.42) : Math.max(15, side * 0.22);
+  const isLarge = layout.device === 'tablet';
+  const wanted = (isLarge ? 42 : 25) * (tone === 'plain' ? 1 : 0.6);
   const fit = fitText(control.label, {
     width: width - gap - 4,
     height: height - gap - 4,
@@ -43,12 +43,12 @@ export function Key({ width, height, tone = 'quiet', icon, ...control }: Props):
       <View
         style={[
           styles.cap,
-          layout.device === 'tablet' && styles.large,
+          isLarge && styles.large,
           { backgroundColor: fill, borderColor: tones[tone === 'quiet' ? 'plain' : tone].edge },
         ]}
       >
         {icon ? (
-          <Icon icon={icon} size={Math.max(22, side * 0.3)} color={ink} />
+          <Icon icon={icon} size={isLarge ? 30 : 22} color={ink} />
         ) : (
           <FittedText fit={fit} color={ink} weight="medium">
             {control.label}

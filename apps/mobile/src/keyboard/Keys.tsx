@@ -1,3 +1,4 @@
+import { MIN_TARGET } from '@vireo/design';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import KeyboardIcon from 'lucide-react-native/icons/keyboard';
@@ -20,8 +21,8 @@ function SpaceRow({ page, width, height }: Size & { page: number | null }): Reac
   const { pages, endMarks } = keyboardFor(code);
   const nextPage = page === null ? 0 : (page + 1) % pages.length;
   const pageLabel = pages[nextPage]?.label ?? '';
-  // As near 44 pt as leaves the space bar the widest key.
-  const key = { width: Math.max(width / 10, Math.min(46, width / 7.2)), height };
+  // As near a full-size target as leaves the space bar twice as wide.
+  const key = { width: Math.max(width / 10, Math.min(MIN_TARGET, width / 8)), height };
 
   const pageKey = (
     <Key

@@ -27,14 +27,22 @@ export interface Sources {
   isSensitive(text: string): boolean;
 }
 
+/** What the voice is given for a tile's label, if a caregiver has changed that. */
+function respelling(text: string, { bySpelling }: BoardWords): string | undefined {
+  const tile = bySpelling.get(text.toLowerCase());
+  const isLabel = tile?.label.toLowerCase() === text.toLowerCase();
+  return isLabel && tile.spokenText !== tile.label ? tile.spokenText : undefined;
+}
+
 function wordFor({ text, kind }: Chip, { board, phrases }: Sources): MessageWord {
-  const spelling = text.toLowerCase();
-  const phrase = kind === 'phrase' ? phrases.get(spelling) : undefined;
-  const tile = phrase ? undefined : board.bySpelling.get(spelling);
-  const isRespelled = tile?.label.toLowerCase() === spelling && tile.spokenText !== tile.label;
+  const phrase = kind === 'phrase' ? phrases.get(text.toLowerCase()) : undefined;
+  const tile = phrase ? undefined : board.bySpelling.get(text.toLowerCase());
   return {
     label: text,
-    spokenText: isRespelled ? tile.spokenText : (phrase?.spokenText ?? text),
+    spokenText:
+      phrase?.spokenText ??
+      respelling(text, board) ??
+      text.replace(/[\p{L}\p{M}'’]+/gu, word => respelling(word, board) ?? word),
     pictureId: (phrase ?? tile)?.pictureId ?? null,
     wordId: tile?.wordId ?? null,
   };

@@ -18,10 +18,10 @@ export const en: KeyboardLanguage = {
   rules: {
     ...latin.rules,
     wordFixes: [
-      [/(?:^|[\s"“])i(?:['’](?:m|d|ll|ve))?$/, word => word.replace('i', 'I')],
+      [/(?:^|[\s"“])i(?:['’](?:m|d|ll|ve))?$/, (word: string): string => word.replace('i', 'I')],
       // These full stops turn out not to have ended a word, so their capital and space go again.
-      [/\sI\.e$/, word => word.toLowerCase()],
-      [/\. (?:Com|Org|Edu)$/, ending => ending.replace(' ', '').toLowerCase()],
+      [/\sI\.e$/, (word: string): string => word.toLowerCase()],
+      [/\. (?:Com|Org|Edu)$/, (ending: string): string => ending.replace(' ', '').toLowerCase()],
     ],
   },
 };
