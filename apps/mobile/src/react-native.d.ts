@@ -16,6 +16,9 @@ declare module 'react-native' {
   interface TextInputProps {
     'aria-invalid'?: boolean;
   }
+  interface TextStyle {
+    caretColor?: string;
+  }
   interface ViewStyle {
     touchAction?: 'none';
     visibility?: 'hidden';

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import Keyboard from 'lucide-react-native/icons/keyboard';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Lock from 'lucide-react-native/icons/lock';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
@@ -7,6 +8,7 @@ import Siren from 'lucide-react-native/icons/siren';
 
 export const destinationIcons = {
   Board: LayoutGrid,
+  Keyboard,
   Phrases: MessageSquareText,
   Schedule: CalendarCheck,
   Caregiver: Lock,

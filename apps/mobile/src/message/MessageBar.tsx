@@ -74,7 +74,7 @@ export function MessageBar({
   const tools = (
     <ActionButton
       width={toolsWidth}
-      height={stacked ? stripHeight : height}
+      height={height}
       icon={Ellipsis}
       tone={toolsOpen ? 'current' : 'plain'}
       current={toolsOpen}

@@ -42,6 +42,13 @@ export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>):
         <SettingSwitch name="returnToCore" />
         <SettingSwitch name="showMatureWords" />
       </Section>
+      <Section title={t('frame.Keyboard')}>
+        <LinkRow
+          label={t('keyboardSettings.title')}
+          hint={t('keyboardSettings.hint')}
+          onSelect={() => navigate('KeyboardSettings')}
+        />
+      </Section>
       <ThemePicker />
       <Section title={t('settings.touch')}>
         <SettingStepper name="holdMs" format={duration} />

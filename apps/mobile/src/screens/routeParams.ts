@@ -4,6 +4,7 @@ export type RouteParams = {
   FirstRun: undefined;
   Elsewhere: undefined;
   Board: undefined;
+  Keyboard: undefined;
   Phrases: undefined;
   Schedule: undefined;
   Emergency: undefined;
@@ -26,6 +27,8 @@ export type RouteParams = {
   Settings: undefined;
   Language: undefined;
   Voice: undefined;
+  KeyboardSettings: undefined;
+  LearnedWords: undefined;
   Grid: undefined;
   Pin: undefined;
 };

@@ -12,6 +12,7 @@ export const openRoutes: Routes = {
   FirstRun: lazyScreen(() => import('./FirstRunScreen')),
   Elsewhere: ElsewhereScreen,
   Board: BoardScreen,
+  Keyboard: lazyScreen(() => import('./KeyboardScreen')),
   Phrases: lazyScreen(() => import('./PhrasesScreen')),
   Schedule: lazyScreen(() => import('./ScheduleScreen')),
   Emergency: EmergencyScreen,
@@ -37,6 +38,8 @@ export const caregiverRoutes: Routes = {
   Settings: lazyScreen(() => import('./SettingsScreen')),
   Language: lazyScreen(() => import('./LanguageScreen')),
   Voice: lazyScreen(() => import('./VoiceScreen')),
+  KeyboardSettings: lazyScreen(() => import('./KeyboardSettingsScreen')),
+  LearnedWords: lazyScreen(() => import('./LearnedWordsScreen')),
   Grid: lazyScreen(() => import('./GridScreen')),
   Pin: lazyScreen(() => import('./PinScreen')),
 };

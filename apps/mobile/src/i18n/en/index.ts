@@ -2,6 +2,7 @@ export * from './board';
 export * from './common';
 export * from './editor';
 export * from './emergency';
+export * from './keyboard';
 export * from './message';
 export * from './phrases';
 export * from './pictures';
