@@ -8,7 +8,7 @@ import { Image } from 'expo-image';
 import * as Manipulator from 'expo-image-manipulator';
 import { activateKeepAwakeAsync } from 'expo-keep-awake';
 import * as LocalAuthentication from 'expo-local-authentication';
-import { getLocales } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 import { AppState, Platform, Share } from 'react-native';
 import { AudioContext } from 'react-native-audio-api';
 import * as fs from 'react-native-fs';
@@ -59,6 +59,7 @@ export function createPhoneHost(): Host {
     sharing: createSharing(Clipboard, Share),
     ownerCheck: createOwnerCheck(LocalAuthentication),
     languageTags: getLocales().map(locale => locale.languageTag),
+    hourCycle: getCalendars()[0].uses24hourClock ? 'h23' : 'h12',
     randomBytes: count => getRandomValues(new Uint8Array(count)),
     hapticTap: () => Haptics.trigger('impactLight'),
     // A refusal only means that the screen sleeps as usual.
