@@ -10,8 +10,9 @@ import type { Said } from './learning/table';
 import { createDictionary } from './model/dictionary';
 import { boardWords, ownTileWords, segmenterOf, type Knowledge } from './model/knowledge';
 import { phraseOf } from './model/phrase';
-import { createSensitiveTest } from './privacy/sensitive';
+import { createSensitiveTest, sensitiveTexts } from './privacy/sensitive';
 import { LONGEST_WORD, readCaret } from './text/caret';
+import { spellingOf } from './text/fold';
 import type { LearnedChanges, PredictOptions, Predictor, Vocabulary } from './types';
 
 /** Phrases take one position of three or four, and two of five. */
@@ -30,6 +31,7 @@ export function createPredictor(
     savedPhrases: [],
     tilePhrases: [],
     memory: createMemory(rules),
+    sensitiveWords: new Set(sensitiveTexts(lexicon).map(({ label }) => spellingOf(label, rules))),
     isSensitive: createSensitiveTest(vocabulary, rules),
   };
   const labelIndexes = new WeakMap<ReadonlySet<string>, LabelIndex>();
@@ -44,7 +46,7 @@ export function createPredictor(
       return labelSuggestions(knowledge, caret, index, count);
     }
     return [
-      ...survivors(previous, caret, text.length, rules),
+      ...survivors(knowledge, previous, caret, text.length),
       ...(multiWord ? phraseSuggestions(knowledge, caret, Math.floor(count * PHRASE_SHARE)) : []),
       ...wordSuggestions(knowledge, caret, options),
     ];

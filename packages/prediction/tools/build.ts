@@ -6,8 +6,10 @@ import type { Corpus } from './corpus/read';
 import { tokenise, type Text } from './corpus/tokenise';
 import { chooseWords, withWordIds, type PackWord } from './corpus/words';
 import { encodePack } from './encode';
+import { networkSections } from './network';
 import { trainNgrams } from './ngrams';
 import { prune } from './ngrams/prune';
+import { buildTrie } from './ngrams/trie';
 import type { Recipe } from './recipes';
 import { ngramSections, unitsOf, wordSections } from './sections';
 
@@ -24,7 +26,7 @@ async function segmenterFor(
   return recipe.loadSegmenter?.() ?? longestMatch(text => corpus.readings.has(text));
 }
 
-export async function prepareText(
+async function prepareText(
   corpus: Corpus,
   recipe: Recipe,
   rules: LanguageRules
@@ -46,7 +48,8 @@ export async function buildPack(
   rules: LanguageRules = rulesFor(language)
 ): Promise<Uint8Array> {
   const { text, words } = await prepareText(corpus, recipe, rules);
-  const { model } = trainNgrams(text, FIRST_WORD + words.length, recipe.targetSource);
+  const trie = buildTrie(text, FIRST_WORD + words.length);
+  const { model, ranked } = trainNgrams(trie, recipe.targetSource);
   const wordProbabilities = model[0]?.probabilities ?? new Float32Array();
   words.forEach(({ required }, index) => {
     const id = FIRST_WORD + index;
@@ -54,7 +57,11 @@ export async function buildPack(
       wordProbabilities[id] = Math.max(wordProbabilities[id] ?? 0, REQUIRED_WORD_PROBABILITY);
   });
 
-  const fixed = { language: unitsOf(language), ...wordSections(words, wordProbabilities, rules) };
+  const fixed = {
+    language: unitsOf(language),
+    ...wordSections(words, wordProbabilities, rules),
+    ...(recipe.network && networkSections(trie, ranked, recipe.network)),
+  };
   const room = recipe.maxBytes - encodePack(fixed).length - PADDING_BYTES;
   if (room < 0)
     throw new Error(`The words of "${language}" alone exceed ${recipe.maxBytes} bytes.`);

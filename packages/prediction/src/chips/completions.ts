@@ -15,7 +15,9 @@ const ALREADY_TYPED = 0.02;
 /** No further key can bring up "don't" after "dont", or a word after its whole reading. */
 const LAST_CHANCE = 2;
 const LAST_CHANCE_READING = 20;
-const PER_LETTER_LEFT = 0.1;
+const PER_LETTER_LEFT = 0.05;
+/** Corpora seldom hold a disclosure, so its words are worth this much once three letters match. */
+const SENSITIVE = { letters: 3, value: 2e-4 };
 
 /** Whether a word has the accents and apostrophes that were typed. It may have more. */
 export function hasTypedMarks(word: Word, caret: Caret, rules: LanguageRules): boolean {
@@ -49,7 +51,10 @@ export function completions(
     .map((word): Offer => {
       const fits = hasTypedMarks(word, caret, knowledge.rules);
       const probability = forecast.probability(word.spelling) * (fits ? 1 : IGNORED_MARK);
-      return { kind: 'word', word, probability, value: probability * benefit(word) };
+      const isUrgent =
+        caret.key.length >= SENSITIVE.letters && knowledge.sensitiveWords.has(word.spelling);
+      const value = Math.max(probability * benefit(word), isUrgent ? SENSITIVE.value : 0);
+      return { kind: 'word', word, probability, value };
     })
     .sort(byValue)
     .slice(0, count);

@@ -1,6 +1,6 @@
 import { best } from '../model/best';
 import { wordsStarting } from '../model/candidates';
-import { forecastAfter } from '../model/forecast';
+import { forecastAfter, type Forecast } from '../model/forecast';
 import { mayOffer, wordsIn, type Knowledge } from '../model/knowledge';
 import type { Word } from '../model/word';
 import type { Caret } from '../text/caret';
@@ -18,9 +18,11 @@ export interface LabelIndex {
   byFirstWord: Map<string, Label[]>;
 }
 
-const SHORTLIST = 40;
+const SHORTLIST = 24;
 /** A set this small is scored whole, since a shortlist of the language's words might miss it. */
 const SMALL_SET = 150;
+const NEGLIGIBLE = 1e-4;
+const MOST_FORECASTS = 8;
 
 export function indexLabels(knowledge: Knowledge, texts: ReadonlySet<string>): LabelIndex {
   const index: LabelIndex = { labels: [], byFirstWord: new Map() };
@@ -60,17 +62,22 @@ export function labelSuggestions(
     .map(label => ({ label, chance: forecast.probability(label.first.spelling) }))
     .sort((a, b) => b.chance - a.chance);
 
-  // A label's later words only lower its chance, so most are never looked at.
-  const floor = scored.filter(({ label }) => label.rest.length === 0)[count]?.chance ?? 0;
+  // A label's later words only lower its chance, so they are read only while it could still win.
+  const singles = scored.filter(({ label }) => label.rest.length === 0);
+  const floor = Math.max(singles[count]?.chance ?? 0, (scored[0]?.chance ?? 0) * NEGLIGIBLE);
+  const forecasts = new Map<string, Forecast>();
   return best(scored, count, ({ label: { first, rest }, chance }) => {
-    if (chance < floor || !mayOffer(knowledge, first)) return 0;
     const context = [...caret.context, first.spelling];
-    for (const word of rest) {
-      const next = forecastAfter(knowledge, context);
-      chance *= next.goesOn * next.probability(word.spelling);
-      if (chance < floor || !mayOffer(knowledge, word)) return 0;
-      context.push(word.spelling);
+    for (const { spelling } of rest) {
+      const id = context.join(' ');
+      if (chance >= floor && !forecasts.has(id) && forecasts.size < MOST_FORECASTS) {
+        forecasts.set(id, forecastAfter(knowledge, [...context]));
+      }
+      const next = forecasts.get(id);
+      chance *= next ? next.goesOn * next.probability(spelling) : NEGLIGIBLE;
+      context.push(spelling);
     }
-    return chance + Number.MIN_VALUE;
+    const isOffered = mayOffer(knowledge, first) && rest.every(word => mayOffer(knowledge, word));
+    return isOffered ? chance + Number.MIN_VALUE : 0;
   }).map(({ label }) => ({ kind: 'word', text: label.text, replace: caret.typed.length }));
 }

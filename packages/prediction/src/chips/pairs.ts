@@ -4,9 +4,11 @@ import { mayOffer, type Knowledge } from '../model/knowledge';
 import type { Offer } from './offer';
 
 /** The least chance of the second word, given the first. */
-const SURE = 0.2;
-const PAIR_BENEFIT = 1.5;
-const MOST_FIRST_WORDS = 3;
+const SURE = 0.3;
+const SECOND_WORD_BENEFIT = 1;
+const MOST_FIRST_WORDS = 4;
+/** A word with less than this share of the best one's value is not worth looking past. */
+const CONTENDER = 0.05;
 
 /** Two-word offers, for those of the best words whose next word is likely enough. */
 export function pairs(
@@ -14,14 +16,23 @@ export function pairs(
   { context }: Forecast,
   singles: readonly Offer[]
 ): Offer[] {
-  return singles.slice(0, MOST_FIRST_WORDS).flatMap(first => {
+  const contenders = singles.filter(({ value }) => value >= CONTENDER * (singles[0]?.value ?? 0));
+  return contenders.slice(0, MOST_FIRST_WORDS).flatMap(first => {
     const forecast = forecastAfter(knowledge, [...context, first.word.spelling]);
     return distinct(wordsStarting(knowledge, forecast, '', 2)).flatMap((second): Offer[] => {
       const chance = forecast.goesOn * forecast.probability(second.spelling);
       if (chance < SURE || !mayOffer(knowledge, second)) return [];
+      const firstWordValue = first.value * chance;
       const probability = first.probability * chance;
       return [
-        { kind: 'pair', word: first.word, second, probability, value: probability * PAIR_BENEFIT },
+        {
+          kind: 'pair',
+          word: first.word,
+          second,
+          probability,
+          value: firstWordValue + probability * SECOND_WORD_BENEFIT,
+          firstWordValue,
+        },
       ];
     });
   });

@@ -1,4 +1,4 @@
-import type { LanguageRules } from '../languages';
+import { displayText, mayOffer, standardText, type Knowledge } from '../model/knowledge';
 import { wordOf } from '../model/word';
 import { matchCase, type Caret } from '../text/caret';
 import type { ChipRow } from '../types';
@@ -10,17 +10,35 @@ import type { Suggestion } from './row';
  * likelier, because the user may already be reaching for one.
  */
 export function survivors(
+  knowledge: Knowledge,
   previous: ChipRow,
   caret: Caret,
-  textLength: number,
-  rules: LanguageRules
+  textLength: number
 ): Suggestion[] {
+  const { rules, tiles, memory } = knowledge;
   const replace = caret.typed.length;
   return previous.flatMap((chip): Suggestion[] => {
     if (chip?.kind !== 'word' || chip.start !== textLength - replace) return [];
     if (replace === 0 || replace < chip.replace) return [];
     const word = wordOf(chip.text, rules);
     if (!word.key.startsWith(caret.key) || !hasTypedMarks(word, caret, rules)) return [];
-    return [{ kind: 'word', text: matchCase(chip.text, caret.typed, false, rules), replace }];
+    // It may have been forgotten, or its tile removed, since it was shown.
+    const known =
+      standardText(knowledge, word.spelling) ??
+      tiles.get(word.spelling) ??
+      memory.words.get(word.spelling);
+    if (!known || !mayOffer(knowledge, word)) return [];
+    return [
+      {
+        kind: 'word',
+        text: matchCase(
+          displayText(knowledge, word),
+          caret.typed,
+          caret.context.length === 0,
+          rules
+        ),
+        replace,
+      },
+    ];
   });
 }

@@ -5,12 +5,14 @@ import { hasDigit } from '../text/sentences';
 import type { PredictOptions } from '../types';
 import { completions } from './completions';
 import { corrections } from './corrections';
-import { byValue } from './offer';
+import { mostValuable } from './offer';
 import { pairs } from './pairs';
 import type { Suggestion } from './row';
 import { QWERTY } from './slips';
 
 const SHORTEST_CORRECTED = 2;
+/** Almost any two letters begin some rare word. Matches this unlikely count as having run out. */
+const UNLIKELY = 1e-4;
 
 /** Words, pairs and corrections for the word being typed, best first. */
 export function wordSuggestions(
@@ -22,21 +24,17 @@ export function wordSuggestions(
   const forecast = forecastAfter(knowledge, caret.context);
   const exact = completions(knowledge, forecast, caret, count);
   const offers = multiWord ? exact.concat(pairs(knowledge, forecast, exact)) : [...exact];
-  if (exact.length < count && caret.key.length >= SHORTEST_CORRECTED && !hasDigit(caret.key)) {
-    offers.push(
-      ...corrections(knowledge, forecast, caret.key, keyRows).slice(0, count - exact.length)
-    );
+  const runOut = (exact[count - 1]?.probability ?? 0) < UNLIKELY;
+  if (runOut && caret.key.length >= SHORTEST_CORRECTED && !hasDigit(caret.key)) {
+    offers.push(...corrections(knowledge, forecast, caret.key, keyRows).slice(0, count));
   }
-  return offers
-    .sort(byValue)
-    .slice(0, count)
-    .map(({ kind, word, second }) => {
-      const words = second ? [word, second] : [word];
-      const text = words.map(each => displayText(knowledge, each)).join(rules.reading ? '' : ' ');
-      return {
-        kind,
-        text: matchCase(text, caret.typed, caret.context.length === 0, rules),
-        replace: caret.typed.length,
-      };
-    });
+  return mostValuable(offers, count).map(({ kind, word, second }) => {
+    const words = second ? [word, second] : [word];
+    const text = words.map(each => displayText(knowledge, each)).join(rules.reading ? '' : ' ');
+    return {
+      kind,
+      text: matchCase(text, caret.typed, caret.context.length === 0, rules),
+      replace: caret.typed.length,
+    };
+  });
 }

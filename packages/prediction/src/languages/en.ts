@@ -40,7 +40,7 @@ export const en: LanguageRules = {
     raghead towelhead kike yid heeb spick? beaner wetback wop dago kraut polack gypp?o gypped pikey
     redskin injun squaw abo honk(?:e?y|ie) halfbreed fag faggy fagg?ot (?:bull)?dyke homo lesbo
     poofter trann(?:y|ie) shemale ladyboy retard retarded tard (?:fuck|lib)tard spazz? spazzy
-    spacker mong mongoloid cripple midget gimp schizo`,
+    spacker mong mongoloid crippled? midget gimp schizo`,
     's'
   ),
   swearing: anyWord(
@@ -71,5 +71,5 @@ export const en: LanguageRules = {
     nude, porn, threat, punch, slap, slapped, strangle, beat me, hurt me, hurt myself, kill myself,
     suicide, suicidal, unsafe, dangerous, safety, call cops, genital, vaginal, anal, clitoris,
     scrotum, rectum, nipple, boob, tit, butt, buttock, bum, willy, dick, cock, pussy, crotch,
-    groin, masturbate`.split(/,\s+/),
+    groin, masturbate, pregnancy, locked me, leave me alone`.split(/,\s+/),
 };

@@ -10,9 +10,10 @@ const LONGEST_MESSAGE = 5_000;
 const LONGEST_SENTENCE = 100;
 
 /** The letters of a code such as "AB-1234" or of an address are as private as digits. */
-function maskCodes(message: string): string {
-  return message.replace(/[!-~]*[A-Za-z0-9]/g, chunk =>
-    /[0-9@]|:\/\//.test(chunk) ? '0'.repeat(chunk.length) : chunk
+function maskCodes({ rules }: Knowledge, message: string): string {
+  const chunks = rules.reading ? /\w(?:[!-~]*\w)?/g : /[\p{L}\p{N}](?:\S*[\p{L}\p{N}])?/gu;
+  return message.replace(chunks, chunk =>
+    /[\p{N}@]|:\/\/|^www\./iu.test(chunk) ? '0'.repeat(chunk.length) : chunk
   );
 }
 
@@ -61,7 +62,7 @@ function gramsOf(knowledge: Knowledge, message: string, tokens: readonly Token[]
 /** Returns the entries that changed. */
 export function learnMessage(knowledge: Knowledge, message: string, now: number): Said[] {
   if (message.length > LONGEST_MESSAGE || knowledge.isSensitive(message)) return [];
-  const masked = maskCodes(message);
+  const masked = maskCodes(knowledge, message);
   return splitSentences(masked, knowledge.rules, segmenterOf(knowledge))
     .flatMap(tokens => gramsOf(knowledge, masked, tokens))
     .map(gram => knowledge.memory.add(gram, 1, now));

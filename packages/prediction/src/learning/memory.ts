@@ -20,6 +20,8 @@ type Sequence = Said & { context: string; spelling: string; key: string };
 /** The words that have followed one context. */
 export interface Followers {
   context: string;
+  /** How many words the context has. */
+  length: number;
   total: number;
   sequences: Sequence[];
 }
@@ -63,7 +65,12 @@ export function createMemory(rules: LanguageRules): Memory {
   });
 
   function followersOf(context: string): Followers {
-    const group = followers.get(context) ?? { context, total: 0, sequences: [] };
+    const group = followers.get(context) ?? {
+      context,
+      length: context.split(' ').length,
+      total: 0,
+      sequences: [],
+    };
     followers.set(context, group);
     return group;
   }

@@ -1,5 +1,7 @@
+import { shareLeftBy, shareOf } from '../learning/habits';
 import { contextsAfter, SENTENCE_START, type Followers } from '../learning/memory';
 import { BOUNDARY, UNKNOWN } from '../pack/format';
+import { networkScorer } from '../pack/network';
 import { ngramProbability, ngramState, type NgramState } from '../pack/ngrams';
 import type { Dictionary } from './dictionary';
 import type { Knowledge } from './knowledge';
@@ -17,28 +19,33 @@ export interface Forecast {
 }
 
 /** The share of the user's own word counts, once they have said many words. */
-const OWN_WORDS_SHARE = 0.05;
+const OWN_WORDS_SHARE = 0.015;
 const OWN_WORDS_HALFWAY = 300;
 /** Keeps a name that was said once within reach, however much else has been said. */
 const NEW_WORD_PRIOR = 1e-4;
 const SAID_WORD_PRIOR = 1e-5;
-/** Pitman-Yor smoothing: the pack counts as this many sayings, and each count gives some up. */
-const STRENGTH = 10;
-const DISCOUNT = 0.7;
 
 function packForecast(
   dictionary: Dictionary,
   context: readonly string[]
 ): Pick<Forecast, 'ngrams' | 'goesOn' | 'probability'> {
   const { pack, idOf } = dictionary;
-  const ngrams = ngramState(pack, [BOUNDARY, ...context.map(idOf)]);
-  const goesOn = Math.max(0.02, 1 - ngramProbability(pack, ngrams, BOUNDARY));
+  const history = [BOUNDARY, ...context.map(idOf)];
+  const ngrams = ngramState(pack, history);
+  const score = networkScorer(pack.network, history);
+  // The network scales the odds, so that a chance stays below one.
+  const chanceOf = (id: number): number => {
+    const chance = ngramProbability(pack, ngrams, id);
+    const scaled = chance * Math.exp(score(id));
+    return scaled / (1 - chance + scaled);
+  };
+  const goesOn = Math.max(0.02, 1 - chanceOf(BOUNDARY));
   return {
     ngrams,
     goesOn,
     probability(spelling) {
       const id = idOf(spelling);
-      return id === UNKNOWN ? 0 : ngramProbability(pack, ngrams, id) / goesOn;
+      return id === UNKNOWN ? 0 : chanceOf(id) / goesOn;
     },
   };
 }
@@ -49,22 +56,18 @@ export function forecastAfter(knowledge: Knowledge, context: readonly string[]):
   const habits = contextsAfter([SENTENCE_START, ...context]).flatMap(
     words => memory.followers.get(words) ?? []
   );
+  const unsaidShare = habits.reduce((share, habit) => share * shareLeftBy(habit), 1);
   const perSaying = OWN_WORDS_SHARE / (memory.wordsSaid() + OWN_WORDS_HALFWAY);
 
   function probability(spelling: string): number {
     const fromPack = general?.probability(spelling) ?? 0;
     const chance = fromPack + ((tiles.get(spelling) ?? board.get(spelling))?.prior ?? 0);
     const said = memory.words.get(spelling);
-    if (!said) return chance;
+    if (!said) return chance * unsaidShare;
+    const prior = fromPack > 0 ? SAID_WORD_PRIOR : NEW_WORD_PRIOR;
     return habits.reduce(
-      (shorter, { context: words, total, sequences }) => {
-        const count = memory.sequences.entries.get(`${words} ${spelling}`)?.count ?? DISCOUNT;
-        return (
-          (count - DISCOUNT + (STRENGTH + DISCOUNT * sequences.length) * shorter) /
-          (total + STRENGTH)
-        );
-      },
-      chance + said.count * perSaying + (fromPack > 0 ? SAID_WORD_PRIOR : NEW_WORD_PRIOR)
+      (shorter, habit) => shareOf(memory, habit, spelling) + shareLeftBy(habit) * shorter,
+      chance + said.count * perSaying + prior
     );
   }
 

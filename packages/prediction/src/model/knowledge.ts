@@ -22,6 +22,8 @@ export interface Knowledge {
   /** The user's tile labels of several words. */
   tilePhrases: readonly Phrase[];
   memory: Memory;
+  /** The spellings of the Safety and private body words. */
+  sensitiveWords: ReadonlySet<string>;
   isSensitive(text: string): boolean;
 }
 
@@ -53,7 +55,7 @@ export function boardLabels(lexicon: Lexicon): string[] {
   return [...texts.map(text => text.label), ...texts.flatMap(text => text.forms)];
 }
 
-/** These priors are too small to sway a pack. They order the words when there is none. */
+/** These priors hardly sway a pack. They order the words when there is none. */
 export function boardWords(lexicon: Lexicon, rules: LanguageRules): WordList<TileWord> {
   return tileWords(boardLabels(lexicon), rules, rank => BOARD_PRIOR / (1 + rank / 100));
 }

@@ -3,7 +3,7 @@
  * item width and item count of each section; then the sections, each padded to a whole word.
  */
 export const MAGIC = 0x4b505256;
-export const VERSION = 1;
+export const VERSION = 2;
 export const HEADER_WORDS = 3;
 
 export const SECTIONS = [
@@ -35,6 +35,10 @@ export const SECTIONS = [
   'backoffs4',
   'words4',
   'costs4',
+  'networkRanks',
+  'networkTables',
+  'networkWeights',
+  'networkSteps',
 ] as const;
 
 export type SectionName = (typeof SECTIONS)[number];
@@ -61,17 +65,11 @@ export function paddedLength(length: number): number {
 /** Notices any change within one word, and moved blocks. Unrolled, since Hermes interprets it. */
 export function checksum(words: Int32Array): number {
   let sum = 0;
-  for (let at = HEADER_WORDS, end = words.length; at < end;) {
-    sum =
-      (((sum << 7) | (sum >>> 25)) +
-        ((words[at++] ?? 0) ^
-          (words[at++] ?? 0) ^
-          (words[at++] ?? 0) ^
-          (words[at++] ?? 0) ^
-          (words[at++] ?? 0) ^
-          (words[at++] ?? 0) ^
-          (words[at++] ?? 0))) ^
-      (words[at++] ?? 0);
+  for (let at = HEADER_WORDS, end = words.length; at < end; at += 8) {
+    sum = (sum << 7) | (sum >>> 25);
+    sum ^= (words[at] ?? 0) ^ (words[at + 1] ?? 0) ^ (words[at + 2] ?? 0) ^ (words[at + 3] ?? 0);
+    sum ^=
+      (words[at + 4] ?? 0) ^ (words[at + 5] ?? 0) ^ (words[at + 6] ?? 0) ^ (words[at + 7] ?? 0);
   }
   return sum;
 }

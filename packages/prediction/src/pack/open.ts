@@ -10,6 +10,7 @@ import {
   type Numbers,
   type SectionName,
 } from './format';
+import type { Network } from './network';
 import type { SortedKeys } from './search';
 
 export interface Strings extends SortedKeys {
@@ -46,6 +47,7 @@ export interface Pack {
   /** The likeliest words, likeliest first. */
   commonWords: Numbers;
   levels: Level[];
+  network: Network;
 }
 
 function strings(starts: Numbers, units: Numbers, first = 0): Strings {
@@ -107,6 +109,12 @@ export function openPack(bytes: Uint8Array | ArrayBuffer): Pack {
     sounds: keyTable('sound'),
     wordCosts: sections.costs1,
     commonWords: sections.commonWords,
+    network: {
+      ranks: sections.networkRanks,
+      tables: sections.networkTables,
+      weights: sections.networkWeights,
+      steps: sections.networkSteps,
+    },
     levels: HIGHER_ORDERS.map(order => ({
       contexts: sections[`contexts${order}`],
       starts: sections[`starts${order}`],

@@ -89,6 +89,7 @@ export function chooseWords(
 ): PackWord[] {
   const frequent = tally(text, forms, recipe, rules)
     .filter(word => word.count >= recipe.minCount && !isTypo(word) && !hasDigit(word.text))
+    .filter(word => !recipe.omitted?.test(word.spelling))
     .sort((a, b) => b.count - a.count)
     .slice(0, recipe.maxWords);
   const needed = new Map(
@@ -97,7 +98,9 @@ export function chooseWords(
   const chosen = new Map<string, Word>(needed);
   for (const word of frequent) {
     // The board's "turkey" and "march" stay ordinary words, however the text mostly uses them.
-    if (needed.get(word.spelling)?.text !== word.spelling) chosen.set(word.spelling, word);
+    const given = needed.get(word.spelling)?.text ?? '';
+    if (given !== word.spelling && !recipe.extraWords?.includes(given))
+      chosen.set(word.spelling, word);
   }
   return [...chosen.values()]
     .filter(

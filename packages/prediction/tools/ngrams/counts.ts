@@ -12,7 +12,7 @@ export interface Counts {
 }
 
 /** Chen and Goodman's discounts for a count of 0, 1, 2, and 3 or more. */
-function discountsFor(counts: Float32Array): number[] {
+export function discountsFor(counts: Float32Array): number[] {
   const tallies = new Float64Array(5).fill(1);
   for (let gram = 0; gram < counts.length; gram++) {
     const count = counts[gram] ?? 0;
@@ -26,8 +26,10 @@ function discountsFor(counts: Float32Array): number[] {
   });
 }
 
-function discount({ layer, kept, totals, discounted }: Counts): void {
+function discount(layer: Layer, kept: Float32Array): Counts {
   const discounts = discountsFor(kept);
+  const totals = new Float32Array(layer.contextCount);
+  const discounted = new Float32Array(layer.contextCount);
   for (let gram = 0; gram < kept.length; gram++) {
     const count = kept[gram] ?? 0;
     if (count === 0) continue;
@@ -37,28 +39,30 @@ function discount({ layer, kept, totals, discounted }: Counts): void {
     totals[context] = (totals[context] ?? 0) + count;
     discounted[context] = (discounted[context] ?? 0) + taken;
   }
+  return { layer, kept, totals, discounted };
 }
 
-export function countSentences({ text, layers }: Trie, sentences: readonly number[]): Counts[] {
-  const counts = layers.map(layer => ({
-    layer,
-    kept: new Float32Array(layer.size),
-    totals: new Float32Array(layer.contextCount),
-    discounted: new Float32Array(layer.contextCount),
-  }));
-  const longestFirst = [...counts].reverse();
+/** Kneser-Ney's counts: a shorter n-gram counts once for each different word that precedes it. */
+export function tallySentences(
+  { text, layers }: Trie,
+  sentences: readonly number[]
+): { layer: Layer; counts: Float32Array }[] {
+  const tallies = layers.map(layer => ({ layer, counts: new Float32Array(layer.size) }));
+  const longestFirst = [...tallies].reverse();
   eachPosition(text, sentences, at => {
-    // A shorter n-gram counts once for each different word that precedes it.
-    for (const { layer, kept } of longestFirst) {
+    for (const { layer, counts } of longestFirst) {
       const gram = layer.ending[at] ?? -1;
       if (gram < 0) continue;
-      const before = kept[gram] ?? 0;
-      kept[gram] = before + 1;
+      const before = counts[gram] ?? 0;
+      counts[gram] = before + 1;
       if (before > 0) break;
     }
   });
-  counts.forEach(discount);
-  return counts;
+  return tallies;
+}
+
+export function countSentences(trie: Trie, sentences: readonly number[]): Counts[] {
+  return tallySentences(trie, sentences).map(({ layer, counts }) => discount(layer, counts));
 }
 
 /** The interpolated probability of the word at a position of the text. */

@@ -2,7 +2,7 @@ import { BOARD_SOURCE, type Text } from '../corpus/tokenise';
 import { shuffled } from '../numbers';
 import { mix, type Estimates } from './mixture';
 import { chooseParts, rankByLikeness } from './parts';
-import { buildTrie, type Trie } from './trie';
+import type { Trie } from './trie';
 import { fitWeights } from './weights';
 
 const HELD_OUT_SHARE = 0.3;
@@ -48,12 +48,10 @@ function partsWithout(
  * returns the sentences outside the target source, most like it first.
  */
 export function trainNgrams(
-  text: Text,
-  idCount: number,
+  trie: Trie,
   targetSource?: string
 ): { model: Estimates[]; ranked: number[] } {
-  const trie = buildTrie(text, idCount);
-  const heldOut = holdOut(text, targetSource);
+  const heldOut = holdOut(trie.text, targetSource);
   const weights = fitWeights(
     trie,
     partsWithout(trie, new Set(heldOut), targetSource).parts,

@@ -13,13 +13,17 @@ export interface PrunedLevel {
 const BYTES_PER_NGRAM = 3;
 const BYTES_PER_CONTEXT = 9;
 const STATIONARY_STEPS = 20;
+/** The corpus's rare contexts are rarer still in new text. */
+const FREQUENCY_POWER = 1.15;
+/** The end of a sentence is never a chip. It only tempers pairs. */
+const SENTENCE_END_WEIGHT = 0.2;
 
 export function costOf(probability: number, bias = 0): number {
   return Math.max(0, Math.min(255, Math.round(-Math.log(probability) / COST_STEP) + bias));
 }
 
 /** How often each word would occur in text made by the bigrams. Kneser-Ney's unigrams don't say. */
-export function wordFrequencies([words, bigrams]: readonly Estimates[]): Float32Array {
+function wordFrequencies([words, bigrams]: readonly Estimates[]): Float32Array {
   if (!words || !bigrams) throw new Error('A model needs words and bigrams.');
   let frequencies = words.probabilities;
   for (let step = 0; step < STATIONARY_STEPS; step++) {
@@ -57,9 +61,9 @@ function importances(model: readonly Estimates[]): (Estimates & { importance: Fl
       const dropped = Math.sqrt(backoffs[context] ?? 1) * (lower[layer.suffixes[gram] ?? 0] ?? 0);
       joint[gram] = frequency * kept;
       importance[gram] =
-        frequency *
+        frequency ** FREQUENCY_POWER *
         (kept * Math.log(kept / dropped) - kept + dropped) *
-        (layer.words[gram] === BOUNDARY ? 0.2 : 1);
+        (layer.words[gram] === BOUNDARY ? SENTENCE_END_WEIGHT : 1);
     }
     frequencies = joint;
     return { ...estimates, importance };

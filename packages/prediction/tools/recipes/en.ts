@@ -8,6 +8,7 @@ export const en: Recipe = {
   maxWords: 32_000,
   minCount: 4,
   targetSource: 'imagine-train',
+  network: { rows: [8_000, 5_000, 3_000, 1_000, 5_000], textShare: 0.5, passes: 2 },
   editedSources: [
     'tatoeba',
     'common-voice',
@@ -23,6 +24,10 @@ export const en: Recipe = {
       "['’](?:s|ll|d)"
     ),
   },
+  omitted: anyWord(
+    `eskimo gyps(?:y|ie) imbecile moron poof hooker milf doggystyle blowjob cum xxx? wont cant`,
+    's'
+  ),
   extraWords: `AAC ALS MND aphasia apraxia dysarthria dysphagia dystonia palsy autism autistic
     nonverbal nonspeaking stim stimming meltdown overstimulated sensory seizure spasm spasms
     spasticity cramping catheter commode bedpan urinal hoist sling splint powerchair footrest
@@ -30,5 +35,5 @@ export const en: Recipe = {
     BiPAP CPAP stoma colostomy saliva phlegm mucus drooling constipated laxative nauseous bedsore
     ibuprofen paracetamol Tylenol caregiver carer physio physiotherapist respite hospice iPad wifi
     lol haha okay OK abuser assault assaulted molest molested groped neglect neglected restrained
-    rapist genitals nipple nipples clitoris scrotum rectum groin`.split(/\s+/),
+    rapist genitals nipple nipples clitoris scrotum rectum groin French`.split(/\s+/),
 };

@@ -1,7 +1,7 @@
 import { en } from './en';
 import type { Recipe } from './types';
 
-export type { Recipe } from './types';
+export type { NetworkRecipe, Recipe } from './types';
 
 export const recipes: Readonly<Record<string, Recipe>> = { en };
 

@@ -2,6 +2,14 @@ import type { Lexicon } from '@vireo/vocabulary';
 import type { Rewrite } from '../../src/languages';
 import type { Segmenter } from '../../src/text/sentences';
 
+export interface NetworkRecipe {
+  /** How many words have a row of their own in each of the network's tables. */
+  rows: readonly [output: number, last: number, second: number, third: number, topic: number];
+  /** The share of the text to train on, most like the target first. */
+  textShare: number;
+  passes: number;
+}
+
 /** How one language's pack is built. A source is named by its file, less `.txt.gz`. */
 export interface Recipe {
   lexicon: Lexicon;
@@ -12,12 +20,16 @@ export interface Recipe {
   minCount: number;
   /** Words that users need and the text lacks, as they are written. */
   extraWords?: readonly string[];
+  /** Words that are offered only once the user has said them. */
+  omitted?: RegExp;
   /** For each source, names that it overuses, as written. They count as "some unknown word". */
   stockNames?: Readonly<Record<string, RegExp>>;
   /** Sources with few typos. A word that hardly occurs in them is taken for one. */
   editedSources?: readonly string[];
   /** The source most like what users say. Sentences that resemble it get more weight. */
   targetSource?: string;
+  /** Without this, the pack holds n-grams alone. */
+  network?: NetworkRecipe;
   /** Applied to each line, to settle spelling variants. */
   lineFolds?: readonly Rewrite[];
   /** Replaces longest match over the readings, in a language without spaces. */
