@@ -1,0 +1,66 @@
+import Eraser from 'lucide-react-native/icons/eraser';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, EmptyState, Loading } from '../controls';
+import { Callout, useConfirmDelete } from '../forms';
+import { useHost } from '../host';
+import { useLanguage, useSetting } from '../settings';
+import { usageOf } from '../usage';
+import { formatsFor } from './formats';
+import { GameProgress } from './GameProgress';
+import { PeriodPicker } from './PeriodPicker';
+import { readReport, type Report } from './report';
+import { TopTiles } from './TopTiles';
+import { WordsADay } from './WordsADay';
+
+export function Insights(): ReactNode {
+  const { t } = useTranslation();
+  const host = useHost();
+  const { code } = useLanguage();
+  const isCounting = useSetting('remember');
+  const confirmDelete = useConfirmDelete();
+  const formats = useMemo(() => formatsFor(code), [code]);
+  const [period, setPeriod] = useState({ days: 7 });
+  const [report, setReport] = useState<Report | 'failed' | null>(null);
+  const readAgain = (): void => setPeriod(same => ({ ...same }));
+
+  useEffect(() => {
+    let isWanted = true;
+    void readReport(host, period.days)
+      .catch(() => 'failed' as const)
+      .then(read => isWanted && setReport(read));
+    return () => void (isWanted = false);
+  }, [host, period]);
+
+  async function erase(): Promise<void> {
+    if (!(await confirmDelete(t('insights.eraseQuestion'), t('insights.eraseWarning')))) return;
+    setReport(null);
+    await usageOf(host).erase();
+    readAgain();
+  }
+
+  if (report === null) return <Loading />;
+  if (report === 'failed') {
+    return (
+      <EmptyState
+        icon={TriangleAlert}
+        title={t('insights.unreadable')}
+        advice={t('insights.unreadableAdvice')}
+      >
+        <Button label={t('frame.retry')} onSelect={readAgain} />
+      </EmptyState>
+    );
+  }
+  return (
+    <>
+      <PeriodPicker days={period.days} onChange={days => setPeriod({ days })} />
+      {!isCounting && <Callout warning>{t('insights.paused')}</Callout>}
+      <WordsADay days={report.days} formats={formats} />
+      <TopTiles tiles={report.topTiles} formats={formats} />
+      <GameProgress days={report.days} formats={formats} />
+      <Callout>{t('insights.privacy')}</Callout>
+      <Button icon={Eraser} label={t('insights.erase')} onSelect={erase} />
+    </>
+  );
+}

@@ -1,0 +1,26 @@
+import { expect, test } from './support';
+
+test('Insights counts each word once, shows no Safety word, and can be erased', async ({
+  app,
+  page,
+}) => {
+  const chart = (name: RegExp | string) => page.getByRole('img', { name });
+  await app.firstRun();
+  await app.tap('I', 'want', 'more', 'more');
+  await app.press('Speak', 'Clear');
+  await app.tap('you');
+  await app.tab('Safety').tap();
+  await app.all('tile').filter({ hasText: 'hurt me' }).tap();
+
+  await app.press('Caregiver', 'Insights');
+  await expect(chart(/: 4 words$/)).toBeVisible();
+  await expect(chart(/: used /)).toHaveCount(3);
+  await expect(chart('more: used 2 times')).toBeVisible();
+  await page.getByRole('radio', { name: '30 days' }).tap();
+  await page.getByRole('switch', { name: 'Show each day' }).tap();
+  await expect(page.getByText(/: \d words$/)).toHaveCount(30);
+
+  await app.press('Erase this record', 'Delete');
+  await expect(page.getByText(/^Nothing was counted/)).toBeVisible();
+  await expect(chart(/: used /)).toHaveCount(0);
+});
