@@ -1,0 +1,16 @@
+export const notes = {
+  title: 'Notes',
+  hint: 'What you noticed, day by day',
+  add: 'New note',
+  edit: 'Edit note',
+  body: 'Note',
+  length: 'Characters: {{length, number}} of {{max, number}}',
+  written: 'Written: {{written}}',
+  writtenAndEdited: 'Written: {{written}}\nEdited: {{edited}}',
+  none: 'No notes yet',
+  noneAdvice: 'Write down new words, what worked and what to try next. Notes stay on this device.',
+  unreadable: 'The notes could not be opened',
+  unreadableAdvice: 'Nothing was erased. Try again, or restart Vireo.',
+  deleteQuestion: 'Delete this note?',
+  deleteWarning: 'It cannot be brought back.',
+} as const;
