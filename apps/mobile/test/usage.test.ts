@@ -153,12 +153,26 @@ it('erases every count, with those of the unfinished message', async () => {
   expect(await traces()).toEqual([]);
 });
 
+const manyEvents = (time: number) => `
+  WITH RECURSIVE n(i) AS (SELECT 1 UNION ALL SELECT i + 1 FROM n WHERE i < 1200)
+  INSERT INTO usageEvent SELECT i, 'core/go', 'go', 1, ${time} FROM n`;
+
+it('finishes erasing earlier events after it is killed halfway', async () => {
+  const first = await start();
+  first.device.sqlite.exec(manyEvents(Date.UTC(2027, 4, 10)));
+  await first.usage.erase();
+  await vi.advanceTimersByTimeAsync(0);
+  vi.clearAllTimers();
+  expect(await first.traces()).toHaveLength(700);
+  const { traces } = await start(first.device);
+  await vi.advanceTimersByTimeAsync(1000);
+  expect(await traces()).toEqual([]);
+});
+
 it('prunes old counts a step at a time after start-up', async () => {
   const { device, tap, speak } = await start();
   await tap('more').then(speak);
-  device.sqlite.exec(`
-    WITH RECURSIVE n(i) AS (SELECT 1 UNION ALL SELECT i + 1 FROM n WHERE i < 1200)
-    INSERT INTO usageEvent SELECT i, 'core/go', 'go', 1, ${Date.UTC(2026, 0)} FROM n;
+  device.sqlite.exec(`${manyEvents(Date.UTC(2026, 0))};
     INSERT INTO usageDay VALUES ('2026-01-01', 'core/go', 1200, 1200)`);
   const { read, words } = await start(device);
   await vi.advanceTimersByTimeAsync(0);

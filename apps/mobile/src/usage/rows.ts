@@ -27,10 +27,3 @@ export const recordStatements = ({ tileId, text, words, day }: Use): Statement[]
     ON CONFLICT DO UPDATE SET uses = uses + 1, words = words + excluded.words`,
   sql`UPDATE tile SET useCount = useCount + 1 WHERE id = ${tileId}`,
 ];
-
-export const eraseStatements: Statement[] = [
-  sql`DELETE FROM usageEvent`,
-  sql`DELETE FROM usageDay`,
-  sql`DELETE FROM gameSession`,
-  sql`UPDATE tile SET useCount = 0 WHERE useCount > 0`,
-];

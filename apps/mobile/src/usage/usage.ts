@@ -3,8 +3,8 @@ import { defineService } from '../host';
 import { settingsOf } from '../settings';
 import { defineStoredState, storageOf } from '../storage';
 import { localDay } from './days';
-import { pruneUsage } from './prune';
-import { eraseStatements, recordStatements } from './rows';
+import { eraseUsage, pruneUsage } from './prune';
+import { recordStatements } from './rows';
 import { sensitiveTestOf } from './sensitive';
 import { outcomeOf, tallyShape, withheld, type Outcome, type Said, type Tally } from './tally';
 import { wordsInMessage, type Wording } from './wordCount';
@@ -96,7 +96,7 @@ export const usageOf = defineService<Usage>(host => {
     erase: () =>
       inTurn(() => {
         tally.state.setState({ held: [] });
-        return storage.write([...eraseStatements, ...tally.statements({ held: [] })]);
+        return eraseUsage(host, tally.statements({ held: [] }));
       }),
     prune: () => pruneUsage(host),
   };
