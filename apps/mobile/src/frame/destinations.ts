@@ -4,6 +4,7 @@ import Keyboard from 'lucide-react-native/icons/keyboard';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Lock from 'lucide-react-native/icons/lock';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import Puzzle from 'lucide-react-native/icons/puzzle';
 import Siren from 'lucide-react-native/icons/siren';
 
 export const destinationIcons = {
@@ -11,6 +12,7 @@ export const destinationIcons = {
   Keyboard,
   Phrases: MessageSquareText,
   Schedule: CalendarCheck,
+  Games: Puzzle,
   Caregiver: Lock,
   Emergency: Siren,
 } satisfies Record<string, LucideIcon>;

@@ -1,6 +1,8 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Settings from 'lucide-react-native/icons/settings';
 import Siren from 'lucide-react-native/icons/siren';
 import type { ReactNode } from 'react';
@@ -40,6 +42,18 @@ export default function CaregiverScreen({ navigation }: ScreenProps<'Caregiver'>
           label={t('emergency.editorTitle')}
           hint={t('emergency.editorHint')}
           onSelect={() => navigation.navigate('EmergencySetup')}
+        />
+        <LinkRow
+          icon={NotebookPen}
+          label={t('notes.title')}
+          hint={t('notes.hint')}
+          onSelect={() => navigation.navigate('Notes')}
+        />
+        <LinkRow
+          icon={ChartColumn}
+          label={t('insights.title')}
+          hint={t('insights.hint')}
+          onSelect={() => navigation.navigate('Insights')}
         />
         <LinkRow
           icon={Settings}

@@ -7,6 +7,7 @@ export type RouteParams = {
   Keyboard: undefined;
   Phrases: undefined;
   Schedule: undefined;
+  Games: undefined;
   Emergency: undefined;
 
   Caregiver: undefined;
@@ -24,6 +25,9 @@ export type RouteParams = {
   Tile: { categoryId: string; slot: number };
   CategoryList: undefined;
   Category: { id?: string };
+  Notes: undefined;
+  Note: { noteId?: string };
+  Insights: undefined;
   Settings: undefined;
   Language: undefined;
   Voice: undefined;

@@ -15,6 +15,7 @@ export const openRoutes: Routes = {
   Keyboard: lazyScreen(() => import('./KeyboardScreen')),
   Phrases: lazyScreen(() => import('./PhrasesScreen')),
   Schedule: lazyScreen(() => import('./ScheduleScreen')),
+  Games: lazyScreen(() => import('./GamesScreen')),
   Emergency: EmergencyScreen,
 };
 
@@ -35,6 +36,9 @@ export const caregiverRoutes: Routes = {
   Tile: lazyScreen(() => import('./TileScreen')),
   CategoryList: lazyScreen(() => import('./CategoryListScreen')),
   Category: lazyScreen(() => import('./CategoryScreen')),
+  Notes: lazyScreen(() => import('./NotesScreen')),
+  Note: lazyScreen(() => import('./NoteScreen')),
+  Insights: lazyScreen(() => import('./InsightsScreen')),
   Settings: lazyScreen(() => import('./SettingsScreen')),
   Language: lazyScreen(() => import('./LanguageScreen')),
   Voice: lazyScreen(() => import('./VoiceScreen')),
