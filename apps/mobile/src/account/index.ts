@@ -1,0 +1,13 @@
+export { Allowance } from './Allowance';
+export { entitlementOf } from './entitlement';
+export { FactRow } from './FactRow';
+export { failureText } from './failureText';
+export { Identity } from './Identity';
+export { useNaturalVoices } from './naturalVoices';
+export { Offer } from './Offer';
+export { Plan } from './Plan';
+export { Purchases } from './Purchases';
+export { useAccount, useSubscribed } from './record';
+export { keepAccountFresh, refreshAccount } from './refresh';
+export { failed, type Failure, type Reply } from './reply';
+export { SignInForm } from './SignInForm';
