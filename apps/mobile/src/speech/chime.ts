@@ -1,10 +1,11 @@
+import { WAV_HEADER_BYTES, type Clip } from './wav';
+
 const SAMPLE_RATE = 16_000;
 const SECONDS = 1.1;
 const NOTES = [
   { hertz: 988, from: 0 },
   { hertz: 784, from: 0.28 },
 ];
-const HEADER_BYTES = 44;
 
 function levelAt(time: number): number {
   return NOTES.reduce((sum, { hertz, from }) => {
@@ -14,7 +15,7 @@ function levelAt(time: number): number {
 }
 
 /** A two-note doorbell that asks for attention, as a 16-bit mono WAV file. */
-export function chime(): Uint8Array<ArrayBuffer> {
+export function chime(): Clip {
   const samples = Int16Array.from(
     { length: SAMPLE_RATE * SECONDS },
     (_, index) => levelAt(index / SAMPLE_RATE) * 0x7fff
@@ -23,7 +24,7 @@ export function chime(): Uint8Array<ArrayBuffer> {
     [...name].reduceRight((word, letter) => word * 256 + letter.charCodeAt(0), 0);
   const pair = (low: number, high: number): number => low + high * 0x10000;
   const header = Uint32Array.from([
-    ...[tag('RIFF'), HEADER_BYTES - 8 + samples.byteLength, tag('WAVE')],
+    ...[tag('RIFF'), WAV_HEADER_BYTES - 8 + samples.byteLength, tag('WAVE')],
     ...[tag('fmt '), 16, pair(1, 1), SAMPLE_RATE, SAMPLE_RATE * 2, pair(2, 16)],
     ...[tag('data'), samples.byteLength],
   ]);

@@ -1,5 +1,10 @@
+export { speechCacheOf } from './cache';
 export { chime } from './chime';
+export { NaturalVoiceLink } from './NaturalVoiceLink';
+export { NaturalVoicePicker } from './NaturalVoicePicker';
+export { SavedSpeech } from './SavedSpeech';
 export { ShownTextLayer } from './ShownText';
 export { speechOf } from './speech';
 export { voicesFor, voicesToTry } from './voiceChoice';
 export { voiceListOf } from './voiceList';
+export { WhatIsSent } from './WhatIsSent';

@@ -4,19 +4,16 @@ import { defineService } from '../host';
 import { noticesOf } from '../notices';
 import { deviceVoiceOf } from './deviceVoice';
 import { createLoudness } from './loudness';
+import type { SpeechKind } from './kinds';
+import { naturalVoiceOf, type Recital } from './naturalVoice';
 import { passagesOf } from './passages';
-
-/**
- * A tapped `word` waits its turn. The others replace whatever is being said: `message` is the
- * draft, `sample` tries a device voice, and `phrase` is anything else that is said whole.
- */
-export type SpeechKind = 'word' | 'message' | 'phrase' | 'emergency' | 'sample';
 
 interface Job {
   text: string;
   kind: SpeechKind;
   /** What to put on screen if it cannot be heard. */
   shownText: string;
+  recital: Recital | null;
 }
 
 interface SpeechState {
@@ -27,7 +24,7 @@ interface SpeechState {
 
 export interface Speech {
   state: StoreApi<SpeechState>;
-  /** Starts speaking before it returns, unless it has to wait its turn. */
+  /** Starts speaking before it returns, unless it has to wait its turn or for a natural voice. */
   say(text: string, kind: SpeechKind, shownText?: string): void;
   stop(): void;
   show(text: string | null): void;
@@ -37,9 +34,11 @@ export interface Speech {
 const MOST_WORDS_WAITING = 3;
 const NO_VOICE_REMINDER_MS = 5 * 60_000;
 
+/** The one way to speak: from the cache, else the natural voice, else the device voice. */
 export const speechOf = defineService<Speech>(host => {
   const state = createStore<SpeechState>(() => ({ speaking: null, shown: null }));
   const speak = deviceVoiceOf(host);
+  const natural = naturalVoiceOf(host);
   const setLoud = createLoudness(host.volume);
   let current: Job | undefined;
   let waiting: Job[] = [];
@@ -56,7 +55,9 @@ export const speechOf = defineService<Speech>(host => {
 
   async function utter(job: Job): Promise<void> {
     const isWanted = (): boolean => current === job;
-    for (const passage of passagesOf(job.text, MAX_TEXT_CHARACTERS)) {
+    const unsaid = job.recital ? await job.recital(isWanted) : job.text;
+    if (!isWanted()) return;
+    for (const passage of passagesOf(unsaid, MAX_TEXT_CHARACTERS)) {
       const heard = await speak(passage, isWanted);
       if (!isWanted()) return;
       if (heard) continue;
@@ -76,6 +77,7 @@ export const speechOf = defineService<Speech>(host => {
   function replace(job: Job | undefined): void {
     waiting = [];
     if (current) host.voices.stop();
+    if (current?.recital) host.audio.stop();
     start(job);
   }
 
@@ -83,7 +85,7 @@ export const speechOf = defineService<Speech>(host => {
     state,
     say(text, kind, shownText = text) {
       if (!text.trim()) return;
-      const job = { text, kind, shownText };
+      const job = { text, kind, shownText, recital: natural(text, kind) };
       if (kind === 'word' && current) waiting = [...waiting, job].slice(-MOST_WORDS_WAITING);
       else replace(job);
     },

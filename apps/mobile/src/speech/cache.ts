@@ -1,0 +1,128 @@
+import * as z from 'zod/mini';
+import { createStore, type StoreApi } from 'zustand';
+import { defineService } from '../host';
+import { flag, sql, storageOf, upsert } from '../storage';
+import { durationMs, type Clip } from './wav';
+
+export const CACHE_BYTES = 500_000_000;
+const FOLDER = 'speech';
+
+const entryRow = z.object({
+  key: z.string(),
+  filePath: z.string(),
+  chars: z.number(),
+  bytes: z.number(),
+  pinned: flag,
+  createdAt: z.number(),
+  lastUsedAt: z.number(),
+});
+
+type Entry = z.infer<typeof entryRow>;
+
+interface SpeechCache {
+  state: StoreApi<{ loaded: boolean; clips: number; bytes: number }>;
+  /** Settles once `has` knows every clip. */
+  ready: Promise<void>;
+  has(key: string): boolean;
+  /** Null for a miss. A missing or broken file is one, and is forgotten. */
+  read(key: string): Promise<Clip | null>;
+  /** Resolves to whether the clip is now stored. */
+  put(key: string, clip: Clip, chars: number): Promise<boolean>;
+  /** Marks a clip as just used. Once pinned, it is never evicted. */
+  touch(key: string, pin: boolean): Promise<void>;
+  clear(): Promise<void>;
+}
+
+/**
+ * Clips on disk, least recently used out first. A row is written before its file and deleted after
+ * it, so being killed in between leaves a miss, and never a recording that nothing knows of.
+ */
+export const speechCacheOf = defineService<SpeechCache>(host => {
+  const storage = storageOf(host);
+  const state = createStore(() => ({ loaded: false, clips: 0, bytes: 0 }));
+  /** In order of use. */
+  const entries = new Map<string, Entry>();
+  let bytes = 0;
+  let lastStamp = 0;
+
+  /** Always later than the last, so that setting the clock back reorders nothing. */
+  const stamp = (): number => (lastStamp = Math.max(lastStamp + 1, host.clock.now()));
+  const publish = (): void => state.setState({ loaded: true, clips: entries.size, bytes });
+
+  function unlist(key: string): void {
+    bytes -= entries.get(key)?.bytes ?? 0;
+    entries.delete(key);
+  }
+
+  function list(entry: Entry): void {
+    unlist(entry.key);
+    entries.set(entry.key, entry);
+    bytes += entry.bytes;
+    lastStamp = entry.lastUsedAt;
+  }
+
+  const ready = storage
+    .read(entryRow, sql`SELECT * FROM speechCache ORDER BY lastUsedAt`)
+    .then(rows => rows.forEach(list))
+    .then(publish, publish);
+  let lastChange = ready;
+
+  /** One change at a time. One that fails costs a clip at most, so the next goes ahead. */
+  const change = (work: () => Promise<unknown>): Promise<void> =>
+    (lastChange = lastChange.then(work).then(publish, publish));
+
+  async function remove({ key, filePath }: Entry): Promise<void> {
+    unlist(key);
+    await host.files.remove(filePath);
+    await storage.write([sql`DELETE FROM speechCache WHERE key = ${key}`]);
+  }
+
+  async function add(key: string, clip: Clip, chars: number): Promise<void> {
+    unlist(key);
+    for (const oldest of entries.values()) {
+      if (bytes + clip.length <= CACHE_BYTES) break;
+      if (!oldest.pinned) await remove(oldest);
+    }
+    if (bytes + clip.length > CACHE_BYTES) return;
+    const now = stamp();
+    const filePath = `${FOLDER}/${key}.wav`;
+    const times = { createdAt: now, lastUsedAt: now };
+    const entry = { key, filePath, chars, bytes: clip.length, pinned: false, ...times };
+    if (!(await storage.write(upsert('speechCache', [entry])))) return;
+    await host.files.write(filePath, clip).then(
+      () => list(entry),
+      () => remove(entry)
+    );
+  }
+
+  return {
+    state,
+    ready,
+    has: key => entries.has(key),
+    async read(key) {
+      await ready;
+      const entry = entries.get(key);
+      if (!entry) return null;
+      const clip = await host.files.read(entry.filePath).catch(() => null);
+      if (clip?.length === entry.bytes && durationMs(clip) !== null) return clip;
+      unlist(key);
+      void change(async () => entries.has(key) || remove(entry));
+      return null;
+    },
+    put: (key, clip, chars) => change(() => add(key, clip, chars)).then(() => entries.has(key)),
+    touch: (key, pin) =>
+      change(async () => {
+        const entry = entries.get(key);
+        if (!entry) return;
+        const used = { ...entry, pinned: entry.pinned || pin, lastUsedAt: stamp() };
+        list(used);
+        await storage.write(upsert('speechCache', [used]));
+      }),
+    clear: () =>
+      change(async () => {
+        for (const path of await host.files.list(FOLDER)) await host.files.remove(path);
+        [...entries.keys()].forEach(unlist);
+        await storage.write([sql`DELETE FROM speechCache`]);
+      }),
+  };
+});

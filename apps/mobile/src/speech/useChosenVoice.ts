@@ -1,0 +1,9 @@
+import { useHost, useServiceState } from '../host';
+import { settingsOf } from '../settings';
+import { chosenVoice } from './lines';
+
+/** The id of the natural voice in use, if there is one. */
+export function useChosenVoice(): string | undefined {
+  const host = useHost();
+  return useServiceState(settingsOf, () => chosenVoice(host)?.voice);
+}
