@@ -8,6 +8,6 @@ export { Offer } from './Offer';
 export { Plan } from './Plan';
 export { Purchases } from './Purchases';
 export { useAccount, useSubscribed } from './record';
-export { keepAccountFresh, refreshAccount } from './refresh';
+export { refreshAccount, useRefreshOnReturn } from './refresh';
 export { failed, type Failure, type Reply } from './reply';
 export { SignInForm } from './SignInForm';

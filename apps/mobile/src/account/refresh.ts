@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import type { Host } from '../host';
 import { billingOf } from './billing';
@@ -10,10 +11,11 @@ export async function refreshAccount(host: Host): Promise<void> {
   await Promise.all([entitlementOf(host).refresh(), billingOf(host).catchUp()]);
 }
 
-/** Refreshes now, and on every return to the app. */
-export function keepAccountFresh(host: Host): void {
-  void refreshAccount(host);
-  AppState.addEventListener('change', status => {
-    if (status === 'active') void refreshAccount(host);
-  });
+export function useRefreshOnReturn(host: Host): void {
+  useEffect(() => {
+    const watch = AppState.addEventListener('change', status => {
+      if (status === 'active') void refreshAccount(host);
+    });
+    return () => watch.remove();
+  }, [host]);
 }

@@ -60,6 +60,7 @@ export function SavedSpeech({ texts }: { texts: Essentials }): ReactNode {
   const voice = useChosenVoice();
   const { clips, bytes } = useServiceState(speechCacheOf, cache => cache);
   const setback = useServiceState(preparationOf, state => state.setback);
+  useEffect(() => () => preparationOf(host).state.setState({ setback: null }), [host]);
   if (voice === undefined && clips === 0) return null;
 
   async function clear(): Promise<void> {

@@ -33,6 +33,19 @@ interface SpeechCache {
   clear(): Promise<void>;
 }
 
+/** The first entries that free this many bytes, or null if pinned ones leave too few. */
+function oldestUnpinned(entries: Iterable<Entry>, needed: number): Entry[] | null {
+  const chosen: Entry[] = [];
+  let freed = 0;
+  for (const entry of entries) {
+    if (freed >= needed) break;
+    if (entry.pinned) continue;
+    chosen.push(entry);
+    freed += entry.bytes;
+  }
+  return freed >= needed ? chosen : null;
+}
+
 /**
  * Clips on disk, least recently used out first. A row is written before its file and deleted after
  * it, so being killed in between leaves a miss, and never a recording that nothing knows of.
@@ -78,12 +91,9 @@ export const speechCacheOf = defineService<SpeechCache>(host => {
   }
 
   async function add(key: string, clip: Clip, chars: number): Promise<void> {
-    unlist(key);
-    for (const oldest of entries.values()) {
-      if (bytes + clip.length <= CACHE_BYTES) break;
-      if (!oldest.pinned) await remove(oldest);
-    }
-    if (bytes + clip.length > CACHE_BYTES) return;
+    const evicted = oldestUnpinned(entries.values(), bytes + clip.length - CACHE_BYTES);
+    if (entries.has(key) || !evicted) return;
+    for (const oldest of evicted) await remove(oldest);
     const now = stamp();
     const filePath = `${FOLDER}/${key}.wav`;
     const times = { createdAt: now, lastUsedAt: now };

@@ -41,8 +41,10 @@ export const preparationOf = defineService<Preparation>(host => {
   const byKey = (texts: readonly string[]): Map<string, Line> =>
     new Map(texts.flatMap(text => linesOf(host, text)).map(line => [keyOf(line), line]));
 
+  const isDone = (key: string): boolean => cache.has(key) || unspeakable.has(key);
+
   const missing = ({ emergency, core }: Essentials): [string, Line][] =>
-    [...byKey([...emergency, ...core])].filter(([key]) => !cache.has(key) && !unspeakable.has(key));
+    [...byKey([...emergency, ...core])].filter(([key]) => !isDone(key));
 
   async function pin({ emergency }: Essentials): Promise<void> {
     await Promise.all([...byKey(emergency).keys()].map(key => cache.touch(key, true)));
@@ -77,7 +79,7 @@ export const preparationOf = defineService<Preparation>(host => {
       }
       await pin(texts);
       state.setState({ progress: null, setback });
-      return missing(texts).length === 0;
+      return lines.every(([key]) => isDone(key));
     },
   };
 });
