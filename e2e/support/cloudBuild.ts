@@ -7,6 +7,10 @@ import { devEntryPoint } from '../../dev/devEntryPoint';
 /** The address that the build is given. Each test's own backend takes its place as it is served. */
 export const SERVER_MARK = 'http://server.invalid';
 
+/** The stand-in device voice is too large for the service worker, which picks files by extension. */
+const assetFileNames = ({ names }: { names: string[] }) =>
+  `assets/[name]-[hash]${names.includes('espeak-ng.wasm') ? '.bin' : '[extname]'}`;
+
 /** Builds the dev entry point, which has a store, with the release's configuration and policy. */
 export default async function buildCloudApp() {
   const outDir = await mkdtemp(path.join(tmpdir(), 'vireo-cloud-'));
@@ -15,7 +19,7 @@ export default async function buildCloudApp() {
     root: 'apps/web',
     logLevel: 'error',
     plugins: [devEntryPoint],
-    build: { outDir, reportCompressedSize: false },
+    build: { outDir, sourcemap: false, rolldownOptions: { output: { assetFileNames } } },
   });
   delete process.env.VIREO_SERVER_URL;
   process.env.CLOUD_BUILD = outDir;

@@ -12,14 +12,14 @@ interface Props {
   hint: string;
 }
 
-export function MeterRow({ label, used, limit, hint }: Props): ReactNode {
+export function UsageMeter({ label, used, limit, hint }: Props): ReactNode {
   const { t } = useTranslation();
-  const { tones } = useTheme();
+  const { tones, mutedText } = useTheme();
   const share = Math.min(1, used / limit);
   const reading = t('account.meters.reading', { used, limit });
   const backgroundColor = share >= NEARLY_USED ? tones.warning.edge : tones.primary.fill;
   return (
-    <View style={styles.row}>
+    <View style={styles.cell}>
       <View
         accessible
         role="progressbar"
@@ -30,10 +30,10 @@ export function MeterRow({ label, used, limit, hint }: Props): ReactNode {
         aria-valuetext={reading}
         style={styles.meter}
       >
-        <View style={styles.figures}>
-          <Text variant="label">{label}</Text>
-          <Text variant="heading">{reading}</Text>
-        </View>
+        <Text variant="label" color={mutedText}>
+          {label}
+        </Text>
+        <Text variant="title">{reading}</Text>
         <View
           style={[
             styles.track,
@@ -50,15 +50,8 @@ export function MeterRow({ label, used, limit, hint }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { gap: space.sm, padding: space.lg },
-  meter: { gap: space.sm },
-  figures: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: space.md,
-  },
+  cell: { flexGrow: 1, flexShrink: 1, flexBasis: 250, gap: space.sm },
+  meter: { gap: space.xs },
   track: {
     height: 14,
     flexDirection: 'row',
