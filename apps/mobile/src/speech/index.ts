@@ -2,6 +2,7 @@ export { speechCacheOf } from './cache';
 export { chime } from './chime';
 export { NaturalVoiceLink } from './NaturalVoiceLink';
 export { NaturalVoicePicker } from './NaturalVoicePicker';
+export { sentencesOf } from './passages';
 export { SavedSpeech } from './SavedSpeech';
 export { ShownTextLayer } from './ShownText';
 export { speechOf } from './speech';

@@ -102,4 +102,8 @@ export const signIn = {
 
 export const cloudAi = {
   title: 'Cloud AI',
+  from: { waiting: 'Asking cloud AI', cloud: 'From cloud AI', device: 'From this device' },
+  own: 'What you wrote',
+  none: 'No sentences to offer',
+  noneAdvice: 'Add a word or two and try again.',
 } as const;

@@ -1,0 +1,3 @@
+export { cloudAiOf } from './cloudAi';
+export { CloudAiButton } from './CloudAiButton';
+export { SentencePanel } from './SentencePanel';
