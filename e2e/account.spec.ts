@@ -76,3 +76,24 @@ test('a 401 asks for sign-in on the Account screen only', async ({ user, cloud }
   await user.press('Sign in');
   await expect(user.field('Email')).toHaveValue('subscribed@example.com');
 });
+
+test('signing in, out and in leaves an added tile unchanged', async ({ user }) => {
+  await user.firstRun();
+  await user.press('Caregiver', 'Vocabulary', 'Back a page', 'Add a word, row 2, column 3');
+  await user.field('Label').fill('Niamh');
+  await user.field('Spoken text').fill('Neev');
+  await user.press('Save');
+  await expect(user.field('Label')).toHaveCount(0);
+  await user.press('Board', 'Back a page');
+  const place = await user.tile('Niamh').boundingBox();
+
+  await user.openAccount();
+  await user.signIn('subscribed@example.com');
+  await user.press('Sign out');
+  await user.signIn('new@example.com');
+  await user.page.reload();
+  await user.press('Back a page');
+  expect(await user.tile('Niamh').boundingBox()).toEqual(place);
+  await user.tap('Niamh');
+  await expect.poll(user.heard).toEqual(['Neev']);
+});

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSubscribed } from '../account';
 import { catalogOf, shown } from '../catalog';
 import { Button } from '../controls';
+import { useEmergencyMessages } from '../emergency';
 import { Callout, Page, Section, SwitchRow } from '../forms';
 import { useHost, useServiceState } from '../host';
 import { settingsOf, useSetting } from '../settings';
@@ -16,15 +17,16 @@ export default function NaturalVoiceScreen({ navigation }: ScreenProps<'NaturalV
   const subscribed = useSubscribed();
   const isOn = useSetting('naturalVoice');
   const wasUsed = Object.keys(useSetting('naturalVoiceIds')).length > 0;
+  const messages = useEmergencyMessages();
   const coreTiles = useServiceState(catalogOf, catalog => catalog.tiles[CORE_ID]);
   const texts = useMemo(
     () => ({
-      emergency: Object.values(t('emergency.messages', { returnObjects: true })),
+      emergency: messages.map(message => message.text),
       core: shown(coreTiles)
         .filter(tile => tile.opensCategoryId === null)
         .map(tile => tile.spokenText),
     }),
-    [t, coreTiles]
+    [messages, coreTiles]
   );
 
   return (
