@@ -19,6 +19,7 @@ const layers = [
     'insights',
     'backup',
     'watch',
+    'cloud-ai',
   ]),
   ['frame'],
   ['screens'],

@@ -4,7 +4,7 @@ import { TABLET } from './e2e/support/screens';
 
 export default defineConfig({
   testDir: 'e2e',
-  globalSetup: './e2e/support/serveRelease.ts',
+  globalSetup: ['./e2e/support/serveRelease.ts', './e2e/support/cloudBuild.ts'],
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   workers: 2,

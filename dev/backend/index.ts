@@ -1,5 +1,5 @@
 import { serveStatic } from '@hono/node-server/serve-static';
-import { createApp, listen } from '@vireo/server';
+import { createApp, listen, type SpeechEngine } from '@vireo/server';
 import { Hono } from 'hono';
 import { cors } from 'hono/cors';
 import { fileURLToPath } from 'node:url';
@@ -23,6 +23,8 @@ interface BackendOptions {
   webOrigin?: string;
   /** Keeps the data in PostgreSQL instead of in memory. */
   databaseUrl?: string;
+  /** Takes espeak's place, in tests. */
+  speech?: SpeechEngine;
 }
 
 export interface Backend {
@@ -32,7 +34,7 @@ export interface Backend {
 
 /** The real server's app on stand-ins, with a control page at `/` and its API under `/dev`. */
 export async function startBackend(options: BackendOptions): Promise<Backend> {
-  const { port, webOrigin, databaseUrl } = options;
+  const { port, webOrigin, databaseUrl, speech = espeakVoice } = options;
   const stores = databaseUrl ? await openPostgresStores(databaseUrl) : createMemoryStores();
   const clock = createTestClock();
   const shop = createShop(clock.now);
@@ -45,7 +47,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
   const app = createApp({
     stores,
     mailer: { sendCode: async (email, code) => void codes.set(email, code) },
-    speech: espeakVoice,
+    speech,
     ai: framedSentences,
     checkReceipt: shop.check,
     now: clock.now,

@@ -3,6 +3,7 @@ import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { useRefreshOnReturn } from './account';
 import { directed, LayoutProvider } from './controls';
 import { HostContext, useHost, type Host } from './host';
 import { Navigator, preloadScreens, type RouteName } from './screens';
@@ -23,6 +24,7 @@ function Started({ first }: { first: RouteName }): ReactNode {
     [theme, textScale, direction]
   );
 
+  useRefreshOnReturn(host);
   useEffect(() => {
     const timer = setTimeout(() => void finishStartup(host).then(preloadScreens), SETTLE_MS);
     return () => clearTimeout(timer);

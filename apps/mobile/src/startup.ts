@@ -1,3 +1,4 @@
+import { refreshAccount } from './account';
 import { catalogOf } from './catalog';
 import { defineService, LATE, within, type Host } from './host';
 import { purgeLegacyPictures } from './legacy';
@@ -7,7 +8,7 @@ import { phrasebookOf } from './phrasebook';
 import { pinOf } from './pin';
 import type { RouteName } from './screens';
 import { settingsOf } from './settings';
-import { voiceListOf } from './speech';
+import { speechCacheOf, voiceListOf } from './speech';
 import { storageOf } from './storage';
 import { suggestionsOf } from './suggestions';
 
@@ -59,6 +60,8 @@ async function startUsageRecord(host: Host): Promise<void> {
 export async function finishStartup(host: Host): Promise<void> {
   host.keepAwake();
   pinOf(host);
+  speechCacheOf(host);
+  void refreshAccount(host);
   await Promise.all([startUsageRecord(host), phrasebookOf(host).load()]);
   await catalogOf(host).loadAll();
   await suggestionsOf(host).load();

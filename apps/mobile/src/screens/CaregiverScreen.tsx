@@ -5,6 +5,7 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Settings from 'lucide-react-native/icons/settings';
 import Siren from 'lucide-react-native/icons/siren';
+import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Callout, LinkRow, Page, Section } from '../forms';
@@ -60,6 +61,12 @@ export default function CaregiverScreen({ navigation }: ScreenProps<'Caregiver'>
           label={t('settings.title')}
           hint={t('caregiver.settingsHint')}
           onSelect={() => navigation.navigate('Settings')}
+        />
+        <LinkRow
+          icon={UserRound}
+          label={t('account.title')}
+          hint={t('account.hint')}
+          onSelect={() => navigation.navigate('Account')}
         />
       </Section>
     </Page>

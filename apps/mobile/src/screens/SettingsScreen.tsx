@@ -5,6 +5,7 @@ import { useServiceState } from '../host';
 import { pinRecordOf } from '../pin';
 import { SettingStepper, SettingSwitch, ThemePicker } from '../preferences';
 import { useLanguage, useSetting } from '../settings';
+import { NaturalVoiceLink } from '../speech';
 import type { ScreenProps } from './routeParams';
 
 export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
@@ -28,6 +29,7 @@ export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>):
           hint={t('settings.voiceHint')}
           onSelect={() => navigate('Voice')}
         />
+        <NaturalVoiceLink onSelect={() => navigate('NaturalVoice')} />
         <SettingStepper name="speechRate" format={rate => t('settings.times', { rate })} />
         <SettingSwitch name="speakOnTap" />
       </Section>

@@ -35,6 +35,9 @@ export type RouteParams = {
   LearnedWords: undefined;
   Grid: undefined;
   Pin: undefined;
+  Account: undefined;
+  SignIn: undefined;
+  NaturalVoice: undefined;
 };
 
 export type RouteName = keyof RouteParams;

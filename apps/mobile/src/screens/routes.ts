@@ -46,4 +46,7 @@ export const caregiverRoutes: Routes = {
   LearnedWords: lazyScreen(() => import('./LearnedWordsScreen')),
   Grid: lazyScreen(() => import('./GridScreen')),
   Pin: lazyScreen(() => import('./PinScreen')),
+  Account: lazyScreen(() => import('./AccountScreen')),
+  SignIn: lazyScreen(() => import('./SignInScreen')),
+  NaturalVoice: lazyScreen(() => import('./NaturalVoiceScreen')),
 };
