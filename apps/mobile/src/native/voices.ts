@@ -21,7 +21,8 @@ const APPLE_ODDITY = /^com\.apple\.(speech\.synthesis|eloquence)\./;
 
 const describeVoice = (voice: EngineVoice, system: System): Voice => ({
   id: voice.id,
-  name: voice.name,
+  // Android's names are codes, such as en-us-x-sfg-local.
+  name: system === 'ios' ? voice.name : '',
   language: voice.language,
   local: !voice.networkConnectionRequired && !voice.notInstalled,
   preferred:

@@ -18,6 +18,8 @@ jest.useFakeTimers();
 const button = async (name: string) =>
   (await screen.findAllByRole('button', { name })).find(({ props }) => props.testID !== 'chip');
 
+const next = async () => userEvent.press(await screen.findByTestId('next'));
+
 function newPhone() {
   const engine = fakeTts(Platform.OS);
   const fs = fakeFs().library;
@@ -49,7 +51,10 @@ test('after first run, tapping "I want water" speaks it, and it survives a resta
   const complaints = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')];
   const { engine, launch, tap } = newPhone();
   await launch();
-  for (let step = 0; step < 4; step++) await userEvent.press(await screen.findByTestId('next'));
+  await next();
+  const name = Platform.OS === 'ios' ? /^Samantha/ : /^Voice 1/;
+  expect(await screen.findByRole('radio', { name })).toBeChecked();
+  for (let step = 0; step < 3; step++) await next();
 
   for (const name of ['I', 'want', 'Food', 'water', 'Speak']) await tap(name);
   const voice = { voice: USUAL_VOICE[Platform.OS], rate: Platform.OS === 'ios' ? 0.5 : 1 };
