@@ -1,5 +1,6 @@
 export interface Voice {
   id: string;
+  /** Empty where the system has no name fit to show. */
   name: string;
   /** As the engine writes it: `en-US`, `en_us`, `yue-HK`. */
   language: string;

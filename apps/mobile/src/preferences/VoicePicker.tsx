@@ -37,10 +37,10 @@ export function VoicePicker(): ReactNode {
       {inUse && <Button icon={Volume} label={t('settings.hearSample')} onSelect={saySample} />}
       {listed.length > 0 && (
         <Section choiceOf={t('settings.voice')}>
-          {listed.map(voice => (
+          {listed.map((voice, index) => (
             <ChoiceRow
               key={voice.id}
-              label={voice.name}
+              label={voice.name || t('settings.numberedVoice', { number: index + 1 })}
               hint={voice.language}
               chosen={voice === inUse}
               onSelect={() => choose(voice)}

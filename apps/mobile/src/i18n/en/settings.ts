@@ -24,6 +24,7 @@ export const settings = {
   speech: 'Speech',
   language: 'Language',
   voice: 'Voice',
+  numberedVoice: 'Voice {{number}}',
   voiceHint: 'Choose who speaks',
   voiceSample: 'Hello, this is my voice.',
   hearSample: 'Hear a sample',
