@@ -1,13 +1,13 @@
 import type { LanguageRules } from '../languages';
 import { distinct, wordsStarting, wordsTypedBy } from '../model/candidates';
 import type { Forecast } from '../model/forecast';
-import { mayOffer, type Knowledge } from '../model/knowledge';
+import type { Knowledge } from '../model/knowledge';
 import type { Word } from '../model/word';
 import type { Caret } from '../text/caret';
 import { keyOf } from '../text/fold';
-import { byValue, type Offer } from './offer';
+import { bestPermitted, type Offer } from './offer';
 
-const SHORTLIST = 12;
+const SHORTLIST = 10;
 /** Someone who typed an accent or apostrophe seldom means a word without it. */
 const IGNORED_MARK = 0.001;
 /** A word that is already there takes one key either way: its chip, or the space bar. */
@@ -36,7 +36,7 @@ export function completions(
   count: number
 ): Offer[] {
   const { reading } = knowledge.rules;
-  const limit = Math.max(SHORTLIST, count + 2);
+  const limit = Math.max(SHORTLIST, 2 * count);
   const whole = wordsTypedBy(knowledge, forecast, caret.key, limit);
   const wholeSpellings = new Set(whole.map(word => word.spelling));
 
@@ -46,16 +46,15 @@ export function completions(
     return 1 + PER_LETTER_LEFT * Math.max(0, Math.min(key.length - caret.key.length - 1, 5));
   }
 
-  return distinct(wordsStarting(knowledge, forecast, caret.key, limit).concat(whole))
-    .filter(word => mayOffer(knowledge, word))
-    .map((word): Offer => {
+  const offers = distinct(wordsStarting(knowledge, forecast, caret.key, limit).concat(whole)).map(
+    (word): Offer => {
       const fits = hasTypedMarks(word, caret, knowledge.rules);
       const probability = forecast.probability(word.spelling) * (fits ? 1 : IGNORED_MARK);
       const isUrgent =
         caret.key.length >= SENSITIVE.letters && knowledge.sensitiveWords.has(word.spelling);
       const value = Math.max(probability * benefit(word), isUrgent ? SENSITIVE.value : 0);
       return { kind: 'word', word, probability, value };
-    })
-    .sort(byValue)
-    .slice(0, count);
+    }
+  );
+  return bestPermitted(knowledge, offers, count);
 }

@@ -1,16 +1,16 @@
-import { distinct, sourcesOf } from '../model/candidates';
+import { sourcesOf } from '../model/candidates';
 import { idsIn } from '../model/dictionary';
 import type { Forecast } from '../model/forecast';
-import { mayOffer, type Knowledge } from '../model/knowledge';
+import type { Knowledge } from '../model/knowledge';
 import type { Word } from '../model/word';
 import { equalTo } from '../pack/search';
 import { rewrite, spellingOf } from '../text/fold';
-import { byValue, type Offer } from './offer';
+import type { Offer } from './offer';
 import { neighboursOf, slipsOf } from './slips';
 
 const BY_SOUND = 0.003;
 const MOST_BY_SOUND = 12;
-const WORDS_PER_SLIP = 2;
+const WORDS_PER_SLIP = 1;
 
 function soundingLike({ dictionary, rules }: Knowledge, key: string): Word[] {
   if (!dictionary) return [];
@@ -19,7 +19,7 @@ function soundingLike({ dictionary, rules }: Knowledge, key: string): Word[] {
   return ids.slice(0, MOST_BY_SOUND).map(dictionary.wordAt);
 }
 
-/** Words that `key` does not begin, but would without a slip or if spelled by sound. Best first. */
+/** Words that `key` does not begin, but would without a slip or if spelled by sound. */
 export function corrections(
   knowledge: Knowledge,
   forecast: Forecast,
@@ -38,16 +38,15 @@ export function corrections(
   );
   for (const source of sourcesOf(knowledge, forecast)) {
     for (const { range, chance } of slipsOf(source.keys, key, neighbours)) {
-      distinct(source.likely(range, WORDS_PER_SLIP)).forEach(word => consider(word, chance));
+      source.likely(range, WORDS_PER_SLIP).forEach(word => consider(word, chance));
     }
   }
   soundingLike(knowledge, key).forEach(word => consider(word, BY_SOUND));
 
   return [...found.values()]
-    .filter(({ word }) => !word.key.startsWith(key) && mayOffer(knowledge, word))
+    .filter(({ word }) => !word.key.startsWith(key))
     .map(({ word, chance }): Offer => {
       const probability = chance * forecast.probability(word.spelling);
       return { kind: 'correction', word, probability, value: probability };
-    })
-    .sort(byValue);
+    });
 }

@@ -1,3 +1,4 @@
+import { mayOffer, type Knowledge } from '../model/knowledge';
 import type { Word } from '../model/word';
 import type { ChipKind } from '../types';
 
@@ -14,14 +15,21 @@ export interface Offer {
   firstWordValue?: number;
 }
 
-export function byValue(a: Offer, b: Offer): number {
+function byValue(a: Offer, b: Offer): number {
   return b.value - a.value;
 }
 
-/** How much of a word's value is gone when a pair that begins with it is on show, and the reverse. */
-const OVERLAP = 1;
+/** The best offers that may be shown. The word lists are slow to test, so the rest are not tested. */
+export function bestPermitted(knowledge: Knowledge, offers: Offer[], count: number): Offer[] {
+  const permitted: Offer[] = [];
+  for (const offer of offers.sort(byValue)) {
+    if (permitted.length >= count) break;
+    if (mayOffer(knowledge, offer.word)) permitted.push(offer);
+  }
+  return permitted;
+}
 
-/** The offers that together save the most. */
+/** The offers that together save the most. A pair and its first word partly do the same job. */
 export function mostValuable(offers: readonly Offer[], count: number): Offer[] {
   const chosen: Offer[] = [];
   let rest = [...offers];
@@ -31,9 +39,7 @@ export function mostValuable(offers: readonly Offer[], count: number): Offer[] {
     chosen.push(next);
     rest = rest.map(offer => {
       const overlaps = offer.word === next.word && offer.kind !== next.kind;
-      const shared = overlaps
-        ? OVERLAP * Math.min(offer.firstWordValue ?? Infinity, next.firstWordValue ?? Infinity)
-        : 0;
+      const shared = Math.min(offer.firstWordValue ?? Infinity, next.firstWordValue ?? Infinity);
       return overlaps ? { ...offer, value: offer.value - shared } : offer;
     });
   }

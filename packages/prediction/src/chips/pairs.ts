@@ -6,7 +6,7 @@ import type { Offer } from './offer';
 /** The least chance of the second word, given the first. */
 const SURE = 0.3;
 const SECOND_WORD_BENEFIT = 1;
-const MOST_FIRST_WORDS = 4;
+const MOST_FIRST_WORDS = 3;
 /** A word with less than this share of the best one's value is not worth looking past. */
 const CONTENDER = 0.05;
 

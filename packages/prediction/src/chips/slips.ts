@@ -10,6 +10,9 @@ export interface Slip {
 
 const CHANCE = { neighbour: 0.01, doubled: 0.02, missing: 0.005, swapped: 0.01, stray: 0.001 };
 
+/** With fewer letters, any key in place of any other would match too much of the language. */
+const SHORTEST_WITH_FAR_KEY = 3;
+
 /** The keys around each typed key. Rows are taken to be centred on each other. */
 export function neighboursOf(typed: string, rows: readonly string[]): string[] {
   return typed.split('').map(key => {
@@ -54,7 +57,8 @@ export function slipsOf(keys: SortedKeys, typed: string, neighbours: readonly st
       from = branch.to;
       if (unit === typed.charCodeAt(at)) continue;
       const isNear = neighbours[at]?.includes(String.fromCharCode(unit));
-      attempt(rest, branch, at + 1, isNear ? CHANCE.neighbour : CHANCE.stray);
+      if (isNear) attempt(rest, branch, at + 1, CHANCE.neighbour);
+      else if (typed.length >= SHORTEST_WITH_FAR_KEY) attempt(rest, branch, at + 1, CHANCE.stray);
       attempt(pressed + rest, branch, at + 1, CHANCE.missing);
     }
     matched = narrow(keys, matched, at, typed.charCodeAt(at));

@@ -5,7 +5,7 @@ import { hasDigit } from '../text/sentences';
 import type { PredictOptions } from '../types';
 import { completions } from './completions';
 import { corrections } from './corrections';
-import { mostValuable } from './offer';
+import { bestPermitted, mostValuable } from './offer';
 import { pairs } from './pairs';
 import type { Suggestion } from './row';
 import { QWERTY } from './slips';
@@ -26,7 +26,8 @@ export function wordSuggestions(
   const offers = multiWord ? exact.concat(pairs(knowledge, forecast, exact)) : [...exact];
   const runOut = (exact[count - 1]?.probability ?? 0) < UNLIKELY;
   if (runOut && caret.key.length >= SHORTEST_CORRECTED && !hasDigit(caret.key)) {
-    offers.push(...corrections(knowledge, forecast, caret.key, keyRows).slice(0, count));
+    const mended = corrections(knowledge, forecast, caret.key, keyRows);
+    offers.push(...bestPermitted(knowledge, mended, count));
   }
   return mostValuable(offers, count).map(({ kind, word, second }) => {
     const words = second ? [word, second] : [word];

@@ -4,6 +4,7 @@ export function best<Item>(
   limit: number,
   scoreOf: (item: Item) => number
 ): Item[] {
+  if (items.length === 0) return [];
   const kept: { item: Item; score: number }[] = [];
   let floor = 0;
   items.forEach(item => {

@@ -10,8 +10,13 @@ import type { WordList } from './word-list';
 /** Somewhere to look words up by their typing key. */
 export interface Source {
   keys: SortedKeys;
-  /** A short list that holds the `limit` likeliest words of a range. */
+  /** A short list of the likeliest words of a range, which grows with `limit`. */
   likely(range: Range, limit: number): Word[];
+}
+
+/** Each word listed is costly to score, and the user's lists mostly repeat the pack's. */
+function ownShare(limit: number): number {
+  return Math.ceil(limit / 2);
 }
 
 function listSource<Item extends Word>(
@@ -20,7 +25,7 @@ function listSource<Item extends Word>(
 ): Source {
   return {
     keys: list.keys,
-    likely: ({ from, to }, limit) => best(list.items.slice(from, to), limit, weight),
+    likely: ({ from, to }, limit) => best(list.items.slice(from, to), ownShare(limit), weight),
   };
 }
 
@@ -74,7 +79,7 @@ export function wordsStarting(
 ): Word[] {
   const habitual = forecast.habits
     .flatMap(({ sequences }) =>
-      best(sequences, limit, next => (next.key.startsWith(key) ? next.count : 0))
+      best(sequences, ownShare(limit), next => (!key || next.key.startsWith(key) ? next.count : 0))
     )
     .flatMap(({ spelling }) => knowledge.memory.words.get(spelling) ?? []);
   const general = key

@@ -10,10 +10,14 @@ const WORDS_TO_LEARN = 200_000;
 const TIMED_MESSAGES = 120;
 const ROWS_AT_A_TIME = 500;
 
+/** Leaves out time spent waiting for a core, which on a busy machine is most of the tail. */
 function timed<Result>(times: number[], work: () => Result): Result {
+  const used = process.cpuUsage();
   const start = performance.now();
   const result = work();
-  times.push(performance.now() - start);
+  const elapsed = performance.now() - start;
+  const { user, system } = process.cpuUsage(used);
+  times.push(Math.min(elapsed, (user + system) / 1000));
   return result;
 }
 
