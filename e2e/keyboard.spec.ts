@@ -83,7 +83,10 @@ test("does not disturb the system keyboard's composition", async ({ app, page, c
     await expect(field).toHaveValue(text);
   }
   await input.send('Input.insertText', { text: '你好' });
-  await app.press("Use Vireo's keys");
+  await page.getByRole('main').getByRole('button', { name: 'Emergency' }).tap();
+  await expect(field).toBeHidden();
+  await app.press('Keyboard', "Use Vireo's keys");
+  await expect(field).toBeFocused();
   await type(app, [' ', '123, more keys', '2', 'àéñ, more keys', 'é', 's']);
   await expect(field).toHaveValue('你好 2és');
 });

@@ -1,8 +1,6 @@
-import KeyboardIcon from 'lucide-react-native/icons/keyboard';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton, Cover, Stage, useLayout, type Size } from '../controls';
+import { Cover, Stage, useLayout, type Size } from '../controls';
 import { useHost, useServiceState } from '../host';
 import { MessageBar, ToolsPanel } from '../message';
 import { useLanguage } from '../settings';
@@ -13,6 +11,7 @@ import { Keys } from './Keys';
 import { keyboardFor } from './languages';
 import { MessageField } from './MessageField';
 import { keyboardSettingsOf } from './settings';
+import { SystemKeysBar } from './SystemKeysBar';
 import { typingOf } from './typing';
 import { useFieldFocus } from './useFieldFocus';
 
@@ -25,7 +24,6 @@ interface Props {
 
 /** The message, the chips and the keys. */
 export function Keyboard({ renderAfterChips, renderOverKeys }: Props): ReactNode {
-  const { t } = useTranslation();
   const host = useHost();
   const layout = useLayout();
   const { code } = useLanguage();
@@ -63,19 +61,7 @@ export function Keyboard({ renderAfterChips, renderOverKeys }: Props): ReactNode
           <View style={[styles.fill, { gap: layout.gap }]}>
             <ChipRow {...chips} letters={letters} renderEnd={renderAfterChips} />
             <Cover by={renderOverKeys?.(keys)}>
-              {usesSystemKeys ? (
-                <ActionButton
-                  {...chips}
-                  tone="quiet"
-                  icon={KeyboardIcon}
-                  iconPlace="beside"
-                  fontSize={18}
-                  label={t('keyboard.ownKeys')}
-                  onSelect={() => void keyboardSettingsOf(host).update({ usesSystemKeys: false })}
-                />
-              ) : (
-                <Keys {...keys} letters={letters} />
-              )}
+              {usesSystemKeys ? <SystemKeysBar {...chips} /> : <Keys {...keys} letters={letters} />}
             </Cover>
           </View>
         </Cover>

@@ -1,6 +1,7 @@
 /** How far down the field the caret's line ends, measured on a copy that stops at the caret's word. */
 function caretLineBottom(field: HTMLTextAreaElement): number {
   const { value, selectionEnd } = field;
+  if (selectionEnd === value.length) return field.scrollHeight;
   const copy = document.createElement('textarea');
   copy.className = field.className;
   copy.style.cssText = `${field.style.cssText};
