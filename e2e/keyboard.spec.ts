@@ -91,7 +91,10 @@ test("does not disturb the system keyboard's composition", async ({ app, page, c
   await expect(field).toHaveValue('你好 2és');
 });
 
-test('loses nothing to a paste, and keeps the caret in view in long text', async ({ app }) => {
+test('loses nothing to a paste, and keeps the caret in view in long text', async ({
+  app,
+  page,
+}) => {
   const field = await openKeyboard(app);
   const mixed = `hi 你好 مرحبا${'\nline'.repeat(40)} `;
   await paste(app, `${mixed}👨‍👩‍👧`);
@@ -105,6 +108,10 @@ test('loses nothing to a paste, and keeps the caret in view in long text', async
   await expect
     .poll(() => field.evaluate(box => box.scrollHeight - box.scrollTop - box.clientHeight))
     .toBeLessThan(4);
+  await page.keyboard.press('ControlOrMeta+Home');
+  await field.evaluate(element => element.scrollTo(0, 500));
+  await type(app, ['Move right']);
+  await expect.poll(() => field.evaluate(box => box.scrollTop)).toBeLessThan(4);
 });
 
 test('a caregiver sets the key order and the number of chips', async ({ app, page }) => {

@@ -17,9 +17,10 @@ const LETTER_WIDTH = 0.55;
 function typeFor(length: number, { width, height }: Size, wanted: number): TextStyle {
   const inner = height - 2 * BORDER;
   const linesAt = (size: number): number => Math.max(1, Math.floor((inner - 4) / (size * LINE)));
-  const large = Math.min(wanted, (inner - 4) / LINE);
+  const oneLine = (inner - 4) / LINE;
+  const large = Math.min(wanted, oneLine);
   const fits = length * LETTER_WIDTH * large <= (width - 2 * space.md) * linesAt(large);
-  const fontSize = fits ? large : Math.max(17, large * 0.72);
+  const fontSize = fits ? large : Math.max(17, Math.floor(Math.min(large * 0.72, oneLine / 2)));
   const spare = inner - linesAt(fontSize) * fontSize * LINE;
   const paddingVertical = linesAt(fontSize) > 2 ? space.sm : spare / 2;
   return { fontSize, lineHeight: fontSize * LINE, paddingVertical };
@@ -43,10 +44,9 @@ export function MessageField({ field, usesSystemKeys, ...size }: Props): ReactNo
   const placedAt = useRef(-Infinity);
 
   useLayoutEffect(() => {
-    if (!placement) return;
-    placedAt.current = host.clock.elapsed();
+    if (placement) placedAt.current = host.clock.elapsed();
     host.revealCaret?.(field.current);
-  }, [host, field, placement, size.width, size.height]);
+  }, [host, field, placement, text, size.width, size.height]);
 
   function followSelection(event: { selection: Span }): void {
     const sincePlaced = placement ? host.clock.elapsed() - placedAt.current : Infinity;

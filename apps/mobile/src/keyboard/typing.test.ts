@@ -2,8 +2,9 @@ import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { catalogOf, visibleWords } from '../catalog';
 import { messageOf, talkOf } from '../message';
 import { noticesOf } from '../notices';
+import { phrasebookOf } from '../phrasebook';
 import { speechOf } from '../speech';
-import { launchTalker } from '../suggestions/test/talker';
+import { launchTalker, nextTask } from '../suggestions/test/talker';
 import { typingOf } from './typing';
 
 let talker: Awaited<ReturnType<typeof launchTalker>>;
@@ -95,6 +96,22 @@ describe('keys and chips', () => {
     await talker.speak();
     expect([draft().text, said().at(-1)]).toEqual(['Niamh?', 'Neev?']);
   });
+
+  it.each(['could you pl', 'cypmmp'])(
+    'offers a saved phrase for %j among three chips',
+    async keys => {
+      const text = 'Could you please move my pillow';
+      await phrasebookOf(talker.host).save({ text, spokenText: text, pictureId: null });
+      await nextTask();
+      const { suggester } = talker.suggestions.state.getState();
+      const rows = [...keys].map(key => {
+        press(key);
+        return suggester?.forTyping(before(), { count: 3 });
+      });
+      typing().choose(rows.at(-1)?.find(offer => offer?.label === text) ?? expect.unreachable());
+      expect(draft().text).toBe(`${text} `);
+    }
+  );
 
   it('never offers a typo that was deleted', async () => {
     press('bring rilqq ⌫⌫⌫uzole');
