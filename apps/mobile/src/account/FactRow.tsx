@@ -1,9 +1,12 @@
-import { radius, useTheme, type Tone } from '@vireo/design';
+import { radius, useAppearance, type Tone } from '@vireo/design';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, painted } from '../controls';
+import { Icon, painted, useLayout } from '../controls';
 import { rowStyle, RowText } from '../forms';
+
+/** With large text on a phone, long words need the icon's room. */
+const LEAST_WIDTH_WITH_ICON = 240;
 
 interface Props {
   icon: LucideIcon;
@@ -16,13 +19,17 @@ interface Props {
 
 /** A row of a `Section` that states something. */
 export function FactRow({ icon, tone = 'soft', children, ...text }: Props): ReactNode {
-  const paint = useTheme().tones[tone];
+  const { theme, textScale } = useAppearance();
+  const paint = theme.tones[tone];
+  const hasRoom = useLayout().width / textScale >= LEAST_WIDTH_WITH_ICON;
   return (
     <View style={[rowStyle, styles.wraps]}>
       <View style={[styles.fact, { gap: rowStyle.gap }]}>
-        <View style={[styles.badge, painted(paint)]}>
-          <Icon icon={icon} size={22} color={paint.ink} />
-        </View>
+        {hasRoom && (
+          <View style={[styles.badge, painted(paint)]}>
+            <Icon icon={icon} size={22} color={paint.ink} />
+          </View>
+        )}
         <RowText {...text} />
       </View>
       {children}

@@ -13,7 +13,7 @@ const PATIENCE_MS: Record<NaturalKind, number> = {
   word: 700,
   message: 2500,
   phrase: 2500,
-  emergency: 500,
+  emergency: 700,
 };
 const PLAYBACK_SLACK_MS = 2500;
 

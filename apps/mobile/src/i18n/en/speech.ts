@@ -17,7 +17,7 @@ export const naturalVoice = {
   openAccount: 'Open Account',
   sent: {
     label: 'What is sent',
-    hint: 'Each new word or message that is spoken goes to the Vireo server, which turns it into sound. The server counts the characters and keeps none of the words.',
+    hint: 'Each new word or message that is spoken goes to the Vireo server, which turns it into sound. With Speak on tap, that includes each word as it is tapped or typed. The server counts the characters and keeps none of the words.',
   },
   neverSent: {
     label: 'What is never sent',
