@@ -30,18 +30,7 @@ export const espeakVoice: SpeechEngine = {
   listVoices: async () => VOICES.map(({ espeakName, ...voice }): NaturalVoice => voice),
   async synthesize({ text, voice }) {
     const espeakName = VOICES.find(({ id }) => id === voice)?.espeakName ?? voice;
-    const [{ default: runEspeak }, wasm] = await Promise.all([import('espeak-ng'), espeakModule()]);
-    const { FS } = await runEspeak({
-      arguments: ['-v', espeakName, '-p', '65', '-b', '1', '-w', 'speech.wav', '--', text],
-      instantiateWasm(imports, receive) {
-        void WebAssembly.instantiate(wasm, imports).then(receive);
-        return {};
-      },
-      // Its own way of ending sets this process's exit code.
-      quit(_status, exit) {
-        throw exit;
-      },
-    });
-    return FS.readFile('speech.wav');
+    const [{ espeak }, wasm] = await Promise.all([import('../espeak'), espeakModule()]);
+    return espeak(wasm, ['-v', espeakName, '-p', '65'], text);
   },
 };
