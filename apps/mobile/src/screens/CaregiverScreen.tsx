@@ -1,7 +1,7 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import MessageSquareText from 'lucide-react-native/icons/message-square-text';
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Settings from 'lucide-react-native/icons/settings';
 import Siren from 'lucide-react-native/icons/siren';
@@ -13,62 +13,43 @@ import { useServiceState } from '../host';
 import { storageOf } from '../storage';
 import type { ScreenProps } from './routeParams';
 
+const EDITORS = [
+  ['Vocabulary', LayoutGrid, 'editor.title', 'editor.hint'],
+  ['PhraseFolders', MessageSquareText, 'phrases.editorTitle', 'phrases.editorHint'],
+  ['ScheduleList', CalendarCheck, 'schedule.editorTitle', 'schedule.editorHint'],
+  ['EmergencySetup', Siren, 'emergency.editorTitle', 'emergency.editorHint'],
+] as const;
+
+const RECORDS = [
+  ['Notes', NotebookPen, 'notes.title', 'notes.hint'],
+  ['Insights', ChartColumn, 'insights.title', 'insights.hint'],
+] as const;
+
+const SETUP = [
+  ['Settings', Settings, 'settings.title', 'caregiver.settingsHint'],
+  ['Account', UserRound, 'account.title', 'account.hint'],
+] as const;
+
+type Link = (typeof EDITORS | typeof RECORDS | typeof SETUP)[number];
+
 export default function CaregiverScreen({ navigation }: ScreenProps<'Caregiver'>): ReactNode {
   const { t } = useTranslation();
   const usable = useServiceState(storageOf, state => state.usable);
+  const link = ([route, icon, label, hint]: Link): ReactNode => (
+    <LinkRow
+      key={route}
+      icon={icon}
+      label={t(label)}
+      hint={t(hint)}
+      onSelect={() => navigation.navigate(route)}
+    />
+  );
   return (
     <Page title={t('frame.Caregiver')}>
       {!usable && <Callout warning>{t('storage.unusable')}</Callout>}
-      <Section>
-        <LinkRow
-          icon={LayoutGrid}
-          label={t('editor.title')}
-          hint={t('editor.hint')}
-          onSelect={() => navigation.navigate('Vocabulary')}
-        />
-        <LinkRow
-          icon={MessageSquareText}
-          label={t('phrases.editorTitle')}
-          hint={t('phrases.editorHint')}
-          onSelect={() => navigation.navigate('PhraseFolders')}
-        />
-        <LinkRow
-          icon={CalendarCheck}
-          label={t('schedule.editorTitle')}
-          hint={t('schedule.editorHint')}
-          onSelect={() => navigation.navigate('ScheduleList')}
-        />
-        <LinkRow
-          icon={Siren}
-          label={t('emergency.editorTitle')}
-          hint={t('emergency.editorHint')}
-          onSelect={() => navigation.navigate('EmergencySetup')}
-        />
-        <LinkRow
-          icon={NotebookPen}
-          label={t('notes.title')}
-          hint={t('notes.hint')}
-          onSelect={() => navigation.navigate('Notes')}
-        />
-        <LinkRow
-          icon={ChartColumn}
-          label={t('insights.title')}
-          hint={t('insights.hint')}
-          onSelect={() => navigation.navigate('Insights')}
-        />
-        <LinkRow
-          icon={Settings}
-          label={t('settings.title')}
-          hint={t('caregiver.settingsHint')}
-          onSelect={() => navigation.navigate('Settings')}
-        />
-        <LinkRow
-          icon={UserRound}
-          label={t('account.title')}
-          hint={t('account.hint')}
-          onSelect={() => navigation.navigate('Account')}
-        />
-      </Section>
+      <Section>{EDITORS.map(link)}</Section>
+      <Section>{RECORDS.map(link)}</Section>
+      <Section>{SETUP.map(link)}</Section>
     </Page>
   );
 }
