@@ -11,6 +11,11 @@ export const keyboard = {
   otherKeys: '{{keys}}, more keys',
   systemKeys: 'System keyboard',
   ownKeys: "Use Vireo's keys",
+  // Chinese and Japanese are typed as a reading, which is then converted to characters or kept.
+  convert: 'Convert',
+  keep: 'Keep',
+  more: 'More',
+  moreWords: 'More words',
 } as const;
 
 export const keyboardSettings = {
