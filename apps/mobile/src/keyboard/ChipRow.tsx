@@ -1,32 +1,37 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useMemo, type ReactNode } from 'react';
-import { Row, share, useLayout, type Size } from '../controls';
-import { useService, useServiceState } from '../host';
-import { messageOf } from '../message';
-import { Chip, suggestionsOf } from '../suggestions';
+import { useTranslation } from 'react-i18next';
+import { ActionButton, Row, share, useLayout, type Size } from '../controls';
+import { useService } from '../host';
+import { Chip } from '../suggestions';
 import { neighbourRows } from './keyboardLayout';
-import type { Rows } from './languages';
+import type { Rows } from './scripts';
 import { useChipCount } from './settings';
 import { typingOf } from './typing';
+import { useTyped } from './useTyped';
 
 interface Props extends Size {
   letters: Rows;
+  /** Given where chips convert a reading, which may stand for more words than the row holds. */
+  onMore?(): void;
   renderEnd?(size: Size): ReactNode;
 }
 
-export function ChipRow({ letters, renderEnd, width, height }: Props): ReactNode {
+export function ChipRow({ letters, onMore, renderEnd, width, height }: Props): ReactNode {
+  const { t } = useTranslation();
   const { gap, device } = useLayout();
   const { choose } = useService(typingOf);
   const count = useChipCount();
-  const suggester = useServiceState(suggestionsOf, state => state.suggester);
-  const before = useServiceState(messageOf, ({ draft }) => draft.text.slice(0, draft.caret));
+  const { suggester, before, reading } = useTyped();
   const keyRows = useMemo(() => neighbourRows(letters), [letters]);
   const chips = useMemo(
-    () => suggester?.forTyping(before, { count, keyRows }),
-    [suggester, before, count, keyRows]
+    () => suggester?.forTyping(before, { count, keyRows, composing: reading.length }),
+    [suggester, before, reading, count, keyRows]
   );
 
   const end = { width: device === 'tablet' ? 88 : 52, height };
-  const size = { width: share(width - (renderEnd ? end.width + gap : 0), count, gap), height };
+  const buttons = [onMore, renderEnd].filter(Boolean).length;
+  const size = { width: share(width - buttons * (end.width + gap), count, gap), height };
   return (
     <Row>
       {Array.from({ length: count }, (_, position) => {
@@ -42,6 +47,15 @@ export function ChipRow({ letters, renderEnd, width, height }: Props): ReactNode
           />
         );
       })}
+      {onMore && (
+        <ActionButton
+          {...end}
+          testID="more-words"
+          icon={ChevronDown}
+          label={t('keyboard.more')}
+          onSelect={onMore}
+        />
+      )}
       {renderEnd?.(end)}
     </Row>
   );

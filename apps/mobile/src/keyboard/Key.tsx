@@ -1,16 +1,9 @@
 import { FittedText, fitText, radius, useAppearance, useTheme, type Tone } from '@vireo/design';
 import type { LucideIcon } from 'lucide-react-native';
-import ArrowBigUp from 'lucide-react-native/icons/arrow-big-up';
-import ArrowBigUpDash from 'lucide-react-native/icons/arrow-big-up-dash';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, useLayout, type Layout, type Size } from '../controls';
-import { useService, useServiceState } from '../host';
 import { Selectable, type SelectableProps } from '../selection';
-import { useLanguage } from '../settings';
-import { capitalOf, isShifted, writingOf } from './editing';
-import { typingOf } from './typing';
 
 export const keyGap = ({ device, gap }: Layout): number =>
   device === 'tablet' ? gap : Math.min(gap, 4);
@@ -19,11 +12,22 @@ interface Props extends Size, Omit<SelectableProps, 'style' | 'children'> {
   tone?: Tone;
   /** Shown in place of the label. */
   icon?: LucideIcon;
+  face?: string;
+  /** Small, in a corner: what Shift turns the key into. */
+  hint?: string;
 }
 
 /** A key's size includes its share of the gaps, so a finger between two keys still hits one. */
-export function Key({ width, height, tone = 'quiet', icon, ...control }: Props): ReactNode {
-  const { tones } = useTheme();
+export function Key({
+  width,
+  height,
+  tone = 'quiet',
+  icon,
+  face,
+  hint,
+  ...control
+}: Props): ReactNode {
+  const { tones, mutedText } = useTheme();
   const { textScale } = useAppearance();
   const layout = useLayout();
   const gap = keyGap(layout);
@@ -31,7 +35,9 @@ export function Key({ width, height, tone = 'quiet', icon, ...control }: Props):
   const side = Math.min(width - gap, height - gap);
   const isLarge = layout.device === 'tablet';
   const wanted = (isLarge ? 42 : 25) * (tone === 'plain' ? 1 : 0.6);
-  const fit = fitText(control.label, {
+  const shown = face ?? control.label;
+  const hintSize = Math.min(isLarge ? 20 : 13, height * 0.27);
+  const fit = fitText(shown, {
     width: width - gap - 4,
     height: height - gap - 4,
     minSize: 8,
@@ -44,6 +50,7 @@ export function Key({ width, height, tone = 'quiet', icon, ...control }: Props):
         style={[
           styles.cap,
           isLarge && styles.large,
+          hint !== undefined && { paddingTop: hintSize },
           { backgroundColor: fill, borderColor: tones[tone === 'quiet' ? 'plain' : tone].edge },
         ]}
       >
@@ -51,38 +58,18 @@ export function Key({ width, height, tone = 'quiet', icon, ...control }: Props):
           <Icon icon={icon} size={isLarge ? 30 : 22} color={ink} />
         ) : (
           <FittedText fit={fit} color={ink} weight="medium">
-            {control.label}
+            {shown}
           </FittedText>
+        )}
+        {hint && (
+          <View style={styles.hint}>
+            <FittedText fit={{ fontSize: hintSize, lines: 1 }} color={mutedText} weight="medium">
+              {hint}
+            </FittedText>
+          </View>
         )}
       </View>
     </Selectable>
-  );
-}
-
-/** Only the shift key changes its face. A sentence's own capital does not, so the keys stay still. */
-export function CharacterKey({ character, ...size }: Size & { character: string }): ReactNode {
-  const { press } = useService(typingOf);
-  const language = useLanguage();
-  const isCapital = useServiceState(typingOf, state => isShifted(state.shift));
-  const label = isCapital ? capitalOf(character, writingOf(language)) : character;
-  return <Key {...size} tone="plain" label={label} onSelect={() => press(character)} />;
-}
-
-export function ShiftKey(size: Size): ReactNode {
-  const { t } = useTranslation();
-  const { pressShift } = useService(typingOf);
-  const shift = useServiceState(typingOf, state => state.shift);
-  const isLocked = shift === 'locked';
-  return (
-    <Key
-      {...size}
-      label={t('keyboard.shift')}
-      accessibleName={isLocked ? t('keyboard.shiftLocked') : undefined}
-      current={isShifted(shift)}
-      icon={isLocked ? ArrowBigUpDash : ArrowBigUp}
-      tone={isLocked ? 'primary' : shift === 'once' ? 'current' : 'quiet'}
-      onSelect={pressShift}
-    />
   );
 }
 
@@ -94,5 +81,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.sm,
   },
+  hint: { position: 'absolute', top: 2, end: 3 },
   large: { borderWidth: 2, borderRadius: radius.lg },
 });

@@ -6,14 +6,18 @@ import { MessageBar, ToolsPanel } from '../message';
 import { useLanguage } from '../settings';
 import { suggestionsOf } from '../suggestions';
 import { ChipRow } from './ChipRow';
-import { keyboardLayout, letterRows } from './keyboardLayout';
+import { writingOf } from './editing';
+import { keyboardLayout, lettersFor } from './keyboardLayout';
 import { Keys } from './Keys';
 import { keyboardFor } from './languages';
 import { MessageField } from './MessageField';
+import { MoreWords } from './MoreWords';
 import { keyboardSettingsOf } from './settings';
 import { SystemKeysBar } from './SystemKeysBar';
 import { typingOf } from './typing';
 import { useFieldFocus } from './useFieldFocus';
+
+const PANELS = { tools: ToolsPanel, words: MoreWords };
 
 interface Props {
   /** A button to end the row of chips. */
@@ -26,17 +30,19 @@ interface Props {
 export function Keyboard({ renderAfterChips, renderOverKeys }: Props): ReactNode {
   const host = useHost();
   const layout = useLayout();
-  const { code } = useLanguage();
+  const language = useLanguage();
+  const { code } = language;
   const { keyOrder, usesSystemKeys } = useServiceState(keyboardSettingsOf, state => state);
-  const [toolsOpen, showTools] = useState(false);
+  const [panel, showPanel] = useState<keyof typeof PANELS | null>(null);
+  const Panel = panel && PANELS[panel];
   // The system's keyboard would hide whatever stands in place of the keys.
-  const systemKeysOpen = usesSystemKeys && !toolsOpen && !renderOverKeys;
+  const systemKeysOpen = usesSystemKeys && !panel && !renderOverKeys;
   const { field, handlers } = useFieldFocus(systemKeysOpen);
 
   const { fieldHeight, chips, keys } = keyboardLayout(layout);
-  const tools = { width: keys.width, height: chips.height + layout.gap + keys.height };
+  const panelSize = { width: keys.width, height: chips.height + layout.gap + keys.height };
   const letters = useMemo(
-    () => letterRows(keyboardFor(code), keyOrder, layout),
+    () => lettersFor(keyboardFor(code), keyOrder, layout),
     [code, keyOrder, layout]
   );
 
@@ -54,12 +60,17 @@ export function Keyboard({ renderAfterChips, renderOverKeys }: Props): ReactNode
             <MessageField {...size} field={field} usesSystemKeys={systemKeysOpen} />
           )}
           onBackspace={typingOf(host).backspace}
-          toolsOpen={toolsOpen}
-          onTools={() => showTools(!toolsOpen)}
+          toolsOpen={panel === 'tools'}
+          onTools={() => showPanel(panel === 'tools' ? null : 'tools')}
         />
-        <Cover by={toolsOpen && <ToolsPanel {...tools} onClose={() => showTools(false)} />}>
+        <Cover by={Panel && <Panel {...panelSize} onClose={() => showPanel(null)} />}>
           <View style={[styles.fill, { gap: layout.gap }]}>
-            <ChipRow {...chips} letters={letters} renderEnd={renderAfterChips} />
+            <ChipRow
+              {...chips}
+              letters={letters.rows}
+              onMore={writingOf(language).reading && (() => showPanel('words'))}
+              renderEnd={renderAfterChips}
+            />
             <Cover by={renderOverKeys?.(keys)}>
               {usesSystemKeys ? <SystemKeysBar {...chips} /> : <Keys {...keys} letters={letters} />}
             </Cover>

@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Callout, ChoiceRow, LinkRow, Section, StepperRow, SwitchRow } from '../forms';
 import { useService, useServiceState } from '../host';
-import { settingsOf, useSetting } from '../settings';
+import { settingsOf, useLanguage, useSetting } from '../settings';
 import { suggestionsOf } from '../suggestions';
-import { keyOrders } from './languages';
+import { keyboardFor } from './languages';
+import { keyOrders } from './scripts';
 import { CHIP_COUNTS, keyboardSettingsOf, useChipCount } from './settings';
 
 export function KeyboardOptions({ onLearnedWords }: { onLearnedWords(): void }): ReactNode {
@@ -13,6 +14,7 @@ export function KeyboardOptions({ onLearnedWords }: { onLearnedWords(): void }):
   const profile = useService(settingsOf);
   const { keyOrder, chipCount } = useServiceState(keyboardSettingsOf, state => state);
   const packFailed = useServiceState(suggestionsOf, state => state.packFailed);
+  const { name } = keyboardFor(useLanguage().code);
   const shownCount = useChipCount();
 
   return (
@@ -22,7 +24,7 @@ export function KeyboardOptions({ onLearnedWords }: { onLearnedWords(): void }):
         {keyOrders.map(order => (
           <ChoiceRow
             key={order}
-            label={t(`keyboardSettings.${order}.label`)}
+            label={order === 'standard' ? name : t(`keyboardSettings.${order}.label`)}
             hint={t(`keyboardSettings.${order}.hint`)}
             chosen={order === keyOrder}
             onSelect={() => void update({ keyOrder: order, usesSystemKeys: false })}

@@ -8,8 +8,10 @@ import { StyleSheet, View } from 'react-native';
 import { directed, useLayout, type Size } from '../controls';
 import { useService, useServiceState } from '../host';
 import { useLanguage } from '../settings';
-import { CharacterKey, Key, keyGap, ShiftKey } from './Key';
-import { keyboardFor, SHIFT, type Rows } from './languages';
+import { CharacterKey, ShiftKey } from './CharacterKey';
+import { Key, keyGap } from './Key';
+import { keyboardFor } from './languages';
+import { SHIFT, type Letters } from './scripts';
 import { keyboardSettingsOf } from './settings';
 import { typingOf } from './typing';
 
@@ -18,7 +20,9 @@ function SpaceRow({ page, width, height }: Size & { page: number | null }): Reac
   const { press, moveCaret, showPage } = useService(typingOf);
   const { update } = useService(keyboardSettingsOf);
   const { code, direction } = useLanguage();
-  const { pages, endMarks } = keyboardFor(code);
+  const { pages, endMarks, rules } = keyboardFor(code);
+  const hasReading = useServiceState(typingOf, state => state.reading !== '');
+  const readingAction = rules.respell ? 'keyboard.keep' : 'keyboard.convert';
   const nextPage = page === null ? 0 : (page + 1) % pages.length;
   const pageLabel = pages[nextPage]?.label ?? '';
   // As near a full-size target as leaves the space bar twice as wide.
@@ -58,7 +62,7 @@ function SpaceRow({ page, width, height }: Size & { page: number | null }): Reac
       <Key
         width={width - 6 * key.width}
         height={height}
-        label={t('keyboard.space')}
+        label={t(hasReading ? readingAction : 'keyboard.space')}
         onSelect={() => press(' ')}
       />
       <Key
@@ -75,7 +79,7 @@ function SpaceRow({ page, width, height }: Size & { page: number | null }): Reac
 }
 
 interface Props extends Size {
-  letters: Rows;
+  letters: Letters;
 }
 
 /** Vireo's own keys. They know nothing of the message, so typing does not draw them again. */
@@ -83,7 +87,8 @@ export const Keys = memo(function Keys({ letters, ...size }: Props): ReactNode {
   const gap = keyGap(useLayout());
   const { pages } = keyboardFor(useLanguage().code);
   const page = useServiceState(typingOf, state => state.page);
-  const rows = ((page === null ? null : pages[page]?.rows) ?? letters).map(row => row.split(' '));
+  const shown: Letters = (page === null ? null : pages[page]) ?? letters;
+  const rows = shown.rows.map(row => row.split(' '));
   const width = size.width + gap;
   const height = (size.height + gap) / (rows.length + 1);
   const key = { width: width / Math.max(...rows.map(row => row.length)), height };
@@ -97,7 +102,12 @@ export const Keys = memo(function Keys({ letters, ...size }: Props): ReactNode {
             character === SHIFT ? (
               <ShiftKey key={column} {...key} />
             ) : (
-              <CharacterKey key={column} {...key} character={character} />
+              <CharacterKey
+                key={column}
+                {...key}
+                character={character}
+                shifted={shown.shifted?.[character]}
+              />
             )
           )}
         </View>

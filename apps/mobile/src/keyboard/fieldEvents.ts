@@ -39,6 +39,15 @@ export function enterOf({
   return repeat ? 'held' : 'pressed';
 }
 
+interface ScrollEvent {
+  contentOffset?: { y: number };
+  target?: { scrollTop: number };
+}
+
+/** A phone reports how far the field has scrolled. A browser's event has the field. */
+export const scrollOf = ({ contentOffset, target }: ScrollEvent): number =>
+  contentOffset?.y ?? target?.scrollTop ?? 0;
+
 const ECHO_MS = 150;
 
 /**

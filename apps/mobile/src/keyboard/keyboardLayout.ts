@@ -1,6 +1,6 @@
 import type { Layout, Size } from '../controls';
 import { messageBarHeight } from '../message';
-import { SHIFT, type KeyboardLanguage, type KeyOrder, type Rows } from './languages';
+import { type KeyboardLanguage, type KeyOrder, type Letters, type Rows, SHIFT } from './scripts';
 
 export interface KeyboardLayout {
   fieldHeight: number;
@@ -28,14 +28,21 @@ export function keyboardLayout(layout: Layout): KeyboardLayout {
   };
 }
 
-export function letterRows(keyboard: KeyboardLanguage, order: KeyOrder, layout: Layout): Rows {
-  const { rows, upright } = keyboard.letters[order];
-  if (layout.device !== 'phone' && !isUpright(layout)) return rows;
-  // An upright tablet has height to spare for the digits.
-  const digits = layout.device === 'tablet' ? keyboard.pages[0].rows.slice(0, 1) : [];
-  return upright ?? [...digits, ...rows];
+/** The letters as this screen shows them. */
+export function lettersFor(keyboard: KeyboardLanguage, order: KeyOrder, layout: Layout): Letters {
+  const { rows, upright, shifted } = keyboard.letters[order];
+  if (layout.device !== 'phone' && !isUpright(layout)) return { rows, shifted };
+  // An upright tablet has the width for the usual rows, and height to spare for the digits.
+  const hasDigits = layout.device === 'tablet' && order === 'standard';
+  const digits = keyboard.pages[0].rows.slice(0, 1);
+  return { rows: hasDigits ? [...digits, ...rows] : (upright ?? rows), shifted };
 }
 
 /** The rows as the engine takes them, for correcting a neighbouring key: a character a column. */
 export const neighbourRows = (rows: Rows): string[] =>
-  rows.map(row => row.replaceAll(' ', '').replace(SHIFT, ' '));
+  rows.map(row =>
+    row
+      .split(' ')
+      .map(key => (key === SHIFT || key.length > 1 ? ' ' : key))
+      .join('')
+  );

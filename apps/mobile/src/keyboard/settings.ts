@@ -3,7 +3,7 @@ import { useLayout } from '../controls';
 import { useServiceState } from '../host';
 import type { Range } from '../settings';
 import { defineStoredState } from '../storage';
-import { keyOrders } from './languages';
+import { keyOrders } from './scripts';
 
 export const CHIP_COUNTS: Range = { min: 3, max: 5, step: 1 };
 

@@ -1,18 +1,23 @@
 import { createStore, type StoreApi } from 'zustand';
 import { defineService } from '../host';
+import type { Language } from '../i18n';
 import { messageOf, splice, talkOf, type Draft } from '../message';
 import { localeOf } from '../settings';
-import type { Suggestion } from '../suggestions';
+import { suggestionsOf, type Suggestion } from '../suggestions';
 import {
   difference,
   eraseCharacter,
   insertChip,
+  readingIn,
+  settledIn,
+  spellingsOf,
   stepCaret,
   typeKey,
   writingOf,
   type Shift,
   type Writing,
 } from './editing';
+import { keyboardFor } from './languages';
 
 export interface Span {
   start: number;
@@ -25,6 +30,8 @@ interface TypingState {
   page: number | null;
   /** Where the field must put its caret. Unset after the field's own changes, to leave it be. */
   placement: Span | undefined;
+  /** In Chinese and Japanese, the text before the caret that waits to be converted. */
+  reading: string;
 }
 
 /** What a system or hardware keyboard, or a paste, has left in the field. */
@@ -63,20 +70,26 @@ const endsWithTile = ({ text, caret, marks }: Draft): boolean =>
 export const typingOf = defineService<Typing>(host => {
   const message = messageOf(host);
   const current = (): Draft => message.state.getState().draft;
-  const writing = (): Writing => writingOf(localeOf(host).state.getState().language);
+  const language = (): Language => localeOf(host).state.getState().language;
+  const writing = (): Writing => writingOf(language());
   const atCaret = (): Span => ({ start: current().caret, end: current().caret });
+  /** No reading begins before this. */
+  let settled = settledIn(current(), writing());
+  const reading = (): string => readingIn(current(), settled, writing());
   const state = createStore<TypingState>(() => ({
     shift: 'auto',
     page: null,
     placement: atCaret(),
+    reading: reading(),
   }));
   /** Where the selected text begins. It ends at the caret. */
   let selectedFrom: number | undefined;
   let afterGivenSpace = endsWithTile(current());
 
-  function place(): void {
+  function place(settledTo = settledIn(current(), writing())): void {
     selectedFrom = undefined;
-    state.setState({ placement: atCaret() });
+    settled = Math.min(settledTo, current().caret);
+    state.setState({ placement: atCaret(), reading: reading() });
   }
 
   message.state.subscribe(({ draft }, before) => {
@@ -86,10 +99,10 @@ export const typingOf = defineService<Typing>(host => {
   });
 
   /** Returns false if the message would be too long. */
-  function commit(draft: Draft): boolean {
+  function commit(draft: Draft, settledTo?: number): boolean {
     const isTaken = message.edit(() => draft);
     if (isTaken) afterGivenSpace = false;
-    place();
+    place(isTaken ? settledTo : settled);
     return isTaken;
   }
 
@@ -110,21 +123,51 @@ export const typingOf = defineService<Typing>(host => {
     }));
   }
 
+  function choose(chip: Suggestion): void {
+    talkOf(host).echo(chip.spokenText);
+    const draft = insertChip(current(), chip, writing());
+    if (commit(draft, draft.caret)) afterGivenSpace = draft.text.charAt(draft.caret - 1) === ' ';
+    settle(true);
+  }
+
+  /** The space bar keeps kana as they are, and turns any other reading into its likeliest word. */
+  function endReading(): boolean {
+    const typed = state.getState().reading;
+    if (!typed) return false;
+    const before = current().text.slice(0, current().caret);
+    const { suggester } = suggestionsOf(host).state.getState();
+    const likeliest = writing().respell ? null : suggester?.candidates(before, typed.length, 1)[0];
+    const word = likeliest ?? spellingsOf(before, typed, writing())[0];
+    if (word) choose(word);
+    return true;
+  }
+
+  function reset(): void {
+    place(settled);
+    state.setState({ shift: 'auto', page: null });
+  }
+
+  localeOf(host).state.subscribe(() => {
+    settled = settledIn(current(), writing());
+    reset();
+  });
+
   return {
     state,
+    choose,
+    reset,
     press(key) {
-      commit(type(withoutSelection(), key, true));
-      settle(/^[\p{L} ]/u.test(key));
-    },
-    choose(chip) {
-      talkOf(host).echo(chip.spokenText);
-      const draft = insertChip(current(), chip, writing());
-      if (commit(draft)) afterGivenSpace = draft.text.charAt(draft.caret - 1) === ' ';
-      settle(true);
+      const { page } = state.getState();
+      const spellsWords = page !== null && keyboardFor(language().code).pages[page]?.spellsWords;
+      if (key === ' ' && endReading()) return;
+      // Latin letters from their own page are meant as they are, and not as pinyin.
+      commit(type(withoutSelection(), key, true), spellsWords ? Infinity : settled);
+      settle(!spellsWords && /^[\p{L}\p{M} ]/u.test(key));
     },
     backspace: () =>
       void commit(
-        selectedFrom === undefined ? eraseCharacter(current(), writing()) : withoutSelection()
+        selectedFrom === undefined ? eraseCharacter(current(), writing()) : withoutSelection(),
+        settled
       ),
     moveCaret(forward) {
       if (selectedFrom === undefined) commit(stepCaret(current(), forward));
@@ -134,11 +177,14 @@ export const typingOf = defineService<Typing>(host => {
     showPage: page => state.setState({ page }),
     takeChange({ text, caret, ruled }) {
       const { start, end, inserted } = difference(current().text, text, caret);
+      if (ruled === 'all' && inserted === ' ' && endReading()) return;
       const isRuled = ruled === 'all' || (ruled === 'marks' && /[\s\p{P}]/u.test(inserted));
       commit(
         isRuled && inserted.length === 1
           ? type(splice(current(), start, end, ''), inserted, false)
-          : { ...splice(current(), start, end, inserted), caret }
+          : { ...splice(current(), start, end, inserted), caret },
+        // A system keyboard converts its own readings.
+        ruled === 'all' && inserted.length <= 1 ? settled : Infinity
       );
       settle(false);
       if (current().text === text) state.setState({ placement: undefined });
@@ -147,13 +193,10 @@ export const typingOf = defineService<Typing>(host => {
       const draft = current();
       if (end > draft.text.length) return;
       if (end === draft.caret && start === (selectedFrom ?? end)) return;
-      commit({ ...draft, caret: end });
-      selectedFrom = start < end ? start : undefined;
+      commit({ ...draft, caret: end }, start < end ? end : undefined);
+      // What is typed over a selection begins a new reading.
+      if (start < end) selectedFrom = settled = start;
       state.setState({ placement: undefined });
-    },
-    reset() {
-      place();
-      state.setState({ shift: 'auto', page: null });
     },
   };
 });

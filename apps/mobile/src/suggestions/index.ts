@@ -1,4 +1,4 @@
 export { BoardSuggestions } from './BoardSuggestions';
 export { Chip } from './Chip';
-export type { Suggestion } from './suggester';
+export type { Suggester, Suggestion } from './suggester';
 export { suggestionsOf } from './suggestions';

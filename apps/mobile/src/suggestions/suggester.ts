@@ -10,12 +10,17 @@ export interface Suggestion extends MessageWord {
   follows: string;
 }
 
-type TypingOptions = Pick<PredictOptions, 'count' | 'keyRows'>;
+type TypingOptions = Pick<PredictOptions, 'count' | 'keyRows' | 'composing'>;
+
+/** Enough for every character of the most crowded syllable. */
+const MOST_CANDIDATES = 200;
 
 /** What is known at one moment. A new one takes its place whenever that changes. */
 export interface Suggester {
   /** One entry for each position, where null is an empty one. */
   forTyping(textBeforeCaret: string, options: TypingOptions): (Suggestion | null)[];
+  /** What the last `composing` units of a text may stand for, likeliest first. */
+  candidates(textBeforeCaret: string, composing: number, count?: number): Suggestion[];
   /** The visible tiles most likely to follow a text whose last word is finished. */
   forBoard(text: string, count: number): Tile[];
 }
@@ -51,16 +56,24 @@ function wordFor({ text, kind }: Chip, { board, phrases }: Sources): MessageWord
 export function createSuggester(predictor: Predictor, sources: Sources): Suggester {
   const { board, isSensitive } = sources;
   let previous: ChipRow = [];
+
+  const offer = (chip: Chip | null, text: string): Suggestion | null =>
+    // A sentence may have been learned before a caregiver put one of its words in Safety.
+    chip === null || (chip.kind === 'phrase' && isSensitive(chip.text))
+      ? null
+      : { ...wordFor(chip, sources), follows: text.slice(0, chip.start) };
+
   return {
     forTyping(text, options) {
-      previous = predictor.predict(text, { ...options, previous });
-      return previous.map(chip =>
-        // A sentence may have been learned before a caregiver put one of its words in Safety.
-        chip === null || (chip.kind === 'phrase' && isSensitive(chip.text))
-          ? null
-          : { ...wordFor(chip, sources), follows: text.slice(0, chip.start) }
-      );
+      // A reading's likeliest word comes first, where the space bar takes it from.
+      previous = predictor.predict(text, {
+        ...options,
+        previous: options.composing ? [] : previous,
+      });
+      return previous.map(chip => offer(chip, text));
     },
+    candidates: (text, composing, count = MOST_CANDIDATES) =>
+      predictor.predict(text, { count, composing }).flatMap(chip => offer(chip, text) ?? []),
     forBoard: (text, count) =>
       predictor
         .predict(text, { count, allowed: board.labels, composing: 0 })

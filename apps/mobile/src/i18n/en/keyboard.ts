@@ -22,7 +22,7 @@ export const keyboardSettings = {
   title: 'Typing and prediction',
   hint: 'Key order, suggested words and learned words',
   keyOrder: 'Key order',
-  standard: { label: 'QWERTY', hint: 'As on a computer or a phone.' },
+  standard: { hint: 'As on a computer or a phone.' },
   alphabetical: { label: 'Alphabetical', hint: 'Easy to search, with wider keys on a phone.' },
   frequency: { label: 'Most used first', hint: 'The fewest steps for switch scanning.' },
   suggestions: 'Suggested words',

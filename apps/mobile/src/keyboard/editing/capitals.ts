@@ -13,9 +13,9 @@ export function capitalOf(letter: string, writing: Writing): string {
 }
 
 export function opensSentence(before: string, { abbreviations }: Writing): boolean {
-  const text = before.replace(/["“‘«„([¿¡]+$/, '');
+  const text = before.replace(/(?:["“‘„([¿¡]|«\u00a0?)+$/, '');
   if (/(?:^|\n)\s*$/.test(text)) return true;
-  if (!/[.!?]["”’»)\]]*\s+$/.test(text)) return false;
+  if (!/[.!?](?:["”“’)\]]|\u00a0?»)*\s+$/.test(text)) return false;
   const word = lastRun(text.trimEnd()).toLowerCase();
   return !/^(?:\p{L}\.){2,}$/u.test(word) && !abbreviations.includes(word.replace(/\.$/, ''));
 }

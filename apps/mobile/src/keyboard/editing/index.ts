@@ -3,4 +3,5 @@ export { eraseCharacter, stepCaret } from './characters';
 export { insertChip } from './chips';
 export { difference } from './difference';
 export { typeKey } from './keys';
+export { readingIn, settledIn, spellingsOf } from './reading';
 export { writingOf, type Writing } from './writing';

@@ -1,7 +1,8 @@
 import { splice, type Draft } from '../../message';
 import { capitalOf, isShifted, opensSentence, type Shift } from './capitals';
 import { difference } from './difference';
-import { isOneOf, lastRun, textBefore, type Writing } from './writing';
+import { closingMark, lacksSpace, takeBackSpace, typeOpeningMark } from './marks';
+import { insert, isOneOf, lastRun, NO_BREAK, textBefore, type Writing } from './writing';
 
 export interface KeyContext {
   writing: Writing;
@@ -17,8 +18,6 @@ export interface Typed {
   /** The typed word that this key ended. */
   ended?: string;
 }
-
-const insert = (draft: Draft, text: string): Draft => splice(draft, draft.caret, draft.caret, text);
 
 /** Changes the text just before the caret, touching as little of it as it can. */
 function rewrite(draft: Draft, from: string, to: string): Draft {
@@ -37,20 +36,6 @@ function endWord(draft: Draft, key: string, { wordFixes }: Writing): Typed {
   return { draft: rewrite(draft, before, fixed + key), ...(hasEnded && { ended: word }) };
 }
 
-/** Puts a mark against the word before a given space. The space stays only if more text needs it. */
-function takeBackSpace(draft: Draft, mark: string, { closingMarks }: Writing): Draft {
-  const { text, caret } = draft;
-  if (!/\S/.test(text.charAt(caret))) return splice(draft, caret - 1, caret, mark);
-  const marked = splice(draft, caret - 1, caret - 1, mark);
-  return isOneOf(closingMarks, mark) ? { ...marked, caret: caret + 1 } : marked;
-}
-
-/** After "yes," or "no." but not in "a.m.", "3.5" or an address. */
-function lacksSpace(run: string): boolean {
-  if (/[@/]|^www\./i.test(run)) return false;
-  return /[^\s][,;!?…،؟।]$|^[^.]*[\p{L}\p{M}]{2}\.+$|\p{N}\.$/u.test(run);
-}
-
 function typeLetter(draft: Draft, key: string, { writing, shift, addsSpaces }: KeyContext): Draft {
   const needsSpace = addsSpaces && shift !== 'small' && lacksSpace(lastRun(textBefore(draft)));
   const spaced = needsSpace ? insert(draft, writing.separator) : draft;
@@ -63,14 +48,29 @@ function typeLetter(draft: Draft, key: string, { writing, shift, addsSpaces }: K
   return rewrite(spaced, word, writing.compose?.(word, letter) ?? word + letter);
 }
 
+function typeClosingMark(
+  draft: Draft,
+  key: string,
+  { writing, afterGivenSpace }: KeyContext
+): Typed {
+  const mark = closingMark(draft, key, writing);
+  // A French typist's own space gives way to the one that cannot break.
+  const takesSpace = afterGivenSpace || (mark !== key && textBefore(draft).endsWith(' '));
+  return takesSpace
+    ? { draft: takeBackSpace(draft, mark, writing) }
+    : endWord(draft, mark, writing);
+}
+
 /** What one key does to the message. */
 export function typeKey(draft: Draft, key: string, context: KeyContext): Typed {
-  const { writing, afterGivenSpace } = context;
-  const isClosing = isOneOf(writing.closingMarks, key);
-  if (afterGivenSpace && key === ' ') return { draft };
-  if (afterGivenSpace && (isClosing || isOneOf(writing.joiningMarks, key)))
+  const { writing, afterGivenSpace, addsSpaces } = context;
+  if (key === ' ' && (afterGivenSpace || textBefore(draft).endsWith(NO_BREAK))) return { draft };
+  if (key.trim() === '') return endWord(draft, key, writing);
+  if (isOneOf(writing.closingMarks, key)) return typeClosingMark(draft, key, context);
+  if (isOneOf(writing.openingMarks, key))
+    return { draft: typeOpeningMark(draft, key, writing, addsSpaces) };
+  if (afterGivenSpace && isOneOf(writing.joiningMarks, key))
     return { draft: takeBackSpace(draft, key, writing) };
-  if (isClosing || key.trim() === '') return endWord(draft, key, writing);
   return {
     draft: /^[\p{L}\p{M}]/u.test(key) ? typeLetter(draft, key, context) : insert(draft, key),
   };

@@ -1,7 +1,8 @@
 import { rulesFor, type LanguageRules } from '@vireo/prediction';
 import type { Language } from '../../i18n';
-import type { Draft } from '../../message';
-import { keyboardFor, type TypingRules } from '../languages';
+import { splice, type Draft } from '../../message';
+import { keyboardFor } from '../languages';
+import type { TypingRules } from '../scripts';
 
 /** How a language is written. Case and abbreviations are the engine's, so keys and chips agree. */
 export type Writing = TypingRules & LanguageRules & Pick<Language, 'separator'>;
@@ -18,8 +19,13 @@ const LOOK_BACK = 80;
 export const textBefore = ({ text, caret }: Draft): string =>
   text.slice(Math.max(0, caret - LOOK_BACK), caret);
 
-/** What follows a text's last space. */
-export const lastRun = (text: string): string => text.split(/\s/).at(-1) ?? '';
+export const insert = (draft: Draft, text: string): Draft =>
+  splice(draft, draft.caret, draft.caret, text);
+
+export const NO_BREAK = '\u00a0';
+
+/** What follows the last space at which a text may break. */
+export const lastRun = (text: string): string => text.split(/[^\S\u00a0]/).at(-1) ?? '';
 
 export const isOneOf = (marks: string, character: string): boolean =>
   character.length === 1 && marks.includes(character);

@@ -1,8 +1,8 @@
-import { latin } from './latin';
-import type { KeyboardLanguage } from './types';
+import { latin, type KeyboardLanguage } from '../scripts';
 
 export const en: KeyboardLanguage = {
   ...latin,
+  name: 'QWERTY',
   letters: {
     standard: { rows: ['q w e r t y u i o p', "a s d f g h j k l '", '⇧ z x c v b n m , .'] },
     alphabetical: {

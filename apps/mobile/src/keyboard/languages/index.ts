@@ -1,8 +1,56 @@
+import type { KeyboardLanguage } from '../scripts';
+import { ar } from './ar';
+import { cs } from './cs';
+import { da } from './da';
+import { de } from './de';
 import { en } from './en';
-import type { KeyboardLanguage } from './types';
+import { es } from './es';
+import { fr } from './fr';
+import { he } from './he';
+import { hi } from './hi';
+import { id } from './id';
+import { it } from './it';
+import { ja } from './ja';
+import { ko } from './ko';
+import { nl } from './nl';
+import { pl } from './pl';
+import { pt } from './pt';
+import { ro } from './ro';
+import { ru } from './ru';
+import { sv } from './sv';
+import { tr } from './tr';
+import { uk } from './uk';
+import { vi } from './vi';
+import { zhHans } from './zh-Hans';
+import { zhHant } from './zh-Hant';
+import { zhHK } from './zh-HK';
 
-export * from './types';
-
-export const keyboards: Readonly<Record<string, KeyboardLanguage>> = { en };
+export const keyboards: Readonly<Record<string, KeyboardLanguage>> = {
+  ar,
+  cs,
+  da,
+  de,
+  en,
+  es,
+  fr,
+  he,
+  hi,
+  id,
+  it,
+  ja,
+  ko,
+  nl,
+  pl,
+  pt,
+  ro,
+  ru,
+  sv,
+  tr,
+  uk,
+  vi,
+  'zh-Hans': zhHans,
+  'zh-Hant': zhHant,
+  'zh-HK': zhHK,
+};
 
 export const keyboardFor = (language: string): KeyboardLanguage => keyboards[language] ?? en;
