@@ -5,7 +5,9 @@ const isHangul = (character: string): boolean => /^[ㄱ-ㅣ가-힣]$/.test(chara
 /** A jamo joins the last syllable, or takes its final consonant to begin the next. */
 export function addJamo(word: string, key: string): string {
   const last = word.slice(-1);
-  return isHangul(last) && isHangul(key) ? word.slice(0, -1) + assemble([last, key]) : word + key;
+  // A lone vowel begins no syllable, and es-hangul throws when given one such as ㅘ to build on.
+  const joins = /[ㄱ-ㅎ가-힣]/.test(last) && isHangul(key);
+  return joins ? word.slice(0, -1) + assemble([last, key]) : word + key;
 }
 
 export const removeJamo = (character: string): string =>
