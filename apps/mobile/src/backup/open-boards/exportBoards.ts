@@ -1,0 +1,72 @@
+import { catalogOf } from '../../catalog';
+import { USER_PICTURE_PREFIX } from '../../controls';
+import type { Host } from '../../host';
+import { localeOf } from '../../settings';
+import {
+  jsonBytes,
+  pack,
+  part,
+  pictureSize,
+  pictureType,
+  requireStorage,
+  type Bytes,
+  type Progress,
+} from '../files';
+import { storedPictures, type MadeFile } from '../storedPictures';
+import { exportPages } from './exportPages';
+import { MANIFEST_FILE, OBF_FORMAT, type ObfImage } from './format';
+import { boardPath, pictureIdsOf, writeBoard } from './writeBoard';
+
+/** Other apps expect a size even for an SVG, and Vireo shows every picture within a square. */
+const SQUARE = { width: 256, height: 256 };
+
+const isStored = (pictureId: string): boolean => pictureId.startsWith(USER_PICTURE_PREFIX);
+
+/** The boards as the user sees them now, as an .obz file. */
+export async function exportBoards(host: Host, progress: Progress): Promise<MadeFile> {
+  const catalog = catalogOf(host);
+  const { state: locale, translator } = localeOf(host);
+  await catalog.loadAll();
+  requireStorage(host);
+  const pages = exportPages(catalog.state.getState(), translator.t);
+  const pictureIds = [...new Set(pages.flatMap(pictureIdsOf))].filter(
+    id => isStored(id) || host.drawings.has(id)
+  );
+
+  const readStored = await storedPictures(host);
+  const files = new Map<string, Bytes>();
+  const images = new Map<string, ObfImage>();
+  for (const [index, pictureId] of pictureIds.entries()) {
+    await progress((0.6 * index) / pictureIds.length);
+    const drawing = isStored(pictureId) ? undefined : pictureId;
+    const bytes = await (drawing ? host.drawings.file(drawing) : readStored(pictureId));
+    const type = bytes && pictureType(bytes);
+    if (!bytes || !type) continue;
+    const id = `image-${index + 1}`;
+    const image = {
+      id,
+      path: `images/${id}.${type.extension}`,
+      content_type: type.contentType,
+      ...(pictureSize(bytes) ?? SQUARE),
+      ext_vireo_drawing: drawing,
+    };
+    files.set(image.path, bytes);
+    images.set(pictureId, image);
+  }
+
+  const { code } = locale.getState().language;
+  const boards = Object.fromEntries(pages.map(({ id }) => [id, boardPath(id)]));
+  for (const page of pages)
+    files.set(boardPath(page.id), jsonBytes(writeBoard(page, code, images)));
+  const paths = {
+    boards,
+    images: Object.fromEntries([...images.values()].map(({ id, path }) => [id, path])),
+    sounds: {},
+  };
+  const [root] = Object.values(boards);
+  files.set(MANIFEST_FILE, jsonBytes({ format: OBF_FORMAT, root, paths }));
+  return {
+    bytes: await pack(files, part(progress, 0.6, 1)),
+    missingPictures: pictureIds.length - images.size,
+  };
+}

@@ -1,0 +1,2 @@
+export { exportBoards } from './exportBoards';
+export { importBoards, importsIn, type ImportedSet, type ImportSummary } from './importBoards';

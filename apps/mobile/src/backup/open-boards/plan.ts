@@ -1,0 +1,76 @@
+import type { CategoryRow, TileRow } from '../../catalog';
+import type { Host } from '../../host';
+import { localeOf } from '../../settings';
+import { newId } from '../../storage';
+import { part, Refusal, type Bytes, type Progress } from '../files';
+import { openPackage, readBoards } from './boardFiles';
+import { parentsOf, targetFinder } from './links';
+import { newOmissions, type Omission } from './omissions';
+import { pictureFinder, type FoundPicture } from './pictures';
+import { laySheets } from './sheets';
+import { tileFor } from './tiles';
+
+export interface ImportPlan {
+  /** The root first, with positions counted from zero. */
+  categories: CategoryRow[];
+  tiles: TileRow[];
+  /** By the id of the tile or category that shows it. */
+  pictures: Map<string, FoundPicture>;
+  omissions: Omission[];
+}
+
+/** Works out the rows for an .obf or .obz file, and changes nothing. */
+export async function planImport(host: Host, file: Bytes, progress: Progress): Promise<ImportPlan> {
+  const { state: locale, translator } = localeOf(host);
+  const { omit, list } = newOmissions();
+  const opened = await openPackage(file, part(progress, 0, 0.5));
+  const boards = await readBoards(opened, omit, part(progress, 0.5, 0.75));
+  const sheets = laySheets(boards, locale.getState().language, omit);
+  const findTarget = targetFinder(sheets, opened.manifest);
+  const findPicture = pictureFinder(opened, host.drawings);
+
+  const tiles: TileRow[] = [];
+  const pictures = new Map<string, FoundPicture>();
+  for (const [index, sheet] of sheets.entries()) {
+    await progress(0.75 + (0.25 * index) / sheets.length);
+    const own = findPicture(sheet, sheet.board.ext_vireo_image_id).picture;
+    if (own) pictures.set(sheet.categoryId, own);
+
+    for (const { slot, button } of sheet.placed) {
+      const tile = tileFor(button, findTarget(button), omit);
+      if (!tile) {
+        omit('wordless', sheet.name);
+        continue;
+      }
+      tiles.push({ ...tile, categoryId: sheet.categoryId, position: slot, pictureId: null });
+      const { picture, lack } = findPicture(sheet, button.image_id);
+      if (picture) pictures.set(tile.id, picture);
+      if (lack) omit(lack, tile.label ?? '');
+    }
+  }
+
+  const omissions = list();
+  if (tiles.length === 0) {
+    const reasons = omissions.map(({ reason }) => reason);
+    throw new Refusal(
+      reasons.find(reason => reason === 'noGrid' || reason === 'gridTooLarge') ?? 'noButtons'
+    );
+  }
+
+  const importId = newId();
+  const parents = parentsOf(sheets, tiles);
+  const categories = sheets.map(({ categoryId, name, grid, board }, position) => ({
+    id: categoryId,
+    name: name || translator.t('backup.unnamedBoard', { number: position + 1 }),
+    pictureId: null,
+    colour: board.ext_vireo_colour ?? 'grey',
+    position,
+    builtIn: false,
+    hidden: false,
+    gridRows: grid.rows,
+    gridCols: grid.cols,
+    importId,
+    parentId: parents.get(categoryId) ?? null,
+  }));
+  return { categories, tiles, pictures, omissions };
+}

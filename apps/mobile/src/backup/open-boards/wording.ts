@@ -1,0 +1,43 @@
+import { tidy, type Language } from '../../i18n';
+import { stringListShape, type ObfBoard } from './format';
+
+export const MAX_LABEL = 40;
+export const MAX_SPOKEN = 200;
+
+export type Translate = (text: string | undefined) => string;
+
+const normalTag = (tag: string): string => tag.toLowerCase().replaceAll('_', '-');
+
+/** Control characters and half emoji, which SQLite and voices stumble over. */
+const UNPRINTABLE = /[\p{Cc}\p{Cs}]/gu;
+
+/** Reads a board's text from its string list for Vireo's language, or else from its own. */
+export function translatorFor({ strings = {}, locale = '' }: ObfBoard, to: Language): Translate {
+  const tags = Object.keys(strings);
+
+  function listFor(wanted: readonly string[]): [string, string | undefined][] {
+    const [tag = ''] = wanted.flatMap(prefix => [
+      ...tags.filter(other => normalTag(other) === prefix),
+      ...tags.filter(other => normalTag(other).startsWith(`${prefix}-`)),
+    ]);
+    return Object.entries(stringListShape.parse(strings[tag])).filter(([, text]) => text);
+  }
+
+  const own = normalTag(locale);
+  // A British board is not reworded from its American list.
+  const isSpoken = to.voiceTags.some(prefix => `${own}-`.startsWith(`${prefix}-`));
+  const texts = new Map([
+    ...listFor([own, own.replace(/-.*/, '')].filter(tag => tags.map(normalTag).includes(tag))),
+    ...(isSpoken ? [] : listFor([normalTag(to.code), ...to.voiceTags])),
+  ]);
+  return (text = '') => tidy((texts.get(text) ?? text).replace(UNPRINTABLE, ' '));
+}
+
+/** Never cuts an emoji in half. */
+export const cutTo = (length: number, text: string): string =>
+  text.length <= length
+    ? text
+    : `${text
+        .slice(0, length - 1)
+        .replace(UNPRINTABLE, '')
+        .trimEnd()}…`;
