@@ -4,12 +4,14 @@ import { I18nextProvider } from 'react-i18next';
 import { StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useRefreshOnReturn } from './account';
+import { useStore } from 'zustand';
 import { directed, LayoutProvider } from './controls';
 import { HostContext, useHost, type Host } from './host';
 import { Navigator, preloadScreens, type RouteName } from './screens';
 import { SelectionSurface } from './selection';
 import { localeOf, useLanguage, useSetting } from './settings';
 import { finishStartup, startupOf } from './startup';
+import { storageOf } from './storage';
 
 /** Long enough for the first screen to be painted. */
 const SETTLE_MS = 250;
@@ -50,6 +52,8 @@ function Started({ first }: { first: RouteName }): ReactNode {
 export function App({ host }: { host: Host }): ReactNode {
   const [first, setFirst] = useState<RouteName>();
   useEffect(() => void startupOf(host).then(setFirst), [host]);
+  const successor = useStore(storageOf(host).state, state => state.successor);
+  if (successor) return <App host={successor} />;
   return (
     <HostContext value={host}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

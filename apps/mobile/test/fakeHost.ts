@@ -22,7 +22,12 @@ export function fakeHost() {
     packs: { read: () => Promise.reject(new Error('No such pack')) },
     voices: fakeVoices(),
     audio: { play: async () => {}, stop() {} },
-    drawings: { has: () => true, View: () => null },
+    documents: { pick: async () => ({ outcome: 'cancelled' }), save: async () => false },
+    drawings: {
+      has: () => true,
+      View: () => null,
+      file: async id => new TextEncoder().encode(`<svg id="${id}"/>`),
+    },
     photos: { pick: async () => ({ outcome: 'cancelled' }) },
     clock: systemClock,
     sharing: { copy: async () => {} },

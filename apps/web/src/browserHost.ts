@@ -1,5 +1,6 @@
 import { systemClock, type Host } from '@vireo/mobile/host';
 import { createAudioPlayer } from './adapters/audioPlayer';
+import { documents } from './adapters/documents';
 import { drawings } from './adapters/drawings';
 import { files } from './adapters/files';
 import { keepAwake } from './adapters/keepAwake';
@@ -18,6 +19,7 @@ export function createBrowserHost(database: DatabaseAccess): Host {
   return {
     ...database,
     files,
+    documents,
     packs,
     voices: createVoices(window.speechSynthesis),
     audio: createAudioPlayer(),

@@ -3,5 +3,4 @@ export { FittedText } from './FittedText';
 export { fitHeight, fitText, LINE_HEIGHT, type Fit } from './fitText';
 export { Text, useTextStyle } from './Text';
 export { textWidth } from './textWidth';
-export { tilePaint } from './tilePaint';
 export * from './tokens';

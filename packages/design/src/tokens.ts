@@ -1,2 +1,3 @@
 export * from './scales';
 export * from './themes';
+export { tilePaint } from './tilePaint';

@@ -1,4 +1,5 @@
 import { defineService, type StorePlan } from '../host';
+import { storageOf } from '../storage';
 import { entitlementOf } from './entitlement';
 import { accountRecordOf } from './record';
 
@@ -41,6 +42,8 @@ export const billingOf = defineService<Billing>(host => {
   }
 
   billing?.onChange(plan => {
+    // After a restore the app has started afresh, and what is known here of the account is stale.
+    if (storageOf(host).state.getState().successor) return;
     // A first purchase made in the store itself goes to whoever is signed in.
     const { signedIn, email, buyer } = record.state.getState();
     if (signedIn && buyer === null) void record.update({ buyer: email });

@@ -1,14 +1,15 @@
 import { CORE_ID } from '@vireo/vocabulary';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Search from 'lucide-react-native/icons/search';
 import { memo, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { catalogOf, type Tile } from '../catalog';
-import { Cover, PictureTile, TileGrid, useLayout, type Size } from '../controls';
+import { Cover, PictureTile, TileBadge, TileGrid, useLayout, type Size } from '../controls';
 import { useService, useServiceState } from '../host';
 import { messageBarHeight, ToolsPanel } from '../message';
-import { useSetting } from '../settings';
+import { localeOf, useSetting } from '../settings';
 import { boardOf, type Panel } from './state';
 import { BoardControls } from './BoardControls';
 import { boardLayout } from './boardLayout';
@@ -23,15 +24,19 @@ const BoardTile = memo(function BoardTile({
   ...size
 }: Size & { tile: Tile; lit: boolean }): ReactNode {
   const { choose } = useService(boardOf);
+  const { translator } = useService(localeOf);
   const { label, altText, pictureId, colour } = tile;
+  const isLink = tile.opensCategoryId !== null;
   return (
     <PictureTile
       {...size}
       {...{ label, pictureId, colour, lit }}
       testID="tile"
-      accessibleName={altText}
+      accessibleName={isLink ? translator.t('board.link', { label: altText }) : altText}
       onSelect={() => choose(tile)}
-    />
+    >
+      {isLink && <TileBadge icon={FolderOpen} tile={size} />}
+    </PictureTile>
   );
 });
 

@@ -3,8 +3,9 @@ import WholeWord from 'lucide-react-native/icons/whole-word';
 import { memo, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { catalogOf } from '../catalog';
 import { ActionButton, PageTurner, pageTurnerWidth, Row, useLayout, type Size } from '../controls';
-import { useService } from '../host';
+import { useService, useServiceState } from '../host';
 import { boardOf } from './state';
 import type { BoardLayout } from './boardLayout';
 import { Tabs } from './Tabs';
@@ -35,8 +36,14 @@ interface Props extends Omit<BoardLayout, 'gridArea'> {
 
 /** All that lies between the message and the grid: suggestions, Forms, Find, tabs and pages. */
 export function BoardControls({ tabColumns, twoRows, view, step, Suggestions }: Props): ReactNode {
+  const { t } = useTranslation();
   const layout = useLayout();
-  const { turnTo } = useService(boardOf);
+  const { turnTo, goBack } = useService(boardOf);
+  const trail = useServiceState(boardOf, state => state.trail);
+  const cameFrom = useServiceState(catalogOf, ({ categories }) =>
+    categories.find(({ id }) => id === trail.at(-1)?.categoryId)
+  );
+  const tabId = (cameFrom && trail[0]?.categoryId) ?? view.categoryId;
   const { width, gap, rowHeight: height, device } = layout;
 
   const panels = device === 'tablet' ? (['forms', 'find'] as const) : (['forms'] as const);
@@ -47,10 +54,16 @@ export function BoardControls({ tabColumns, twoRows, view, step, Suggestions }: 
   const suggestions = { width: tabsInFirstRow ? Math.floor(shared * 0.52) : shared, height };
 
   const tabs = (tabsWidth: number): ReactNode => (
-    <Tabs width={tabsWidth} columns={tabColumns} currentId={view.categoryId} litId={step.tabId} />
+    <Tabs width={tabsWidth} columns={tabColumns} currentId={tabId} litId={step.tabId} />
   );
   const pages = (
-    <PageTurner page={view.page} pageCount={view.pageCount} lit={step.turn} onTurn={turnTo} />
+    <PageTurner
+      page={view.page}
+      pageCount={view.pageCount}
+      lit={step.turn}
+      onTurn={turnTo}
+      exit={cameFrom && { name: t('board.backTo', { name: cameFrom.name }), onSelect: goBack }}
+    />
   );
 
   return (

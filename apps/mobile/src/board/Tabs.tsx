@@ -51,7 +51,7 @@ export function Tabs({ width, columns, currentId, litId }: Props): ReactNode {
       {tabs.length < all.length && (
         <ActionButton
           {...size}
-          tone="quiet"
+          tone={tabs.some(({ id }) => id === currentId) ? 'quiet' : 'current'}
           icon={LayoutGrid}
           iconPlace="beside"
           fontSize={size.width > 130 ? 16 : 12}

@@ -5,6 +5,8 @@ import {
   pageOf,
   pagingOf,
   shown,
+  shownTiles,
+  waysIn,
   type CatalogState,
   type Paging,
   type Tile,
@@ -19,17 +21,13 @@ export interface BoardView {
   cells: (Tile | null)[];
 }
 
-export function boardView(
-  { categories, tiles, grid }: CatalogState,
-  wantedId: string,
-  wantedPage: number
-): BoardView {
-  const category = shown(categories).find(({ id }) => id === wantedId) ?? {
+export function boardView(catalog: CatalogState, wantedId: string, wantedPage: number): BoardView {
+  const category = shown(catalog.categories).find(({ id }) => id === wantedId) ?? {
     id: CORE_ID,
     ownGrid: null,
   };
-  const paging = pagingOf(category, grid);
-  const visible = shown(tiles[category.id]);
+  const paging = pagingOf(category, catalog.grid);
+  const visible = shownTiles(catalog, category.id);
   const pageCount = pageCountOf(visible, paging);
   const page = Math.min(wantedPage, pageCount - 1);
   return {
@@ -37,7 +35,7 @@ export function boardView(
     paging,
     page,
     pageCount,
-    cells: cellsOf(page, paging, visible, shown(tiles[CORE_ID])),
+    cells: cellsOf(page, paging, visible, shownTiles(catalog, CORE_ID)),
   };
 }
 
@@ -49,7 +47,7 @@ export interface Step {
 }
 
 export function stepToward(sought: Tile, view: BoardView, catalog: CatalogState): Step {
-  const visited = new Set<string>();
+  const ways = waysIn(catalog);
   for (let goal = sought; ;) {
     if (view.cells.some(cell => cell?.id === goal.id)) return { tileId: goal.id };
     const { categoryId } = goal;
@@ -58,12 +56,8 @@ export function stepToward(sought: Tile, view: BoardView, catalog: CatalogState)
       return { turn: ahead <= view.pageCount / 2 ? 'next' : 'previous' };
     }
     // A category without a tab is reached through the tile that opens it.
-    const parentId = catalog.categories.find(({ id }) => id === categoryId)?.parentId;
-    const link = parentId
-      ? catalog.tiles[parentId]?.find(tile => tile.opensCategoryId === categoryId)
-      : undefined;
-    if (!link || visited.has(categoryId)) return { tabId: categoryId };
-    visited.add(categoryId);
+    const link = ways.get(categoryId);
+    if (!link) return { tabId: categoryId };
     goal = link;
   }
 }

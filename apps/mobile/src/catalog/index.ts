@@ -11,4 +11,4 @@ export {
   type Viewpoint,
 } from './resolve';
 export { NO_PICTURE, type CategoryRow, type TileRow } from './rows';
-export { shown, tabCategories, visibleWords } from './visible';
+export { isWord, shown, shownTiles, tabCategories, visibleWords, waysIn } from './visible';

@@ -7,8 +7,31 @@ export const shown = <Item extends { hidden: boolean }>(items: readonly Item[] =
 export const tabCategories = (categories: readonly Category[]): Category[] =>
   shown(categories).filter(category => category.parentId === null);
 
-/** Every word that the board can say, of the categories that have been read. */
-export const visibleWords = ({ categories, tiles }: CatalogState): Tile[] =>
-  shown(categories).flatMap(({ id }) =>
-    shown(tiles[id]).filter(tile => tile.opensCategoryId === null)
+/** A category's tiles as the board shows them: one that opens a hidden category leaves a gap. */
+export const shownTiles = ({ categories, tiles }: CatalogState, categoryId: string): Tile[] =>
+  shown(tiles[categoryId]).filter(
+    ({ opensCategoryId: opens }) =>
+      opens === null || categories.some(({ id, hidden }) => id === opens && !hidden)
   );
+
+/** Each category that the user can reach, with the tile that opens it, or null if it has a tab. */
+export function waysIn(catalog: CatalogState): Map<string, Tile | null> {
+  const ways = new Map<string, Tile | null>(
+    tabCategories(catalog.categories).map(({ id }) => [id, null])
+  );
+  for (const id of ways.keys()) {
+    for (const tile of shownTiles(catalog, id)) {
+      const opens = tile.opensCategoryId;
+      if (opens !== null && !ways.has(opens)) ways.set(opens, tile);
+    }
+  }
+  return ways;
+}
+
+/** A tile that opens a category is a word too if it was imported with something to say. */
+export const isWord = ({ opensCategoryId, row }: Tile): boolean =>
+  opensCategoryId === null || row.spokenText !== null;
+
+/** Every word that the board can say, of the categories that have been read. */
+export const visibleWords = (catalog: CatalogState): Tile[] =>
+  [...waysIn(catalog).keys()].flatMap(id => shownTiles(catalog, id).filter(isWord));

@@ -1,6 +1,7 @@
 import { MIN_TARGET } from '@vireo/design';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CornerUpLeft from 'lucide-react-native/icons/corner-up-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from './ActionButton';
@@ -22,10 +23,12 @@ interface Props {
   pageCount: number;
   onTurn(page: number): void;
   lit?: 'previous' | 'next';
+  /** Where going back from the first page leads, instead of round to the last. */
+  exit?: { name: string; onSelect(): void };
 }
 
 /** Two buttons that turn pages either way, and go round at the ends. */
-export function PageTurner({ page, pageCount, onTurn, lit }: Props): ReactNode {
+export function PageTurner({ page, pageCount, onTurn, lit, exit }: Props): ReactNode {
   const { t } = useTranslation();
   const layout = useLayout();
   const [previousWidth, nextWidth] = buttonWidths(layout);
@@ -46,6 +49,14 @@ export function PageTurner({ page, pageCount, onTurn, lit }: Props): ReactNode {
         accessibleName={t('common.previousPage')}
         lit={lit === 'previous'}
         onSelect={() => onTurn((page + pageCount - 1) % pageCount)}
+        {...(exit &&
+          page === 0 && {
+            disabled: false,
+            tone: 'soft',
+            icon: CornerUpLeft,
+            accessibleName: exit.name,
+            onSelect: exit.onSelect,
+          })}
       />
       <ActionButton
         {...both}

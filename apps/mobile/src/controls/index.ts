@@ -16,6 +16,7 @@ export { Picture, USER_PICTURE_PREFIX, useShownPicture } from './Picture';
 export { PictureTile } from './PictureTile';
 export { sentenceBox, SentenceTile } from './SentenceTile';
 export { Row, Stage } from './Stage';
+export { TileBadge } from './TileBadge';
 export { TileGrid } from './TileGrid';
 export { TilePages } from './TilePages';
 export { TextBox, type TextBoxProps } from './TextBox';

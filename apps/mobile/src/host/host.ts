@@ -1,6 +1,7 @@
 import type { BillingService, Network, TokenStore } from './cloud';
 import type { Database } from './database';
 import type { Clock, OwnerCheck, Sharing } from './device';
+import type { Documents } from './documents';
 import type { Files } from './files';
 import type { Packs } from './packs';
 import type { Drawings, Photos } from './pictures';
@@ -12,6 +13,7 @@ export interface Host {
   /** Present while another window holds the database: asks it to hand over. */
   takeOver?(): void;
   files: Files;
+  documents: Documents;
   packs: Packs;
 
   voices: DeviceVoices;

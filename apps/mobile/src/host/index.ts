@@ -2,6 +2,7 @@ export type * from './cloud';
 export type * from './database';
 export { LATE, within } from './deadline';
 export type * from './device';
+export type * from './documents';
 export type * from './files';
 export type * from './host';
 export type * from './packs';

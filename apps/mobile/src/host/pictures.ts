@@ -9,6 +9,8 @@ export interface DrawingProps {
 export interface Drawings {
   has(id: string): boolean;
   View: ComponentType<DrawingProps>;
+  /** A drawing as a PNG or SVG file that other apps can show. */
+  file(id: string): Promise<Uint8Array<ArrayBuffer>>;
 }
 
 export type PhotoSource = 'camera' | 'library';

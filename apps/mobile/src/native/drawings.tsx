@@ -1,10 +1,12 @@
 import type { ImageProps } from 'expo-image';
 import { memo, type ComponentType, type ReactNode } from 'react';
 import type { DrawingProps, Drawings } from '../host';
+import type { BitmapReader } from './drawingFiles';
 
 export function createDrawings(
   Image: ComponentType<ImageProps>,
-  bitmaps: Readonly<Record<string, number>>
+  bitmaps: Readonly<Record<string, number>>,
+  readBitmap: BitmapReader
 ): Drawings {
   function Drawing({ id, size }: DrawingProps): ReactNode {
     return (
@@ -19,5 +21,13 @@ export function createDrawings(
       />
     );
   }
-  return { has: id => Object.hasOwn(bitmaps, id), View: memo(Drawing) };
+  return {
+    has: id => Object.hasOwn(bitmaps, id),
+    View: memo(Drawing),
+    async file(id) {
+      const bitmap = bitmaps[id];
+      if (bitmap === undefined) throw new Error('No such drawing');
+      return readBitmap(bitmap);
+    },
+  };
 }

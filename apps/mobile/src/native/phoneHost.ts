@@ -3,7 +3,8 @@ import { bitmaps } from '@vireo/pictures/bitmaps';
 import { Asset } from 'expo-asset';
 import * as Clipboard from 'expo-clipboard';
 import { getRandomValues } from 'expo-crypto';
-import { File } from 'expo-file-system';
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File } from 'expo-file-system';
 import { Image } from 'expo-image';
 import * as Manipulator from 'expo-image-manipulator';
 import { activateKeepAwakeAsync } from 'expo-keep-awake';
@@ -23,6 +24,8 @@ import { VolumeManager } from 'react-native-volume-manager';
 import { systemClock, type Host } from '../host';
 import { createAudioPlayer } from './audioPlayer';
 import { openDatabase } from './database';
+import { createDocuments } from './documents';
+import { createBitmapReader } from './drawingFiles';
 import { createDrawings } from './drawings';
 import { createFiles } from './files';
 import { createNetwork } from './network';
@@ -43,11 +46,16 @@ export function createPhoneHost(): Host {
   return {
     openDatabase: () => openDatabase(open, fs),
     files: createFiles(fs),
+    documents: createDocuments({ getDocumentAsync, Directory, File }),
     packs: createPacks({ Asset, File }, packAssets),
     voices: createVoices(Tts, AppState, system),
     audio: createAudioPlayer(() => new AudioContext()),
     volume: createVolume(VolumeManager, system),
-    drawings: createDrawings(Image, bitmaps),
+    drawings: createDrawings(
+      Image,
+      bitmaps,
+      createBitmapReader({ images: Image, manipulator: Manipulator, File })
+    ),
     photos: createPhotos({
       picker,
       camera: VisionCamera,

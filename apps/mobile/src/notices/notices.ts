@@ -21,7 +21,7 @@ export const noticesOf = defineService<Notices>(host => {
 
   storageOf(host).state.subscribe((now, before) => {
     if (now.failedWrites > before.failedWrites) show('storage.writeFailed');
-    if (before.usable && !now.usable) show('storage.unusable');
+    if (before.usable && !now.usable && !now.successor) show('storage.unusable');
   });
 
   return { state, show, dismiss: () => state.setState({ notice: null }) };

@@ -3,11 +3,13 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Save from 'lucide-react-native/icons/save';
 import Settings from 'lucide-react-native/icons/settings';
 import Siren from 'lucide-react-native/icons/siren';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLastBackup } from '../backup';
 import { Callout, LinkRow, Page, Section } from '../forms';
 import { useServiceState } from '../host';
 import { storageOf } from '../storage';
@@ -35,6 +37,7 @@ type Link = (typeof EDITORS | typeof RECORDS | typeof SETUP)[number];
 export default function CaregiverScreen({ navigation }: ScreenProps<'Caregiver'>): ReactNode {
   const { t } = useTranslation();
   const usable = useServiceState(storageOf, state => state.usable);
+  const lastBackup = useLastBackup();
   const link = ([route, icon, label, hint]: Link): ReactNode => (
     <LinkRow
       key={route}
@@ -49,7 +52,15 @@ export default function CaregiverScreen({ navigation }: ScreenProps<'Caregiver'>
       {!usable && <Callout warning>{t('storage.unusable')}</Callout>}
       <Section>{EDITORS.map(link)}</Section>
       <Section>{RECORDS.map(link)}</Section>
-      <Section>{SETUP.map(link)}</Section>
+      <Section>
+        {SETUP.map(link)}
+        <LinkRow
+          icon={Save}
+          label={t('backup.title')}
+          hint={lastBackup}
+          onSelect={() => navigation.navigate('Backup')}
+        />
+      </Section>
     </Page>
   );
 }

@@ -28,6 +28,7 @@ export type RouteParams = {
   Notes: undefined;
   Note: { noteId?: string };
   Insights: undefined;
+  Backup: undefined;
   Settings: undefined;
   Language: undefined;
   Voice: undefined;

@@ -39,6 +39,7 @@ export const caregiverRoutes: Routes = {
   Notes: lazyScreen(() => import('./NotesScreen')),
   Note: lazyScreen(() => import('./NoteScreen')),
   Insights: lazyScreen(() => import('./InsightsScreen')),
+  Backup: lazyScreen(() => import('./BackupScreen')),
   Settings: lazyScreen(() => import('./SettingsScreen')),
   Language: lazyScreen(() => import('./LanguageScreen')),
   Voice: lazyScreen(() => import('./VoiceScreen')),

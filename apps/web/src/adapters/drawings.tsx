@@ -14,7 +14,15 @@ function Drawing({ id, size }: DrawingProps): ReactNode {
   );
 }
 
+/** What an SVG needs to stand as a file, and can do without in a page. */
+const FILE_START = '<svg xmlns="http://www.w3.org/2000/svg" width="256" height="256"';
+
 export const drawings: Drawings = {
   has: id => inlinePicture(id) !== undefined,
   View: memo(Drawing),
+  async file(id) {
+    const markup = inlinePicture(id);
+    if (markup === undefined) throw new Error('No such drawing');
+    return new TextEncoder().encode(markup.replace('<svg', FILE_START));
+  },
 };

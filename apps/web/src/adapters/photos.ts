@@ -1,16 +1,5 @@
-import type { Photos, PhotoSource } from '@vireo/mobile/host';
-
-function chooseFile(source: PhotoSource): Promise<File | undefined> {
-  return new Promise(resolve => {
-    const input = Object.assign(document.createElement('input'), {
-      type: 'file',
-      accept: 'image/*',
-    });
-    if (source === 'camera') input.setAttribute('capture', 'environment');
-    input.onchange = input.oncancel = () => resolve(input.files?.[0]);
-    input.click();
-  });
-}
+import type { Photos } from '@vireo/mobile/host';
+import { chooseFile } from './chooseFile';
 
 /** Drawing the pixels afresh leaves the location and all other metadata behind. */
 async function redraw(file: File, maxSide: number): Promise<Uint8Array<ArrayBuffer>> {
@@ -31,7 +20,10 @@ async function redraw(file: File, maxSide: number): Promise<Uint8Array<ArrayBuff
 
 export const photos: Photos = {
   async pick(source, maxSide) {
-    const file = await chooseFile(source);
+    const file = await chooseFile({
+      accept: 'image/*',
+      ...(source === 'camera' && { capture: 'environment' }),
+    });
     if (!file) return { outcome: 'cancelled' };
     return redraw(file, maxSide).then(
       jpeg => ({ outcome: 'picked', jpeg }),

@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Tile } from '../../catalog';
-import { Icon, PictureTile, type Size } from '../../controls';
+import { Icon, PictureTile, TileBadge, type Size } from '../../controls';
 import { Selectable } from '../../selection';
 import type { Cell } from './view';
 
@@ -21,10 +21,8 @@ interface TileProps extends Size {
 
 export function EditorTile({ tile, pinned, ...control }: TileProps): ReactNode {
   const { t } = useTranslation();
-  const { notice } = useTheme();
   const { label, altText, hidden, opensCategoryId } = tile;
   const badge = hidden ? EyeOff : pinned ? Pin : opensCategoryId !== null && FolderOpen;
-  const badgeSize = Math.min(20, Math.max(10, Math.min(control.width, control.height) / 6));
   return (
     <View>
       <View style={hidden && styles.faded}>
@@ -37,11 +35,7 @@ export function EditorTile({ tile, pinned, ...control }: TileProps): ReactNode {
           colour={hidden ? 'grey' : tile.colour}
         />
       </View>
-      {badge && (
-        <View style={[styles.badge, { backgroundColor: notice.fill }]}>
-          <Icon icon={badge} size={badgeSize} color={notice.ink} />
-        </View>
-      )}
+      {badge && <TileBadge icon={badge} tile={control} />}
     </View>
   );
 }
@@ -76,14 +70,6 @@ export function Gap({ cell: { row, column }, use, width, height, onSelect }: Gap
 
 const styles = StyleSheet.create({
   faded: { opacity: 0.65 },
-  badge: {
-    position: 'absolute',
-    top: 2,
-    end: 2,
-    padding: 3,
-    borderRadius: radius.pill,
-    pointerEvents: 'none',
-  },
   gap: {
     alignItems: 'center',
     justifyContent: 'center',

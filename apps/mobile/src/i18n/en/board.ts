@@ -1,6 +1,8 @@
 export const board = {
   all: 'All {{total}}',
   categories: 'Categories',
+  link: '{{label}}, opens a board',
+  backTo: 'Back to {{name}}',
   forms: 'Forms',
   noForms: 'No other forms',
   noFormsAdvice: 'Choose a word such as “go”, then Forms, for “went” and “going”.',

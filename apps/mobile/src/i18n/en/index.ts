@@ -1,4 +1,5 @@
 export * from './account';
+export * from './backup';
 export * from './board';
 export * from './common';
 export * from './editor';
