@@ -1,3 +1,5 @@
+import type { Grammar, WordGrammar } from './grammar/types';
+
 /** Decides a tile's colour, by the modified Fitzgerald key. */
 export type WordClass =
   | 'pronoun'
@@ -49,10 +51,19 @@ export interface WordText {
   alt: string;
   /** The word's other forms, most used first: went, going, goes, gone. */
   forms: readonly string[];
+  /** Stands for the word's own picture where this language gives the slot another sense. */
+  pictureId?: string | null;
+  /** How the word is spelled on Find's keys, where its script has too many signs for them. */
+  reading?: string;
+  grammar?: WordGrammar;
 }
 
 /** The built-in vocabulary in one language. */
 export interface Lexicon {
   categories: Readonly<Record<string, string>>;
   words: Readonly<Record<string, WordText>>;
+  /** Absent where tiles never change each other, as in English. */
+  grammar?: Grammar;
 }
+
+export type LoadLexicon = () => Promise<{ lexicon: Lexicon }>;

@@ -1,0 +1,3 @@
+import type { LoadLexicon } from '../../types';
+
+export const load: LoadLexicon = () => import('./lexicon');

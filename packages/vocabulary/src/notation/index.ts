@@ -1,0 +1,1 @@
+export { defineLexicon } from './lexicon';

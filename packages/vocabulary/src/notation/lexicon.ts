@@ -1,0 +1,66 @@
+import { bestForm, SELF } from '../grammar/calls';
+import type { Join } from '../grammar/types';
+import type { Lexicon, WordText } from '../types';
+import { parseEntry, type Entry, type Patterns } from './entry';
+
+/** A language as it is written down. The package's README explains the notation. */
+interface LexiconSource {
+  categories: Lexicon['categories'];
+  /** Blocks of `id = label | form ; options` lines. */
+  words: readonly string[];
+  patterns?: Patterns;
+  far?: readonly string[];
+  joins?: readonly Join[];
+}
+
+function toWordText({ options, ...entry }: Entry): WordText {
+  const first = bestForm(entry.forms, options.label?.split('.') ?? []);
+  if (!first?.text) throw new Error('it has no label');
+  const forms = [first, ...entry.forms.filter(form => form !== first)].map(form => ({
+    ...form,
+    calls: [...form.calls, ...entry.calls],
+    callsBack: [...form.callsBack, ...entry.callsBack],
+  }));
+  const label = first.text;
+  const others = forms.filter(({ hidden, text }) => !hidden && text !== label);
+  return {
+    label,
+    alt: options.sense ? `${label}, ${options.sense}` : label,
+    forms: [...new Set(others.map(form => form.text))],
+    spoken: options.say,
+    reading: options.reading,
+    pictureId: options.picture === 'none' ? null : options.picture,
+    grammar: {
+      forms,
+      through: 'through' in options,
+      stop: 'stop' in options,
+      absorbed: 'absorbed' in options,
+      self: SELF in options,
+    },
+  };
+}
+
+function parseLine(line: string, patterns: Patterns): [string, WordText] {
+  try {
+    const [, id, entry] = /^([a-z-]+)\s*=(.+)$/.exec(line) ?? [];
+    if (!id || !entry) throw new Error('expected "id = label"');
+    return [id, toWordText(parseEntry(entry, patterns))];
+  } catch (cause) {
+    throw new Error(`Cannot read "${line}". ${String(cause)}`, { cause });
+  }
+}
+
+export function defineLexicon(source: LexiconSource): Lexicon {
+  const { categories, patterns = {}, far = [], joins = [] } = source;
+  const words: Record<string, WordText> = {};
+  for (const line of source.words.join('\n').match(/\S.*/g) ?? []) {
+    if (line.startsWith('#')) continue;
+    const [id, text] = parseLine(line, patterns);
+    if (id in words) throw new Error(`"${id}" is defined twice.`);
+    words[id] = text;
+  }
+  const isGendered = Object.values(words).some(
+    ({ grammar }) => grammar?.self || grammar?.forms.some(form => form.calls.includes(SELF))
+  );
+  return { categories, words, grammar: { far, joins, ...(isGendered && { speaker: 'm' }) } };
+}
