@@ -1,6 +1,7 @@
-import { words, type Lexicon } from '@vireo/vocabulary';
+import { pictureOfWord } from '../catalog';
 import { sameTextKey } from '../i18n';
-import { piecesOf, spliceWord, type Draft, type MessageWord } from '../message';
+import { piecesOf, replaceLastWord, type Draft, type MessageWord } from '../message';
+import type { LocaleState } from '../settings';
 
 export interface Form {
   word: MessageWord;
@@ -9,31 +10,29 @@ export interface Form {
 }
 
 /** Every form of the message's last word, tapped or typed, always in the same order. */
-export function formsOfLastWord(draft: Draft, lexicon: Lexicon): Form[] {
+export function formsOfLastWord(draft: Draft, locale: LocaleState): Form[] {
+  const { lexicon } = locale;
   const piece = piecesOf(draft).at(-1);
   if (!piece) return [];
   const written = piece.mark?.label ?? piece.text.replace(/\p{P}+$/u, '');
-  const key = sameTextKey(written);
+  const last = piece.mark?.chosen?.at(-1) ?? piece.mark;
+  const key = sameTextKey(last?.label ?? written);
+  const isLast = (label?: string): boolean => label?.toLowerCase() === key;
 
   const labelsOf = (id: string): string[] => {
     const text = lexicon.words[id];
     return text?.forms.length ? [text.label, ...text.forms] : [];
   };
   const ids = Object.keys(lexicon.words);
-  const ownId = piece.mark?.wordId ?? ids.find(id => labelsOf(id)[0]?.toLowerCase() === key);
-  const candidates = ownId ? [ownId] : ids;
-  const wordId = candidates.find(id => labelsOf(id).some(label => label.toLowerCase() === key));
+  const ownId = last?.wordId ?? ids.find(id => isLast(labelsOf(id)[0]));
+  const wordId = (ownId ? [ownId] : ids).find(id => labelsOf(id).some(isLast));
   if (wordId === undefined) return [];
 
-  const pictureId = piece.mark?.pictureId ?? words[wordId]?.pictureId ?? null;
-  return labelsOf(wordId).map(label => {
-    const word = { label, spokenText: label, pictureId, wordId };
-    return {
-      word,
-      apply(current) {
-        const next = spliceWord(current, piece.start, piece.start + written.length, word, '');
-        return { ...next, caret: next.text.length };
-      },
-    };
+  const pictureId = last?.pictureId ?? pictureOfWord(wordId, lexicon);
+  const end = piece.start + written.length;
+  return labelsOf(wordId).map((label, index) => {
+    const spokenText = (index === 0 && lexicon.words[wordId]?.spoken) || label;
+    const word = { label, spokenText, pictureId, wordId };
+    return { word, apply: current => replaceLastWord(current, end, word, locale) };
   });
 }

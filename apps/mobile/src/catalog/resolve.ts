@@ -27,6 +27,10 @@ export interface Tile {
   spokenText: string;
   altText: string;
   forms: readonly string[];
+  /** Whether it shows the form that the message calls for. An edited word stays as it was written. */
+  inflects: boolean;
+  /** How Find's keys spell it, where that is not as it is written. */
+  reading?: string;
   pictureId: string | null;
   colour: string;
   hidden: boolean;
@@ -57,6 +61,12 @@ const CLASS_COLOURS: Record<WordClass, TileColour> = {
 
 export const colourOfWord = (wordId: string | null): TileColour =>
   CLASS_COLOURS[words[wordId ?? '']?.wordClass ?? 'noun'];
+
+/** A language may drop or swap the picture of a slot that it gives another sense. */
+export function pictureOfWord(wordId: string, lexicon: Lexicon): string | null {
+  const swapped = lexicon.words[wordId]?.pictureId;
+  return swapped === undefined ? (words[wordId]?.pictureId ?? null) : swapped;
+}
 
 const pictureOf = (stored: string | null, builtIn?: string | null): string | null =>
   stored === NO_PICTURE ? null : (stored ?? builtIn ?? null);
@@ -89,7 +99,9 @@ export function resolveTile(row: TileRow, { lexicon, grid, showMatureWords }: Vi
     spokenText: row.spokenText ?? text?.spoken ?? label,
     altText: text?.alt ?? label,
     forms: text?.forms ?? [],
-    pictureId: pictureOf(row.pictureId, word?.pictureId),
+    inflects: row.spokenText === null && (text?.grammar?.forms.length ?? 0) > 1,
+    reading: text?.reading,
+    pictureId: pictureOf(row.pictureId, word && pictureOfWord(word.id, lexicon)),
     colour: row.colour ?? colourOfWord(row.wordId),
     hidden: row.hidden ?? (word?.mature === true && !showMatureWords),
     sensitive:

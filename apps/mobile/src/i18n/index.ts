@@ -1,4 +1,6 @@
 export type { ParseKeys as StringKey } from 'i18next';
 export { languageByCode, languages, type Language } from './languages';
+export { deviceLanguage } from './deviceLanguage';
+export { loadScreenText } from './translations';
 export { createTranslator } from './translator';
 export { plainDigits, sameTextKey, searchKey, tidy } from './text';

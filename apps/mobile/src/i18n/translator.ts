@@ -13,6 +13,7 @@ export function createTranslator(): i18n {
     lng: 'en',
     fallbackLng: 'en',
     resources: { en: { translation: { ...en } } },
+    load: 'currentOnly',
     initAsync: false,
     // React shows strings as text, so escaping would only garble apostrophes.
     interpolation: { escapeValue: false },

@@ -1,0 +1,5 @@
+export interface ScreenText {
+  [key: string]: string | ScreenText;
+}
+
+export type LoadText = () => Promise<{ default: ScreenText }>;
