@@ -7,12 +7,14 @@ import { noticesOf } from './notices';
 import { phrasebookOf } from './phrasebook';
 import { pinOf } from './pin';
 import type { RouteName } from './screens';
-import { settingsOf } from './settings';
+import { localeOf, settingsOf } from './settings';
 import { speechCacheOf, voiceListOf } from './speech';
 import { storageOf } from './storage';
 import { suggestionsOf } from './suggestions';
 
 const OPEN_TIMEOUT_MS = 20_000;
+/** On a stalled connection the Board opens in English, and is relabelled when its words arrive. */
+const LANGUAGE_WAIT_MS = 5000;
 /** Removing thousands of old files can carry on behind the Board. */
 const PURGE_WAIT_MS = 2000;
 
@@ -20,13 +22,16 @@ const PURGE_WAIT_MS = 2000;
 export const startupOf = defineService(async (host): Promise<RouteName> => {
   const storage = storageOf(host);
   const notices = noticesOf(host);
+  const showLanguage = (): Promise<unknown> => within(LANGUAGE_WAIT_MS, localeOf(host).open());
   voiceListOf(host);
   try {
     if ((await within(OPEN_TIMEOUT_MS, storage.open())) === LATE) storage.giveUp();
+    await showLanguage();
     await within(PURGE_WAIT_MS, purgeLegacyPictures(host));
     await catalogOf(host).open();
   } catch {
     storage.giveUp();
+    await showLanguage();
     await catalogOf(host).open();
   }
 

@@ -1,6 +1,7 @@
 @import '@fontsource/inter/400.css';
 @import '@fontsource/inter/500.css';
 @import '@fontsource/inter/700.css';
+@import './scripts.css';
 
 html,
 body,

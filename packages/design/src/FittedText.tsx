@@ -10,6 +10,9 @@ interface Props {
   weight?: keyof typeof fontWeight;
 }
 
+/** Ems left unclipped above and below, for Arabic dots and Vietnamese and Devanagari marks. */
+const OVERHANG = 0.22;
+
 /** A centred label at the size that `fitText` chose. */
 export function FittedText({ children, fit, color, weight = 'bold' }: Props): ReactNode {
   const { fontSize, lines } = fit;
@@ -17,6 +20,8 @@ export function FittedText({ children, fit, color, weight = 'bold' }: Props): Re
     color,
     fontSize,
     lineHeight: fontSize * LINE_HEIGHT,
+    paddingVertical: fontSize * OVERHANG,
+    marginVertical: -fontSize * OVERHANG,
     fontWeight: fontWeight[weight],
   };
   return (

@@ -28,10 +28,18 @@ export function useTextStyle(variant: Variant): TextStyle {
 
 export function Text({ variant = 'body', color, centred, style, ...rest }: Props): ReactNode {
   const base = useTextStyle(variant);
+  // A Latin name in an Arabic list lines up with the other rows.
+  const { direction: writingDirection } = useAppearance();
   return (
     <NativeText
       allowFontScaling={false}
-      style={[base, color !== undefined && { color }, centred && { textAlign: 'center' }, style]}
+      style={[
+        base,
+        { writingDirection },
+        color !== undefined && { color },
+        centred && { textAlign: 'center' },
+        style,
+      ]}
       {...rest}
     />
   );

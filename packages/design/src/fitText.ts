@@ -14,8 +14,8 @@ export interface Fit {
   lines: number;
 }
 
-/** A line may break after a space, and after any Chinese or Japanese character. */
-const UNBREAKABLE_RUN = /[\u2e80-\u9fff]\s*|[^\s\u2e80-\u9fff]+\s*/gu;
+/** A line may break after a space, and between Chinese or Japanese characters unless they are few. */
+const UNBREAKABLE_RUN = /^\S{1,7}$|[\u2e80-\u9fff]\s*|[^\s\u2e80-\u9fff]+\s*/gu;
 
 function wrap(runs: readonly string[], ems: number): { lines: number; splitsAWord: boolean } {
   let lines = 1;

@@ -1,4 +1,4 @@
-/** Widths of Inter Bold's glyphs in ems, rounded up by group. The first match wins. */
+/** Widths of the bold glyphs of Inter and Noto Sans in ems, rounded up by group. The first match wins. */
 const GLYPH_GROUPS: readonly (readonly [RegExp, number])[] = [
   [/\p{Mn}/u, 0],
   [/[ ijlIı'’]/, 0.29],
@@ -8,6 +8,14 @@ const GLYPH_GROUPS: readonly (readonly [RegExp, number])[] = [
   [/[acekszxvy?]/, 0.6],
   [/[mwMæœжмфшщыю%]/, 0.94],
   [/[WÆŒЖМФШЩЫЮ@…]/, 1.05],
+  [/[سشصض]/, 1.2],
+  [/[طظكفبتثه]/, 0.86],
+  [/[اأإآ]/, 0.4],
+  [/[جحخعغقمنيى]/, 0.72],
+  [/[अआओऔऑ]/, 1.16],
+  [/[कखछजझञफसशथ]/, 0.9],
+  [/[\u0904-\u0939]/, 0.72],
+  [/[שטםמסתאח]/, 0.8],
   [/\p{Lu}/u, 0.76],
   [/\d/, 0.68],
   [/\p{Extended_Pictographic}/u, 1.3],

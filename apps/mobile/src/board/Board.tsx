@@ -8,7 +8,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { catalogOf, type Tile } from '../catalog';
 import { Cover, PictureTile, TileBadge, TileGrid, useLayout, type Size } from '../controls';
 import { useService, useServiceState } from '../host';
-import { messageBarHeight, ToolsPanel } from '../message';
+import { messageBarHeight, ToolsPanel, useCalledLabel } from '../message';
 import { localeOf, useSetting } from '../settings';
 import { boardOf, type Panel } from './state';
 import { BoardControls } from './BoardControls';
@@ -25,7 +25,9 @@ const BoardTile = memo(function BoardTile({
 }: Size & { tile: Tile; lit: boolean }): ReactNode {
   const { choose } = useService(boardOf);
   const { translator } = useService(localeOf);
-  const { label, altText, pictureId, colour } = tile;
+  const { pictureId, colour } = tile;
+  const label = useCalledLabel(tile);
+  const altText = label + tile.altText.slice(tile.label.length);
   const isLink = tile.opensCategoryId !== null;
   return (
     <PictureTile

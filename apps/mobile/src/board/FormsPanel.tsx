@@ -13,7 +13,7 @@ export function FormsPanel(size: Size): ReactNode {
   const { t } = useTranslation();
   const host = useHost();
   const draft = useServiceState(messageOf, state => state.draft);
-  const lexicon = useServiceState(localeOf, state => state.lexicon);
+  const locale = useServiceState(localeOf, state => state);
   const close = (): void => boardOf(host).showPanel(null);
 
   function choose({ word, apply }: Form): void {
@@ -26,7 +26,7 @@ export function FormsPanel(size: Size): ReactNode {
     <TilePages
       {...size}
       title={t('board.forms')}
-      items={formsOfLastWord(draft, lexicon)}
+      items={formsOfLastWord(draft, locale)}
       minTile={{ width: 96, height: 64 }}
       enlarge
       onClose={close}

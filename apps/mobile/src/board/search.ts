@@ -1,7 +1,8 @@
 import type { Tile } from '../catalog';
 import { searchKey } from '../i18n';
 
-const MOST_LETTERS = 39;
+/** Enough for the kana. */
+const MOST_LETTERS = 48;
 
 export interface TileSearch {
   /** The letters that the labels mostly use, in order: Find's own keys, in any script. */
@@ -15,8 +16,8 @@ export function createTileSearch(tiles: readonly Tile[]): TileSearch {
   const distinct = tiles.filter(({ altText }) => !seen.has(altText) && seen.add(altText));
   const entries = distinct.map(tile => ({
     tile,
-    label: searchKey(tile.label),
-    forms: tile.forms.map(searchKey),
+    label: searchKey(tile.reading ?? tile.label),
+    forms: (tile.reading ? [tile.label, ...tile.forms] : tile.forms).map(searchKey),
   }));
 
   const uses = new Map<string, number>();
@@ -34,14 +35,14 @@ export function createTileSearch(tiles: readonly Tile[]): TileSearch {
     find(query) {
       const key = searchKey(query);
       if (!key) return [];
-      const closeness = ({ label, forms }: (typeof entries)[number]): number =>
+      const closeness = ({ tile, label, forms }: (typeof entries)[number]): number =>
         [
           label === key,
           forms.includes(key),
           label.startsWith(key),
           label.includes(` ${key}`),
           forms.some(form => form.startsWith(key)),
-          label.replaceAll(' ', '').includes(key),
+          label.replaceAll(' ', '').includes(key) || tile.label.includes(query),
         ].indexOf(true);
       return entries
         .map(entry => ({ tile: entry.tile, rank: closeness(entry) }))

@@ -4,6 +4,7 @@ export { coreRank } from './coreSlots';
 export { cellsOf, pageCountOf, pageOf, pagingOf, type Paging } from './pages';
 export {
   colourOfWord,
+  pictureOfWord,
   resolveCategory,
   resolveTile,
   type Category,

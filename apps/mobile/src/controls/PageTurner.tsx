@@ -60,6 +60,7 @@ export function PageTurner({ page, pageCount, onTurn, lit, exit }: Props): React
       />
       <ActionButton
         {...both}
+        testID="next-page"
         width={nextWidth}
         icon={ChevronRight}
         label={t('common.page', place)}

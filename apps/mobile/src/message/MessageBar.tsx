@@ -30,6 +30,7 @@ function SpeakButton(size: Size): ReactNode {
   return (
     <ActionButton
       {...size}
+      testID="speak"
       tone="primary"
       fontSize={19}
       icon={speaking ? Square : Volume}

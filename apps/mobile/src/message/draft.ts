@@ -13,11 +13,22 @@ const wordShape = z.object({
 /** What a tile or a chip puts in the message. */
 export type MessageWord = z.infer<typeof wordShape>;
 
+const chosenShape = z.extend(wordShape, { typed: z.optional(z.boolean()) });
+
+/** A word as it was tapped or typed, before its neighbours changed it. */
+export type ChosenWord = z.infer<typeof chosenShape>;
+
 export const draftShape = z.object({
   text: z.string(),
   caret: z.number(),
   /** The words that came from tiles, in order. Each one's label stands in `text` at `start`. */
-  marks: z.array(z.extend(wordShape, { start: z.number() })),
+  marks: z.array(
+    z.extend(wordShape, {
+      start: z.number(),
+      /** What it was made of, where grammar has changed or joined words: je and ai for j'ai. */
+      chosen: z.optional(z.array(chosenShape)),
+    })
+  ),
 });
 
 export type Draft = z.infer<typeof draftShape>;

@@ -1,3 +1,5 @@
+export { useCalledLabel } from './calledWord';
+export { replaceLastWord } from './clause';
 export { MAX_MESSAGE_LENGTH, splice, spliceWord, type Draft, type MessageWord } from './draft';
 export { messageOf } from './message';
 export { MessageBar, messageBarHeight } from './MessageBar';

@@ -4,7 +4,9 @@ import { noticesOf } from '../notices';
 import { MAX_PHRASE_LENGTH, phrasebookOf } from '../phrasebook';
 import { localeOf, settingsOf } from '../settings';
 import { speechOf } from '../speech';
-import { appendWord, spokenTextOf, type MessageWord } from './draft';
+import { calledWord } from './calledWord';
+import { addWord, removeLastWord } from './clause';
+import { spokenTextOf, type MessageWord } from './draft';
 import { DOUBLE_TAP_MS, messageOf } from './message';
 
 /** What the user said, for the features that learn from it or count it. */
@@ -17,6 +19,8 @@ export interface Talk {
   /** Says a word that has just been chosen, if speak on tap is on. */
   echo(spokenText: string): void;
   addTile(tile: Tile): void;
+  /** Takes back the last word, and what it did to the words before it. */
+  backspace(): void;
   /** Speaks the message and keeps it. While it is being spoken, stops it instead. */
   speakOrStop(): void;
   /** Says something whole, leaving the message alone. */
@@ -52,11 +56,16 @@ export const talkOf = defineService<Talk>(host => {
     echo,
     onTalk: listener => void listeners.push(listener),
     addTile(tile) {
-      echo(tile.spokenText);
-      const { separator } = localeOf(host).state.getState().language;
-      message.edit(draft => appendWord(draft, tile, separator));
+      const locale = localeOf(host).state.getState();
+      const { draft } = message.state.getState();
+      const next = addWord(draft, calledWord(tile, draft, locale.lexicon), locale);
+      // An ending or a particle is said with the word that it has joined.
+      echo(next.marks.at(-1)?.spokenText ?? tile.spokenText);
+      message.edit(() => next);
       emit({ type: 'tile', tile });
     },
+    backspace: () =>
+      void message.edit(draft => removeLastWord(draft, localeOf(host).state.getState())),
     speakOrStop() {
       const { draft } = message.state.getState();
       const text = draft.text.trim();
@@ -67,7 +76,8 @@ export const talkOf = defineService<Talk>(host => {
       if (speech.state.getState().speaking === 'message') return speech.stop();
       if (!text) return notices.show('message.empty');
       sayWhole('message', text, spokenTextOf(draft));
-      emit({ type: 'message', text, words: draft.marks });
+      // As chosen, so that a private word is known even inside l'anus or 성기를.
+      emit({ type: 'message', text, words: draft.marks.flatMap(mark => mark.chosen ?? mark) });
     },
     sayPhrase(text, spokenText) {
       sayWhole('phrase', text, spokenText ?? text);

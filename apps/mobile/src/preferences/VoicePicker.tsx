@@ -6,6 +6,7 @@ import { Callout, ChoiceRow, Section } from '../forms';
 import { useHost, useServiceState, type Voice } from '../host';
 import { settingsOf, useLanguage, useSetting } from '../settings';
 import { speechOf, voiceListOf, voicesFor, voicesToTry } from '../speech';
+import { SpeakerGender } from './SpeakerGender';
 
 export function VoicePicker(): ReactNode {
   const { t } = useTranslation();
@@ -34,6 +35,7 @@ export function VoicePicker(): ReactNode {
       {own.length === 0 && (
         <Callout warning>{t('speech.installVoice', { language: language.name })}</Callout>
       )}
+      <SpeakerGender />
       {inUse && <Button icon={Volume} label={t('settings.hearSample')} onSelect={saySample} />}
       {listed.length > 0 && (
         <Section choiceOf={t('settings.voice')}>

@@ -28,6 +28,8 @@ const voiceByLanguage = z.catch(z.record(z.string(), z.string()), {});
 const shape = z.object({
   firstRunDone: onOrOff(false),
   language: z.catch(z.string(), 'en'),
+  /** The grammatical gender of words about the user, in languages that have one. */
+  speakerGender: z.catch(z.enum(['m', 'f']), 'm'),
   voiceIds: voiceByLanguage,
   speechRate: numberIn(ranges.speechRate, 1),
   speakOnTap: onOrOff(true),

@@ -3,7 +3,7 @@ import { memo, useEffect, useState, type ReactNode } from 'react';
 import type { Tile } from '../catalog';
 import { Row, share, useLayout, type Size } from '../controls';
 import { useService, useServiceState } from '../host';
-import { messageOf, talkOf } from '../message';
+import { messageOf, talkOf, useCalledLabel } from '../message';
 import { useLanguage, useSetting } from '../settings';
 import { Chip } from './Chip';
 import { suggestionsOf } from './suggestions';
@@ -42,23 +42,22 @@ function useLikelyTiles(count: number): readonly Tile[] {
   return tiles.slice(0, count);
 }
 
-function Pills({ width, height }: Size): ReactNode {
+function Pill({ tile, ...size }: Size & { tile: Tile }): ReactNode {
   const { addTile } = useService(talkOf);
+  const label = useCalledLabel(tile);
+  return (
+    <Chip {...size} pill label={label} pictureId={tile.pictureId} onSelect={() => addTile(tile)} />
+  );
+}
+
+function Pills({ width, height }: Size): ReactNode {
   const count = pillsThatFit(width);
   const pillWidth = share(width, count, useLayout().gap);
   return (
     <Row>
       {useLikelyTiles(count).map((tile, position) => (
         // Keyed by position, so that a press outlives a change of word.
-        <Chip
-          key={position}
-          pill
-          width={pillWidth}
-          height={height}
-          label={tile.label}
-          pictureId={tile.pictureId}
-          onSelect={() => addTile(tile)}
-        />
+        <Pill key={position} tile={tile} width={pillWidth} height={height} />
       ))}
     </Row>
   );

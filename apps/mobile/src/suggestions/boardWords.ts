@@ -2,7 +2,7 @@ import { visibleWords, type CatalogState, type Tile } from '../catalog';
 
 /** The board, as prediction sees it. */
 export interface BoardWords {
-  /** The tiles that may be suggested, by their exact label. */
+  /** The tiles that may be suggested, by their exact label and by any form that they can take. */
   byLabel: ReadonlyMap<string, Tile>;
   labels: ReadonlySet<string>;
   /** The same tiles by their label or any of their forms, in lower case. */
@@ -23,7 +23,10 @@ const firstOfEach = (entries: (readonly [string, Tile])[]): Map<string, Tile> =>
 export function boardWordsOf(catalog: CatalogState): BoardWords {
   // Built-in Safety words are on every board, but a caregiver's own would tell this user's story.
   const tiles = visibleWords(catalog).filter(tile => !(tile.sensitive && isOwn(tile)));
-  const byLabel = firstOfEach(tiles.map(tile => [tile.label, tile]));
+  const byLabel = firstOfEach([
+    ...tiles.map(tile => [tile.label, tile] as const),
+    ...tiles.flatMap(tile => (tile.inflects ? tile.forms.map(form => [form, tile] as const) : [])),
+  ]);
   return {
     byLabel,
     labels: new Set(byLabel.keys()),

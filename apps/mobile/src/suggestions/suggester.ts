@@ -74,9 +74,12 @@ export function createSuggester(predictor: Predictor, sources: Sources): Suggest
     },
     candidates: (text, composing, count = MOST_CANDIDATES) =>
       predictor.predict(text, { count, composing }).flatMap(chip => offer(chip, text) ?? []),
-    forBoard: (text, count) =>
-      predictor
-        .predict(text, { count, allowed: board.labels, composing: 0 })
-        .flatMap(chip => (chip && board.byLabel.get(chip.text)) ?? []),
+    forBoard(text, count) {
+      // Several of the likeliest words may be forms of one tile.
+      const tiles = predictor
+        .predict(text, { count: count * 2, allowed: board.labels, composing: 0 })
+        .flatMap(chip => (chip && board.byLabel.get(chip.text)) ?? []);
+      return [...new Set(tiles)].slice(0, count);
+    },
   };
 }

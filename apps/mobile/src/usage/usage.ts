@@ -44,7 +44,8 @@ export const usageOf = defineService<Usage>(host => {
 
   async function isPrivate({ text, marks }: Wording): Promise<boolean> {
     await catalogOf(host).loadAll();
-    const texts = new Set([text, ...marks.flatMap(mark => [mark.label, mark.spokenText])]);
+    const words = marks.flatMap(mark => [mark, ...(mark.chosen ?? [])]);
+    const texts = new Set([text, ...words.flatMap(word => [word.label, word.spokenText])]);
     return [...texts].some(sensitiveTestOf(host));
   }
 

@@ -1,7 +1,12 @@
+interface Word {
+  label: string;
+  spokenText: string;
+}
+
 /** The message, as far as the record needs it. Each mark is a tile's word, at `start` in the text. */
 export interface Wording {
   text: string;
-  marks: readonly { start: number; label: string; spokenText: string }[];
+  marks: readonly (Word & { start: number; chosen?: readonly Word[] })[];
 }
 
 // Nothing shows where a word ends in Chinese, Japanese or Thai, so a usual length stands in.
