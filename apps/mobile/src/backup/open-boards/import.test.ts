@@ -115,7 +115,7 @@ test('pictures are judged by content, stored once under fresh names, and never f
     { id: 4, data: dataUri(strToU8('<html><script>go()</script><svg/>')) },
   ];
   const cells = [0, 1, 2, 2, 3, 4].map(image_id => ({ label: 'x', image_id }));
-  const { device, tilesOf, picture, omitted } = await imported(
+  const { device, category, tilesOf, picture, omitted } = await imported(
     obz([board('Mine', [cells], { images })], { '../../vireo.sqlite': svg('c') })
   );
   expect(tilesOf('Mine').map(({ pictureId }) => picture(pictureId))).toEqual([
@@ -123,6 +123,7 @@ test('pictures are judged by content, stored once under fresh names, and never f
     null,
     null,
   ]);
+  expect(category('Mine').pictureId).toBe(tilesOf('Mine')[0].pictureId);
   expect([...device.files.stored.keys()]).toEqual(
     Array(3).fill(expect.stringMatching(/^pictures\/user-[\w-]+\.svg$/))
   );

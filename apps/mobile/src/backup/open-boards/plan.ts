@@ -33,9 +33,7 @@ export async function planImport(host: Host, file: Bytes, progress: Progress): P
   const pictures = new Map<string, FoundPicture>();
   for (const [index, sheet] of sheets.entries()) {
     await progress(0.75 + (0.25 * index) / sheets.length);
-    const own = findPicture(sheet, sheet.board.ext_vireo_image_id).picture;
-    if (own) pictures.set(sheet.categoryId, own);
-
+    let firstPicture: FoundPicture | undefined;
     for (const { slot, button } of sheet.placed) {
       const tile = tileFor(button, findTarget(button), omit);
       if (!tile) {
@@ -46,7 +44,13 @@ export async function planImport(host: Host, file: Bytes, progress: Progress): P
       const { picture, lack } = findPicture(sheet, button.image_id);
       if (picture) pictures.set(tile.id, picture);
       if (lack) omit(lack, tile.label ?? '');
+      firstPicture ??= picture;
     }
+
+    // The format gives a board no picture, and someone who cannot read needs one on its tab.
+    const { ext_vireo_navigation: isFromVireo, ext_vireo_image_id: ownId } = sheet.board;
+    const own = isFromVireo ? findPicture(sheet, ownId).picture : firstPicture;
+    if (own) pictures.set(sheet.categoryId, own);
   }
 
   const omissions = list();
