@@ -7,12 +7,17 @@ export const shown = <Item extends { hidden: boolean }>(items: readonly Item[] =
 export const tabCategories = (categories: readonly Category[]): Category[] =>
   shown(categories).filter(category => category.parentId === null);
 
+// Kept for each list of categories, since an imported set may have thousands of links.
+const shownIds = new WeakMap<readonly Category[], Set<string>>();
+
 /** A category's tiles as the board shows them: one that opens a hidden category leaves a gap. */
-export const shownTiles = ({ categories, tiles }: CatalogState, categoryId: string): Tile[] =>
-  shown(tiles[categoryId]).filter(
-    ({ opensCategoryId: opens }) =>
-      opens === null || categories.some(({ id, hidden }) => id === opens && !hidden)
+export function shownTiles({ categories, tiles }: CatalogState, categoryId: string): Tile[] {
+  const ids = shownIds.get(categories) ?? new Set(shown(categories).map(({ id }) => id));
+  shownIds.set(categories, ids);
+  return shown(tiles[categoryId]).filter(
+    ({ opensCategoryId }) => opensCategoryId === null || ids.has(opensCategoryId)
   );
+}
 
 /** Each category that the user can reach, with the tile that opens it, or null if it has a tab. */
 export function waysIn(catalog: CatalogState): Map<string, Tile | null> {

@@ -1,4 +1,4 @@
-import { radius } from '@vireo/design';
+import { radius, useTheme } from '@vireo/design';
 import { Image } from 'expo-image';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -35,6 +35,8 @@ const pictureUrisOf = defineService(host => {
 
 export default function UserPicture({ id, size }: DrawingProps): ReactNode {
   const { locate } = useService(pictureUrisOf);
+  // Imported symbols are often black lines on nothing, which a dark tile would swallow.
+  const backgroundColor = useTheme().picturePlate ?? undefined;
   const uri = useServiceState(pictureUrisOf, uris => uris[id]);
   // Not Suspense, which holds back what it reveals for up to 300 ms.
   useEffect(() => void locate(id), [locate, id]);
@@ -47,7 +49,7 @@ export default function UserPicture({ id, size }: DrawingProps): ReactNode {
         alt=""
         contentFit="contain"
         cachePolicy="memory"
-        style={{ width: size, height: size, borderRadius: radius.sm }}
+        style={{ width: size, height: size, borderRadius: radius.sm, backgroundColor }}
       />
     </View>
   );

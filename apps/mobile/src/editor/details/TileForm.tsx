@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
-import { colourOfWord } from '../../catalog';
+import { colourOfWord, isWord } from '../../catalog';
 import { tileMeasures, type Size } from '../../controls';
 import { Callout, Section, SwitchRow, TextField, textRule, useConfirmDelete } from '../../forms';
 import { useHost } from '../../host';
@@ -87,9 +87,8 @@ export function TileForm({ place, boardArea, onBack }: Props): ReactNode {
             label={t('editor.label')}
             autoCapitalize="none"
           />
-          {opened ? (
-            <Callout>{t('editor.opens', { name: opened.name })}</Callout>
-          ) : (
+          {opened && <Callout>{t('editor.opens', { name: opened.name })}</Callout>}
+          {(!tile || isWord(tile)) && (
             <TextField
               control={control}
               name="spokenText"
