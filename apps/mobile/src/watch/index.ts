@@ -1,0 +1,2 @@
+export { useWatchStatusText } from './status';
+export { startWatchSync } from './sync';
