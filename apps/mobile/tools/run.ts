@@ -5,6 +5,9 @@ export const PLATFORMS = ['ios', 'android'] as const;
 
 export const appFolder = path.join(__dirname, '..');
 
+/** What `npm run watch-assets` writes, and both watch apps bundle. */
+export const watchAssets = path.join(appFolder, '../watch/generated');
+
 /** Runs a package's command-line script in the app's folder, and returns what it printed. */
 export function run(packageName: string, script: string, args: string[]): string {
   const folder = path.dirname(require.resolve(`${packageName}/package.json`));

@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { linkedOn, manifestIn, nativeLibraries, type Library } from './libraries';
 import { appFolder, PLATFORMS, run } from './run';
+import { verifyWatchApps } from './verifyWatch';
 
 /** Takes a library through both steps of codegen. False if it has no specs. */
 function generate(library: Library, platform: string): boolean {
@@ -56,3 +57,5 @@ for (const platform of PLATFORMS) {
     `${platform}: ${libraries.length} libraries linked, ${generated.length} with codegen`
   );
 }
+
+verifyWatchApps();
