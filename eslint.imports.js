@@ -18,10 +18,9 @@ const layers = [
     'notes',
     'insights',
     'backup',
-    'watch',
     'cloud-ai',
   ]),
-  ['frame'],
+  ['frame', 'watch'],
   ['screens'],
 ];
 

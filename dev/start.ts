@@ -3,6 +3,7 @@ import { createServer, mergeConfig } from 'vite';
 import { reactNativeWeb } from '../apps/web/vite.shared';
 import { startBackend } from './backend';
 import { DEV_ENTRY, devEntryPoint } from './devEntryPoint';
+import { PREVIEW_QUERY } from './watch/channel';
 
 const APP_PORT = 5173;
 const BACKEND_PORT = 8787;
@@ -27,4 +28,9 @@ const app = await createServer(
 );
 await app.listen();
 
-console.log(`\nVireo         ${app.resolvedUrls?.local[0]}\nFake backend  ${backend.url}/\n`);
+const appUrl = app.resolvedUrls?.local[0];
+console.log(`
+Vireo          ${appUrl}
+Watch preview  ${appUrl}${PREVIEW_QUERY}
+Fake backend   ${backend.url}/
+`);

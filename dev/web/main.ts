@@ -1,9 +1,14 @@
 import { launch } from '@vireo/web';
 import { createFakeBilling } from '../FakeBilling';
+import { PREVIEW_QUERY } from '../watch/channel';
+import { createPreviewLink } from '../watch/link';
 import { withEspeak } from './espeakVoice';
 
-launch(host => ({
-  ...host,
-  voices: withEspeak(host.voices),
-  billing: host.serverUrl === undefined ? undefined : createFakeBilling(host.serverUrl),
-}));
+if (location.search === PREVIEW_QUERY) void import('../watch/preview');
+else
+  launch(host => ({
+    ...host,
+    voices: withEspeak(host.voices),
+    watch: createPreviewLink(),
+    billing: host.serverUrl === undefined ? undefined : createFakeBilling(host.serverUrl),
+  }));

@@ -70,6 +70,7 @@ export async function finishStartup(host: Host): Promise<void> {
   await Promise.all([startUsageRecord(host), phrasebookOf(host).load()]);
   await catalogOf(host).loadAll();
   await suggestionsOf(host).load();
+  if (host.watch) (await import('./watch')).startWatchSync(host);
   // Imported late, because its forms must stay out of the web app's first chunk.
   const choice = await import('./picture-choice').catch(() => null);
   await choice?.photosOf(host).removeUnused();

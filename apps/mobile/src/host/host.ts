@@ -6,6 +6,7 @@ import type { Files } from './files';
 import type { Packs } from './packs';
 import type { Drawings, Photos } from './pictures';
 import type { AudioPlayer, DeviceVoices, Volume } from './sound';
+import type { Watch } from './watch';
 
 /** All that the app needs from a phone or a browser. A member is absent where a host lacks it. */
 export interface Host {
@@ -22,6 +23,8 @@ export interface Host {
 
   drawings: Drawings;
   photos: Photos;
+
+  watch?: Watch;
 
   clock: Clock;
   sharing: Sharing;

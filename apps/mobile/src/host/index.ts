@@ -10,3 +10,4 @@ export type * from './pictures';
 export * from './service';
 export type * from './sound';
 export { systemClock } from './systemClock';
+export type * from './watch';

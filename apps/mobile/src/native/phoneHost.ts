@@ -1,5 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { bitmaps } from '@vireo/pictures/bitmaps';
+import { requireNativeModule } from 'expo';
 import { Asset } from 'expo-asset';
 import * as Clipboard from 'expo-clipboard';
 import { getRandomValues } from 'expo-crypto';
@@ -21,6 +22,7 @@ import { open } from 'react-native-nitro-sqlite';
 import Tts from 'react-native-tts';
 import { VisionCamera } from 'react-native-vision-camera';
 import { VolumeManager } from 'react-native-volume-manager';
+import * as WatchConnectivity from 'react-native-watch-connectivity';
 import { systemClock, type Host } from '../host';
 import { createAudioPlayer } from './audioPlayer';
 import { openDatabase } from './database';
@@ -37,12 +39,24 @@ import { createSharing } from './sharing';
 import { createTokenStore } from './tokenStore';
 import { createVoices } from './voices';
 import { createVolume } from './volume';
+import { appleLink, createWatch, wearLink, type WearModule } from './watch';
 
 // The bundler writes the value in, from the build's environment.
 declare const process: { env: { EXPO_PUBLIC_SERVER_URL?: string } };
 
 export function createPhoneHost(): Host {
   const system = Platform.OS === 'ios' ? 'ios' : 'android';
+  const photos = createPhotos({
+    picker,
+    camera: VisionCamera,
+    manipulator: Manipulator,
+    images: Images,
+    fs,
+  });
+  const watchLink =
+    system === 'ios'
+      ? appleLink(WatchConnectivity, fs)
+      : wearLink(requireNativeModule<WearModule>('WearLink'));
   return {
     openDatabase: () => openDatabase(open, fs),
     files: createFiles(fs),
@@ -56,13 +70,8 @@ export function createPhoneHost(): Host {
       bitmaps,
       createBitmapReader({ images: Image, manipulator: Manipulator, File })
     ),
-    photos: createPhotos({
-      picker,
-      camera: VisionCamera,
-      manipulator: Manipulator,
-      images: Images,
-      fs,
-    }),
+    photos,
+    watch: createWatch(watchLink, AppState, photos.redraw),
     clock: systemClock,
     sharing: createSharing(Clipboard, Share),
     ownerCheck: createOwnerCheck(LocalAuthentication),

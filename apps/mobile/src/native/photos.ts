@@ -17,7 +17,12 @@ const PAPER = { r: 1, g: 1, b: 1, a: 1 };
 
 const pathOf = (uri: string): string => decodeURI(uri.replace('file://', ''));
 
-export function createPhotos({ picker, camera, manipulator, images, fs }: Libraries): Photos {
+interface PhonePhotos extends Photos {
+  /** Any picture as a new JPEG, with no side over `maxSide`. */
+  redraw(uri: string, maxSide: number): Promise<Uint8Array<ArrayBuffer>>;
+}
+
+export function createPhotos({ picker, camera, manipulator, images, fs }: Libraries): PhonePhotos {
   /** Drawing the pixels afresh turns them upright, and leaves the location behind. */
   async function shrink(uri: string, maxSide: number): Promise<string> {
     const context = manipulator.ImageManipulator.manipulate(uri);
@@ -38,6 +43,14 @@ export function createPhotos({ picker, camera, manipulator, images, fs }: Librar
     return new Uint8Array((await flat.toEncodedImageDataAsync('jpg', JPEG_QUALITY)).buffer);
   }
 
+  const discard = (uris: string[]): Promise<unknown> =>
+    Promise.allSettled(uris.map(async uri => fs.unlink(pathOf(uri))));
+
+  async function redraw(uri: string, maxSide: number): Promise<Uint8Array<ArrayBuffer>> {
+    const small = await shrink(uri, maxSide);
+    return onWhite(small).finally(() => discard([small]));
+  }
+
   async function pick(source: PhotoSource, maxSide: number, made: string[]): Promise<PhotoResult> {
     // The picker does not report a refused camera as such. The library needs no permission.
     if (source === 'camera' && !(await camera.requestCameraPermission()))
@@ -48,12 +61,11 @@ export function createPhotos({ picker, camera, manipulator, images, fs }: Librar
     const copy = assets?.[0]?.uri;
     if (!copy) return { outcome: errorCode === 'permission' ? 'denied' : 'unreadable' };
     made.push(copy);
-    const small = await shrink(copy, maxSide);
-    made.push(small);
-    return { outcome: 'picked', jpeg: await onWhite(small) };
+    return { outcome: 'picked', jpeg: await redraw(copy, maxSide) };
   }
 
   return {
+    redraw,
     async pick(source, maxSide) {
       const temporary: string[] = [];
       try {
@@ -61,7 +73,7 @@ export function createPhotos({ picker, camera, manipulator, images, fs }: Librar
       } catch {
         return { outcome: 'unreadable' };
       } finally {
-        await Promise.allSettled(temporary.map(async uri => fs.unlink(pathOf(uri))));
+        await discard(temporary);
       }
     },
   };

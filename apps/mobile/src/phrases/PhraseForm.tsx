@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
-import { ChoiceRow, FormPage, Section, TextField, textRule } from '../forms';
+import { ChoiceRow, FormPage, Section, SwitchRow, TextField, textRule } from '../forms';
 import { useService } from '../host';
 import {
   folderIdFor,
@@ -20,11 +20,13 @@ interface Props {
   /** Absent for a new phrase. */
   phraseId?: string;
   folderId?: string;
+  /** Says whether a watch is paired and up to date. */
+  watchStatus: string;
 }
 
 const AS_EDIT = { shouldDirty: true };
 
-export function PhraseForm({ phraseId, folderId = SAVED_FOLDER }: Props): ReactNode {
+export function PhraseForm({ phraseId, folderId = SAVED_FOLDER, watchStatus }: Props): ReactNode {
   const { t } = useTranslation();
   const { state, add, edit, remove } = useService(phrasebookOf);
   const folders = useFolders() ?? [];
@@ -81,6 +83,14 @@ export function PhraseForm({ phraseId, folderId = SAVED_FOLDER }: Props): ReactN
         searchHint={watch('text')}
         onChange={id => setValue('pictureId', id, AS_EDIT)}
       />
+      <Section>
+        <SwitchRow
+          label={t('watch.onWatch')}
+          hint={watchStatus}
+          value={watch('onWatch')}
+          onChange={on => setValue('onWatch', on, AS_EDIT)}
+        />
+      </Section>
       <Section title={t('phrases.folder')} choiceOf={t('phrases.folder')}>
         {folders.map(({ id, name }) => (
           <ChoiceRow

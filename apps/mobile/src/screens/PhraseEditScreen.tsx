@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { PhraseForm } from '../phrases';
+import { useWatchStatusText } from '../watch';
 import type { ScreenProps } from './routeParams';
 
 export default function PhraseEditScreen({ route }: ScreenProps<'PhraseEdit'>): ReactNode {
-  return <PhraseForm {...route.params} />;
+  const watchStatus = useWatchStatusText();
+  return <PhraseForm {...route.params} watchStatus={watchStatus} />;
 }

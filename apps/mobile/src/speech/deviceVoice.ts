@@ -13,7 +13,7 @@ const longestSpeechMs = (text: string, rate: number): number =>
   3000 + (text.length * 150 + (text.match(/[^\p{Ll}\s]/gu)?.length ?? 0) * 600) / rate;
 
 /** Voices announce a lone capital as "capital I". */
-const asWord = (text: string): string =>
+export const asWord = (text: string): string =>
   /^\P{L}*\p{Lu}\P{L}*$/u.test(text) ? text.toLowerCase() : text;
 
 /** Resolves to false if nothing could be heard. `isWanted` turns false once the user stops it. */

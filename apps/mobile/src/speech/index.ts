@@ -1,5 +1,6 @@
 export { speechCacheOf } from './cache';
 export { chime } from './chime';
+export { asWord } from './deviceVoice';
 export { NaturalVoiceLink } from './NaturalVoiceLink';
 export { NaturalVoicePicker } from './NaturalVoicePicker';
 export { sentencesOf } from './passages';

@@ -2,8 +2,11 @@ import type { Photos } from '@vireo/mobile/host';
 import { chooseFile } from './chooseFile';
 
 /** Drawing the pixels afresh leaves the location and all other metadata behind. */
-async function redraw(file: File, maxSide: number): Promise<Uint8Array<ArrayBuffer>> {
-  const image = await createImageBitmap(file);
+export async function redraw(
+  source: ImageBitmapSource,
+  maxSide: number
+): Promise<Uint8Array<ArrayBuffer>> {
+  const image = await createImageBitmap(source);
   const scale = Math.min(1, maxSide / Math.max(image.width, image.height));
   const canvas = new OffscreenCanvas(
     Math.ceil(image.width * scale),

@@ -15,3 +15,4 @@ export * from './pin';
 export * from './schedule';
 export * from './settings';
 export * from './speech';
+export * from './watch';
