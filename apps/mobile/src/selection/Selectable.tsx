@@ -11,7 +11,7 @@ import { useHost } from '../host';
 import { pointerEventsOf } from './pointerEvents';
 import { useScope } from './scope';
 import { selectionOf } from './selection';
-import type { Target } from './target';
+import type { Target, TargetKind } from './target';
 
 export interface SelectableProps {
   /** The visible text, which a voice command names. */
@@ -26,6 +26,7 @@ export interface SelectableProps {
   disabled?: boolean;
   /** For keys: a brief press still counts after the next one has begun. */
   rollover?: boolean;
+  kind?: TargetKind;
   testID?: string;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
@@ -78,6 +79,7 @@ function AssistedControl(props: SelectableProps): ReactNode {
   const { target, handlers } = useMemo(() => {
     const made: Target = {
       label: () => latest.current.label,
+      kind: () => latest.current.kind,
       action: () => latest.current.onSelect,
       isActive: () => view.current !== null && !latest.current.disabled && scope.isActive(),
       allowsRollover: () => latest.current.rollover === true,

@@ -10,6 +10,10 @@ interface PointerEvents {
   /** For the view round the whole app, which follows every finger wherever it began. */
   surface: ViewProps;
   forTarget(target: Target): ViewProps;
+  /** Follows the mouse, which is null once it has left the window. One listener at a time. */
+  followMouse(listener: ((point: Point | null) => void) | undefined): void;
+  /** When the screen, the mouse or a key was last used. */
+  lastUsedAt(): number;
 }
 
 const pointOf = ({ pageX, pageY }: { pageX: number; pageY: number }): Point => ({
@@ -30,14 +34,21 @@ export const pointerEventsOf = defineService<PointerEvents>(host => {
   let touched: Target | undefined;
   /** A mouse's click carries the time of its release, and that press has already been handled. */
   let mouseReleasedAt: number | undefined;
+  let onMouse: ((point: Point | null) => void) | undefined;
+  let usedAt = -Infinity;
+  const noteUse = (): void => void (usedAt = host.clock.elapsed());
 
   function activate(target: Target): void {
     if (target.isActive()) selection.select(target.action());
   }
 
   return {
+    followMouse: listener => void (onMouse = listener),
+    lastUsedAt: () => usedAt,
     surface: {
+      onKeyDownCapture: noteUse,
       onTouchStart(event) {
+        noteUse();
         // Android sends every finger to the first view touched, so later ones go by position.
         const isOnlyTouch = event.nativeEvent.touches.length === 1;
         for (const touch of changedTouches(event)) {
@@ -52,7 +63,13 @@ export const pointerEventsOf = defineService<PointerEvents>(host => {
       onTouchCancel: event =>
         changedTouches(event).forEach(touch => presses.cancel(touch.identifier)),
       onPointerMove(event) {
-        if (isMouse(event)) presses.move(MOUSE, pointOf(event.nativeEvent));
+        if (!isMouse(event)) return;
+        noteUse();
+        presses.move(MOUSE, pointOf(event.nativeEvent));
+        onMouse?.(pointOf(event.nativeEvent));
+      },
+      onPointerLeave(event) {
+        if (isMouse(event)) onMouse?.(null);
       },
       onPointerUp(event) {
         if (!isMouse(event)) return;

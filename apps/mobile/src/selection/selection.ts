@@ -10,13 +10,21 @@ interface Progress {
   durationMs: number;
 }
 
+interface SelectionState {
+  progress: Progress | null;
+  /** A scan is among the chips, so they must not change by themselves. */
+  chipsHeld: boolean;
+}
+
 export interface Selection {
-  state: StoreApi<{ progress: Progress | null }>;
+  state: StoreApi<SelectionState>;
   register(target: Target): () => void;
   activeTargets(): Target[];
   targetAt(point: Point): Target | undefined;
-  /** Runs a control's action, unless it comes too soon after the last. */
-  select(action: () => void): void;
+  /** Runs a control's action, unless it comes too soon after the last. Returns whether it ran. */
+  select(action: () => void): boolean;
+  /** Hears of each selection, however it was made. Returns a function that stops listening. */
+  onSelect(listener: () => void): () => void;
   /** Fills a ring on the target, then calls `onFull`. Returns a function that abandons it. */
   countDown(target: Target, durationMs: number, onFull: () => void): () => void;
 }
@@ -24,7 +32,8 @@ export interface Selection {
 /** Where every way of selecting ends: the controls on screen, debounce and haptics. */
 export const selectionOf = defineService<Selection>(host => {
   const settings = settingsOf(host).state;
-  const state = createStore<{ progress: Progress | null }>(() => ({ progress: null }));
+  const state = createStore<SelectionState>(() => ({ progress: null, chipsHeld: false }));
+  const listeners = new Set<() => void>();
   const targets = new Set<Target>();
   let lastSelectedAt = -Infinity;
 
@@ -41,10 +50,16 @@ export const selectionOf = defineService<Selection>(host => {
     select(action) {
       const { debounceMs, haptics } = settings.getState();
       const now = host.clock.elapsed();
-      if (now - lastSelectedAt < debounceMs) return;
+      if (now - lastSelectedAt < debounceMs) return false;
       lastSelectedAt = now;
       action();
       if (haptics) host.hapticTap();
+      listeners.forEach(listener => listener());
+      return true;
+    },
+    onSelect(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
     },
     countDown(target, durationMs, onFull) {
       const rect = target.measure();

@@ -8,10 +8,26 @@ export interface Rect extends Point {
   height: number;
 }
 
+/** What the hands-free modes cannot tell from a control's place. */
+export type TargetKind =
+  // A scan begins at one of these.
+  | 'tile'
+  | 'chip'
+  | 'key'
+  // The frame's.
+  | 'link'
+  | 'caregiver'
+  | 'emergency'
+  // Answers a dwell even while the pointer is paused.
+  | 'pointer'
+  // Keeps a place that is empty just now, and is passed over.
+  | 'gap';
+
 /** A control on screen, as touch and the hands-free modes see it. */
 export interface Target {
   /** Its visible text. */
   label(): string;
+  kind(): TargetKind | undefined;
   /** What selecting it would do now. A press keeps this, in case the control then changes. */
   action(): () => void;
   /** False while it is disabled, covered by a dialog or on a hidden screen. */
