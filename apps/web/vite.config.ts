@@ -43,6 +43,16 @@ const offline = VitePWA({
   },
   workbox: {
     globPatterns: ['**/*.{html,js,css,wasm,woff2}', 'assets/en-*.pack'],
+    // The detector is 6 MB, so it is stored only once head tracking has been turned on.
+    globIgnores: ['face-detector/**'],
+    navigateFallbackDenylist: [/\/face-detector\//],
+    runtimeCaching: [
+      {
+        urlPattern: /\/face-detector\//,
+        handler: 'CacheFirst',
+        options: { cacheName: 'face-detector', matchOptions: { ignoreVary: true } },
+      },
+    ],
     maximumFileSizeToCacheInBytes: 6_000_000,
     clientsClaim: true,
     // An update waits until every tab has closed, so the page never changes under someone.

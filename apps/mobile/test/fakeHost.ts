@@ -1,4 +1,5 @@
 import { systemClock, type Files, type Host } from '../src/host';
+import { fakeHandsFree } from './fakeHandsFree';
 import { fakeVoices } from './fakeVoices';
 
 export function memoryFiles(stored = new Map<string, Uint8Array<ArrayBuffer>>()) {
@@ -29,6 +30,7 @@ export function fakeHost() {
       file: async id => new TextEncoder().encode(`<svg id="${id}"/>`),
     },
     photos: { pick: async () => ({ outcome: 'cancelled' }) },
+    handsFree: fakeHandsFree(),
     clock: systemClock,
     sharing: { copy: async () => {} },
     ownerCheck: { enrol: async () => null, verify: async () => false },

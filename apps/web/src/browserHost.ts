@@ -3,6 +3,7 @@ import { createAudioPlayer } from './adapters/audioPlayer';
 import { documents } from './adapters/documents';
 import { drawings } from './adapters/drawings';
 import { files } from './adapters/files';
+import { handsFree } from './adapters/handsFree';
 import { keepAwake } from './adapters/keepAwake';
 import { ownerCheck } from './adapters/ownerCheck';
 import { packs } from './adapters/packs';
@@ -25,6 +26,7 @@ export function createBrowserHost(database: DatabaseAccess): Host {
     audio: createAudioPlayer(),
     drawings,
     photos,
+    handsFree,
     clock: systemClock,
     sharing,
     ownerCheck,

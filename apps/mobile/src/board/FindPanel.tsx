@@ -35,6 +35,7 @@ const Letters = memo(function Letters({ letters, onType, ...size }: LettersProps
       renderTile={(letter, key) => (
         <ActionButton
           {...key}
+          kind="key"
           testID="key"
           label={letter}
           fontSize={26}

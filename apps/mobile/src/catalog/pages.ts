@@ -2,6 +2,8 @@ import { CORE_ID } from '@vireo/vocabulary';
 import type { Grid } from '../controls';
 import type { Category, Tile } from './resolve';
 
+type Slotted = Pick<Tile, 'slot'>;
+
 /** From this size up, Core's top row stays above every other category. */
 const PINS_FROM = 4;
 
@@ -25,14 +27,18 @@ export const pageOf = (slot: number, paging: Paging): number =>
   Math.floor(slot / paging.slotsPerPage);
 
 /** Pages up to the last that holds one of `tiles`. */
-export const pageCountOf = (tiles: readonly Tile[], paging: Paging): number =>
+export const pageCountOf = (tiles: readonly Slotted[], paging: Paging): number =>
   pageOf(
     tiles.reduce((last, { slot }) => Math.max(last, slot), 0),
     paging
   ) + 1;
 
-function cellsFrom(tiles: readonly Tile[], firstSlot: number, count: number): (Tile | null)[] {
-  const cells = new Array<Tile | null>(count).fill(null);
+function cellsFrom<Item extends Slotted>(
+  tiles: readonly Item[],
+  firstSlot: number,
+  count: number
+): (Item | null)[] {
+  const cells = new Array<Item | null>(count).fill(null);
   for (const tile of tiles) {
     if (tile.slot >= firstSlot && tile.slot < firstSlot + count)
       cells[tile.slot - firstSlot] = tile;
@@ -41,12 +47,12 @@ function cellsFrom(tiles: readonly Tile[], firstSlot: number, count: number): (T
 }
 
 /** A page in reading order, with null for each gap. */
-export function cellsOf(
+export function cellsOf<Item extends Slotted>(
   page: number,
   paging: Paging,
-  tiles: readonly Tile[],
-  core: readonly Tile[]
-): (Tile | null)[] {
+  tiles: readonly Item[],
+  core: readonly Item[]
+): (Item | null)[] {
   const { pinned, slotsPerPage } = paging;
   return [...cellsFrom(core, 0, pinned), ...cellsFrom(tiles, page * slotsPerPage, slotsPerPage)];
 }

@@ -41,6 +41,7 @@ export function PictureTile({
 
   return (
     <Selectable
+      kind="tile"
       {...control}
       style={[
         styles.tile,

@@ -73,7 +73,7 @@ export function SentenceTile({
   );
 
   return (
-    <Selectable {...control} style={[styles.tile, painted(paint), { width, height }]}>
+    <Selectable kind="tile" {...control} style={[styles.tile, painted(paint), { width, height }]}>
       <View {...directed(direction, styles.face)}>
         {picture !== null && <Picture id={picture} size={pictureSize({ width, height })} />}
         <View style={styles.text}>

@@ -1,25 +1,39 @@
 import { MIN_TARGET, useTheme } from '@vireo/design';
+import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActionButton, share, useLayout, type Size } from '../controls';
 import { NoticeBanner } from '../notices';
+import type { SelectableProps } from '../selection';
 import { destinationIcons, destinations, type Destination } from './destinations';
 
 const TOP_BAR: readonly Destination[] = ['Caregiver', 'Emergency'];
 const BAR_GAP = 2;
+const FONT_SIZES = { beside: 16, above: 12 };
 
 interface Props {
   current: Destination | undefined;
   /** Before there is a board to go to. Emergency is there even then, in its usual place. */
   emergencyOnly: boolean;
   onGo(destination: Destination): void;
+  /** One more button, at the start of the navigation bar. */
+  extra?: SelectableProps & { icon: LucideIcon };
+  /** Laid over the whole window. */
+  overlay: ReactNode;
   children: ReactNode;
 }
 
 /** Surrounds every screen and dialog, which puts Emergency one tap from all of them. */
-export function Frame({ current, emergencyOnly, onGo, children }: Props): ReactNode {
+export function Frame({
+  current,
+  emergencyOnly,
+  onGo,
+  extra,
+  overlay,
+  children,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const theme = useTheme();
   const insets = useSafeAreaInsets();
@@ -35,8 +49,9 @@ export function Frame({ current, emergencyOnly, onGo, children }: Props): ReactN
         label={t(`frame.${to}`)}
         icon={destinationIcons[to]}
         iconPlace={iconPlace}
-        fontSize={iconPlace === 'beside' ? 16 : 12}
+        fontSize={FONT_SIZES[iconPlace]}
         tone={to === 'Emergency' ? 'danger' : to === current ? 'soft' : 'bare'}
+        kind={to === 'Emergency' ? 'emergency' : to === 'Caregiver' ? 'caregiver' : 'link'}
         current={to === current}
         onSelect={() => onGo(to)}
       />
@@ -45,7 +60,8 @@ export function Frame({ current, emergencyOnly, onGo, children }: Props): ReactN
 
   const inBar = destinations.filter(to => device !== 'phone' || !TOP_BAR.includes(to));
   const across = Math.max(MIN_TARGET, navigationSize - padding);
-  const along = share(hasRail ? height : width, inBar.length, BAR_GAP);
+  const along = share(hasRail ? height : width, inBar.length + (extra ? 1 : 0), BAR_GAP);
+  const barIcon = device === 'tablet' && along > 125 ? 'beside' : 'above';
   const barLink = hasRail ? { width: across, height: along } : { width: along, height: across };
   const topLink = { width: Math.min(148, width / 2), height: MIN_TARGET };
   const safe = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
@@ -87,11 +103,19 @@ export function Frame({ current, emergencyOnly, onGo, children }: Props): ReactN
             },
           ]}
         >
-          {inBar.map(to =>
-            link(to, barLink, device === 'tablet' && along > 125 ? 'beside' : 'above')
+          {extra && (
+            <ActionButton
+              {...extra}
+              {...barLink}
+              iconPlace={barIcon}
+              fontSize={FONT_SIZES[barIcon]}
+              tone={extra.current ? 'primary' : 'quiet'}
+            />
           )}
+          {inBar.map(to => link(to, barLink, barIcon))}
         </View>
       )}
+      {overlay}
     </View>
   );
 }

@@ -3,6 +3,7 @@ import type { Database } from './database';
 import type { Clock, OwnerCheck, Sharing } from './device';
 import type { Documents } from './documents';
 import type { Files } from './files';
+import type { HandsFreeInputs } from './handsFree';
 import type { Packs } from './packs';
 import type { Drawings, Photos } from './pictures';
 import type { AudioPlayer, DeviceVoices, Volume } from './sound';
@@ -24,6 +25,7 @@ export interface Host {
   drawings: Drawings;
   photos: Photos;
 
+  handsFree: HandsFreeInputs;
   watch?: Watch;
 
   clock: Clock;

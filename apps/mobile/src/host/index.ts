@@ -4,6 +4,7 @@ export { LATE, within } from './deadline';
 export type * from './device';
 export type * from './documents';
 export type * from './files';
+export * from './handsFree';
 export type * from './host';
 export type * from './packs';
 export type * from './pictures';

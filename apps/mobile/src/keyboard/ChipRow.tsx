@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton, Row, share, useLayout, type Size } from '../controls';
 import { useService } from '../host';
 import { Chip } from '../suggestions';
-import { neighbourRows } from './keyboardLayout';
+import { neighbourRows } from './neighbourRows';
 import type { Rows } from './scripts';
 import { useChipCount } from './settings';
 import { typingOf } from './typing';

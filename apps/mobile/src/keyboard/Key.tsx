@@ -45,7 +45,13 @@ export function Key({
   });
 
   return (
-    <Selectable {...control} rollover testID="key" style={{ width, height, padding: gap / 2 }}>
+    <Selectable
+      {...control}
+      rollover
+      kind="key"
+      testID="key"
+      style={{ width, height, padding: gap / 2 }}
+    >
       <View
         style={[
           styles.cap,

@@ -1,6 +1,6 @@
 import type { Layout, Size } from '../controls';
 import { messageBarHeight } from '../message';
-import { type KeyboardLanguage, type KeyOrder, type Letters, type Rows, SHIFT } from './scripts';
+import type { KeyboardLanguage, KeyOrder, Letters } from './scripts';
 
 export interface KeyboardLayout {
   fieldHeight: number;
@@ -37,12 +37,3 @@ export function lettersFor(keyboard: KeyboardLanguage, order: KeyOrder, layout: 
   const digits = keyboard.pages[0].rows.slice(0, 1);
   return { rows: hasDigits ? [...digits, ...rows] : (upright ?? rows), shifted };
 }
-
-/** The rows as the engine takes them, for correcting a neighbouring key: a character a column. */
-export const neighbourRows = (rows: Rows): string[] =>
-  rows.map(row =>
-    row
-      .split(' ')
-      .map(key => (key === SHIFT || key.length > 1 ? ' ' : key))
-      .join('')
-  );

@@ -1,5 +1,6 @@
 import { useServiceState } from '../host';
 import { messageOf } from '../message';
+import { useHeldWhileScanned } from '../selection';
 import { suggestionsOf, type Suggester } from '../suggestions';
 import { typingOf } from './typing';
 
@@ -13,7 +14,7 @@ interface Typed {
 /** What suggestions are worked out from. */
 export function useTyped(): Typed {
   return {
-    suggester: useServiceState(suggestionsOf, state => state.suggester),
+    suggester: useHeldWhileScanned(useServiceState(suggestionsOf, state => state.suggester)),
     before: useServiceState(messageOf, ({ draft }) => draft.text.slice(0, draft.caret)),
     reading: useServiceState(typingOf, state => state.reading),
   };

@@ -30,6 +30,7 @@ import { createDocuments } from './documents';
 import { createBitmapReader } from './drawingFiles';
 import { createDrawings } from './drawings';
 import { createFiles } from './files';
+import { createHandsFree } from './handsFree';
 import { createNetwork } from './network';
 import { createOwnerCheck } from './ownerCheck';
 import { packAssets } from './packAssets';
@@ -72,6 +73,7 @@ export function createPhoneHost(): Host {
     ),
     photos,
     watch: createWatch(watchLink, AppState, photos.redraw),
+    handsFree: createHandsFree(system),
     clock: systemClock,
     sharing: createSharing(Clipboard, Share),
     ownerCheck: createOwnerCheck(LocalAuthentication),

@@ -8,6 +8,7 @@ import { useAppearance } from '@vireo/design';
 import { useMemo, useState, type ComponentType, type ReactNode } from 'react';
 import { DialogLayer, dialogsOf } from '../controls';
 import { destinations, Frame, type Destination } from '../frame';
+import { HandsFreeLayer, usePauseControl } from '../hands-free';
 import { useHost } from '../host';
 import { pinOf } from '../pin';
 import { ShownTextLayer, speechOf } from '../speech';
@@ -62,6 +63,13 @@ export function Navigator({ first }: { first: RouteName }): ReactNode {
       current={isCaregiving ? 'Caregiver' : destinations.find(name => name === top)}
       emergencyOnly={stack[0] !== 'Board'}
       onGo={go}
+      extra={usePauseControl()}
+      overlay={
+        <HandsFreeLayer
+          caregiving={isCaregiving && top !== 'HandsFreePractice'}
+          onGoToBoard={() => go('Board')}
+        />
+      }
     >
       <ShownTextLayer>
         <DialogLayer direct={isCaregiving}>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LinkRow, Page, Section } from '../forms';
+import { useInputMode } from '../hands-free';
 import { useServiceState } from '../host';
 import { pinRecordOf } from '../pin';
 import { SettingStepper, SettingSwitch, ThemePicker } from '../preferences';
@@ -56,6 +57,11 @@ export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>):
         <SettingStepper name="holdMs" format={duration} />
         <SettingStepper name="debounceMs" format={duration} />
         <SettingSwitch name="haptics" />
+        <LinkRow
+          label={t('handsFree.title')}
+          hint={t(`handsFree.modes.${useInputMode()}.label`)}
+          onSelect={() => navigate('HandsFree')}
+        />
       </Section>
       <Section title={t('settings.security')}>
         <LinkRow

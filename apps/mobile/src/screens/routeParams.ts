@@ -35,6 +35,8 @@ export type RouteParams = {
   KeyboardSettings: undefined;
   LearnedWords: undefined;
   Grid: undefined;
+  HandsFree: undefined;
+  HandsFreePractice: undefined;
   Pin: undefined;
   Account: undefined;
   SignIn: undefined;

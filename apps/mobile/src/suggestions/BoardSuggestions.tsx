@@ -4,6 +4,7 @@ import type { Tile } from '../catalog';
 import { Row, share, useLayout, type Size } from '../controls';
 import { useService, useServiceState } from '../host';
 import { messageOf, talkOf, useCalledLabel } from '../message';
+import { useHeldWhileScanned } from '../selection';
 import { useLanguage, useSetting } from '../settings';
 import { Chip } from './Chip';
 import { suggestionsOf } from './suggestions';
@@ -21,7 +22,7 @@ function afterPaint(task: () => void): () => void {
 /** Follows the message a frame behind, so that a tap's word reaches the strip first. */
 function useLikelyTiles(count: number): readonly Tile[] {
   const message = useService(messageOf).state;
-  const suggester = useServiceState(suggestionsOf, state => state.suggester);
+  const suggester = useHeldWhileScanned(useServiceState(suggestionsOf, state => state.suggester));
   const { separator } = useLanguage();
   const [tiles, setTiles] = useState<readonly Tile[]>([]);
 

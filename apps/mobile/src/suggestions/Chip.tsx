@@ -22,6 +22,7 @@ export function Chip({ label, pictureId, pill, onSelect, width, height }: Props)
   const inset = pill ? height / 12 : 0;
   return (
     <Selectable
+      kind={label ? 'chip' : 'gap'}
       testID={label && 'chip'}
       label={label ?? t('keyboard.noSuggestion')}
       onSelect={onSelect}

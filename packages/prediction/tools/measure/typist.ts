@@ -20,7 +20,7 @@ export interface Typing {
 
 type Keyboard = Pick<Predictor, 'predict' | 'learn'>;
 
-function textBefore(words: readonly string[], at: number): string {
+export function textBefore(words: readonly string[], at: number): string {
   return words
     .slice(0, at)
     .map(word => `${word} `)
@@ -28,7 +28,7 @@ function textBefore(words: readonly string[], at: number): string {
 }
 
 /** How many of the wanted words the best chip in a row gives. */
-function wordsOffered(row: ChipRow, wanted: readonly string[]): number {
+export function wordsOffered(row: ChipRow, wanted: readonly string[]): number {
   const chips = row.flatMap(chip => (chip ? [chip.text.toLowerCase().split(' ')] : []));
   return Math.max(
     0,

@@ -6,6 +6,7 @@ export * from './editor';
 export * from './emergency';
 export * from './games';
 export * from './insights';
+export * from './handsFree';
 export * from './keyboard';
 export * from './message';
 export * from './notes';

@@ -2,8 +2,10 @@
   <!-- The optional account and natural voices. -->
   <uses-permission android:name="android.permission.INTERNET"/>
   <uses-permission android:name="android.permission.ACCESS_NETWORK_STATE"/>
-  <!-- Photos for tiles. -->
+  <!-- Photos for tiles, and head tracking. -->
   <uses-permission android:name="android.permission.CAMERA"/>
+  <!-- Voice commands. -->
+  <uses-permission android:name="android.permission.RECORD_AUDIO"/>
   <!-- Resetting a forgotten PIN. -->
   <uses-permission android:name="android.permission.USE_BIOMETRIC"/>
   <uses-permission android:name="android.permission.USE_FINGERPRINT"/>
@@ -16,14 +18,18 @@
   <uses-permission android:name="android.permission.SYSTEM_ALERT_WINDOW" tools:node="remove"/>
   <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove"/>
 
-  <!-- Without these, the camera permission would hide Vireo from tablets that lack one. -->
+  <!-- Without these, the permissions would hide Vireo from tablets with no camera or microphone. -->
   <uses-feature android:name="android.hardware.camera" android:required="false"/>
   <uses-feature android:name="android.hardware.camera.autofocus" android:required="false"/>
+  <uses-feature android:name="android.hardware.microphone" android:required="false"/>
 
   <!-- From Android 11, an app sees no speech engine unless it says that it looks for one. -->
   <queries>
     <intent>
       <action android:name="android.intent.action.TTS_SERVICE"/>
+    </intent>
+    <intent>
+      <action android:name="android.speech.RecognitionService"/>
     </intent>
   </queries>
 
