@@ -2,7 +2,7 @@ export const core = `
 # core
 want = 要 | 想要 | 不要 | 不想要 | 要不要 ; reading(yao)
 more = 还要 | 更多 | 多一点 ; reading(haiyao)
-help = 帮忙 | OBJ:帮 | 帮我 | 帮帮我 | 帮了 ; reading(bangmang)
+help = 帮忙 | OBJ:帮 | OBJ:帮我 | OBJ:帮帮我 | OBJ:帮了 ; reading(bangmang)
 stop = 停 | 停下 | 停一下 | 别停 | 停了 ; reading(ting)
 no = 不要 | 不是 | 不行 | 不用 ; reading(buyao)
 what = 什么 ; reading(shenme)

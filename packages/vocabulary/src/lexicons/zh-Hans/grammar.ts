@@ -2,6 +2,9 @@ import type { Join } from '../../grammar/types';
 
 const CLASSIFIERS = [...'只条张块家颗杯件辆把位份根瓶台碗副片顿双支头包扇朵卷顶架本封节部首匹棵座'];
 
+/** A form with every tag answers any call as it is, so a chosen 第一 stays before a noun. */
+const KEPT = ['COUNT', '个', ...CLASSIFIERS].join('.');
+
 const counted = (stem: string): string =>
   CLASSIFIERS.map(unit => `${unit}:(${stem}${unit})`).join(' | ');
 
@@ -9,7 +12,7 @@ const counted = (stem: string): string =>
 export const patterns = {
   n: '* <$1 | 一$1*',
   det: `*个 | COUNT:(*) | ${counted('*')}`,
-  number: `* | 个:$1个 | 第* | $1点 | $1岁 | ${counted('$1')}`,
+  number: `* | 个:$1个 | ${counted('$1')} | ${KEPT}:第* | ${KEPT}:$1点 | ${KEPT}:$1岁`,
   pronoun: '* ; <OBJ',
   verb: '* | *了 | 不* | 没* | 别*',
   activity: '* | 在* ; @verb',
