@@ -45,6 +45,17 @@ it('lets a final Hindi verb choose the case of its subject', async () => {
   expect((await speaking(words, { far: ['dat'] })).say('i water want')).toBe('मुझे पानी चाहिए');
 });
 
+it('passes a Hindi postposition’s call from the noun to its possessive', async () => {
+  const { say } = await speaking(
+    'my = मेरा | obl:मेरे \n room = कमरा | obl:कमरे <obl \n ball = बल्ला \n in = में ; <obl'
+  );
+  expect(['my room in', 'my ball room in', 'my room in ⌫'].map(say)).toEqual([
+    'मेरे कमरे में',
+    'मेरा बल्ला कमरे में',
+    'मेरा कमरा',
+  ]);
+});
+
 it('attaches the Korean particle that the last syllable needs', async () => {
   const afterVowel = (pair: string) => /[\u1161-\u1175]_/.test(pair.normalize('NFD'));
   const { say } = await speaking('water = 물 \n milk = 우유 \n the = +을', {

@@ -22,6 +22,8 @@ function callBack(
     if (link.fixed || wanted.every(tag => form.tags.includes(tag))) continue;
     link.form = bestForm(word.forms, [...wanted, ...form.tags]);
     changed ||= link.form !== form;
+    const passedOn = link.form?.callsBack.filter(tag => !form.callsBack.includes(tag)) ?? [];
+    callBack(links.slice(0, links.indexOf(link)), passedOn, far);
   }
   return changed;
 }
