@@ -1,0 +1,10 @@
+import type { Host } from '@vireo/mobile/host';
+import { claimDatabase } from './database/claim';
+import './page.css';
+
+/** Runs the app in this page. An entry point may replace members of the host through `adapt`. */
+export function launch(adapt: (host: Host) => Host): void {
+  // The app is a chunk of its own, so that the database opens in its worker while that loads.
+  const loading = import('./mount');
+  claimDatabase(async access => (await loading).mount(access, adapt));
+}
