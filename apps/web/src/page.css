@@ -23,6 +23,15 @@ body {
   display: flex;
 }
 
+/*
+ * The navigator hides a covered screen with `display: none`. A list on that screen would then
+ * measure every row as empty, and draw all of its thousands. As on a phone, it keeps its layout.
+ */
+[role='main'] [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 .drawing {
   flex: none;
   contain: strict;
