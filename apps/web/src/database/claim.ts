@@ -12,6 +12,8 @@ function connect(worker: Worker): DatabaseAccess {
     worker.addEventListener('error', reject);
     remote.open().then(resolve, reject);
   });
+  // It may fail before the app has loaded and asked for it.
+  opened.catch(() => undefined);
   return {
     async openDatabase() {
       await opened;
