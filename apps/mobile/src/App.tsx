@@ -28,7 +28,10 @@ function Started({ first }: { first: RouteName }): ReactNode {
 
   useRefreshOnReturn(host);
   useEffect(() => {
-    const timer = setTimeout(() => void finishStartup(host).then(preloadScreens), SETTLE_MS);
+    const timer = setTimeout(
+      () => void finishStartup(host).then(() => preloadScreens(host)),
+      SETTLE_MS
+    );
     return () => clearTimeout(timer);
   }, [host]);
 

@@ -1,7 +1,7 @@
 import { CORE_ID } from '@vireo/vocabulary';
 import { createStore, type StoreApi } from 'zustand';
 import type { Grid } from '../controls';
-import { defineService } from '../host';
+import { defineService, lullOf } from '../host';
 import { localeOf, settingsOf } from '../settings';
 import { sql, storageOf } from '../storage';
 import { builtInCategoryRows, builtInTileRows } from './builtIns';
@@ -121,7 +121,10 @@ export const catalogOf = defineService<Catalog>(host => {
       await refresh([CORE_ID]);
     },
     async loadAll() {
-      for (const { id } of state.getState().categories) await load(id);
+      for (const { id } of state.getState().categories) {
+        if (!state.getState().tiles[id]) await lullOf(host).wait();
+        await load(id);
+      }
     },
   };
 });

@@ -6,6 +6,7 @@ export type * from './documents';
 export type * from './files';
 export * from './handsFree';
 export type * from './host';
+export { lullOf } from './lull';
 export type * from './packs';
 export type * from './pictures';
 export * from './service';

@@ -16,12 +16,13 @@ interface Props {
 export function ScheduleList({ schedules, onEdit }: Props): ReactNode {
   const { t } = useTranslation();
   const { locale } = useConventions();
+  const weekdays = weekdaysIn(locale);
 
   function whenOf({ date, repeatDays }: Schedule): string {
     if (date !== null)
       return DateTime.fromISO(date, { locale }).toLocaleString(DateTime.DATE_MED_WITH_WEEKDAY);
     if (repeatDays.length === 7) return t('schedule.everyDay');
-    return weekdaysIn(locale)
+    return weekdays
       .filter(day => repeatDays.includes(day.weekday))
       .map(day => day.toLocaleString({ weekday: 'short' }))
       .join(' ');

@@ -1,4 +1,5 @@
 import { createElement, use, type ComponentType, type ReactNode } from 'react';
+import { lullOf, type Host } from '../host';
 
 const loaders: (() => Promise<unknown>)[] = [];
 
@@ -17,6 +18,9 @@ export function lazyScreen<Props extends object>(
 }
 
 /** One at a time, so that no tap waits for long. */
-export async function preloadScreens(): Promise<void> {
-  for (const load of loaders) await Promise.allSettled([load()]);
+export async function preloadScreens(host: Host): Promise<void> {
+  for (const load of loaders) {
+    await lullOf(host).wait();
+    await Promise.allSettled([load()]);
+  }
 }

@@ -1,5 +1,6 @@
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 import { newDevice } from '../../test/device';
+import { lullOf } from '../host';
 import { settingsOf } from '../settings';
 import { pressesOf } from './presses';
 import { selectionOf } from './selection';
@@ -104,4 +105,19 @@ it('does what a control showed when it was touched', async () => {
   down('water').label = 'walk';
   up('water');
   expect(selected).toEqual(['water']);
+});
+
+it.each([
+  ['a tap has been drawn', 200, 260],
+  ['a finger proves to be resting', 5000, 1000],
+])('holds background work back until %s', async (_, liftedAt, resumedAt) => {
+  const { host, down, up } = await start();
+  const work = vi.fn();
+  down('more');
+  setTimeout(() => up('more'), liftedAt);
+  void lullOf(host).wait().then(work);
+  await vi.advanceTimersByTimeAsync(resumedAt - 1);
+  expect(work).not.toHaveBeenCalled();
+  await vi.advanceTimersByTimeAsync(1);
+  expect(work).toHaveBeenCalledOnce();
 });

@@ -1,4 +1,4 @@
-import { defineService } from '../host';
+import { defineService, lullOf } from '../host';
 import { settingsOf } from '../settings';
 import { selectionOf } from './selection';
 import { contains, type Point, type Target } from './target';
@@ -7,6 +7,8 @@ import { contains, type Point, type Target } from './target';
 const SLIDE = 48;
 /** A touch that lasts longer than this while another begins is a resting hand. */
 const ROLLOVER_MS = 300;
+/** Loading waits while a finger is down, unless it is resting, and until its word is drawn. */
+const PAUSE_MS = { down: 1000, up: 60 };
 
 type PointerId = string | number;
 
@@ -29,6 +31,7 @@ export interface Presses {
 export const pressesOf = defineService<Presses>(host => {
   const selection = selectionOf(host);
   const settings = settingsOf(host).state;
+  const lull = lullOf(host);
   /** Oldest first. */
   const presses = new Map<PointerId, Press>();
 
@@ -37,6 +40,7 @@ export const pressesOf = defineService<Presses>(host => {
     presses.delete(id);
     press?.abandonHold?.();
     press?.target.showPressed(false);
+    if (press && presses.size === 0) lull.postpone(PAUSE_MS.up);
   }
 
   /** Selects, and drops every older press: what is still down from before is a resting hand. */
@@ -63,6 +67,7 @@ export const pressesOf = defineService<Presses>(host => {
         press.abandonHold = selection.countDown(target, holdMs, () => complete(id, press));
       presses.set(id, press);
       target.showPressed(true);
+      lull.postpone(PAUSE_MS.down);
     },
     move(id, point) {
       const press = presses.get(id);

@@ -12,10 +12,13 @@ import { suggestionsOf } from './suggestions';
 const pillsThatFit = (width: number): number =>
   width >= 560 ? 4 : Math.max(1, Math.min(3, Math.floor(width / 92)));
 
+/** A timer that is due at once can run while the frame is still on its way to the screen. */
+const AFTER_FRAME_MS = 30;
+
 /** Runs a task once the next frame has been drawn. Returns a function that calls it off. */
 function afterPaint(task: () => void): () => void {
   let isWanted = true;
-  requestAnimationFrame(() => setTimeout(() => isWanted && task(), 0));
+  requestAnimationFrame(() => setTimeout(() => isWanted && task(), AFTER_FRAME_MS));
   return () => void (isWanted = false);
 }
 

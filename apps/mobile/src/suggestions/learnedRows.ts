@@ -1,6 +1,6 @@
 import type { LearnedChanges, LearnedRow } from '@vireo/prediction';
 import * as z from 'zod/mini';
-import type { Host } from '../host';
+import { lullOf, type Host } from '../host';
 import { sql, storageOf, upsert } from '../storage';
 
 /** Few enough that a key pressed while they are being taken in is not held up. */
@@ -25,6 +25,7 @@ export async function readLearned(
       sql`SELECT * FROM learned WHERE language = ${language} AND gram > ${after}
         ORDER BY gram LIMIT ${ROWS_AT_A_TIME}`
     );
+    await lullOf(host).wait();
     take(rows);
     after = rows[ROWS_AT_A_TIME - 1]?.gram;
   }

@@ -23,6 +23,7 @@ export interface Session {
   forget(word: string): Promise<boolean>;
 }
 
+/** Knows no saved phrase until `followPhrases`, which is a step of its own to keep each short. */
 export function openSession(host: Host, vocabulary: Vocabulary): Session {
   const { language } = vocabulary;
   const predictor = createPredictor(vocabulary);
@@ -47,7 +48,7 @@ export function openSession(host: Host, vocabulary: Vocabulary): Session {
     return { board, isSensitive, phrases };
   }
 
-  let sources = takePhrases(takeTiles());
+  let sources: Sources = { ...takeTiles(), phrases: new Map() };
 
   return {
     remembered,

@@ -1,7 +1,7 @@
 import type { LearnedWord } from '@vireo/prediction';
 import { createStore, type StoreApi } from 'zustand';
 import { catalogOf } from '../catalog';
-import { defineService, within } from '../host';
+import { defineService, lullOf, within } from '../host';
 import { talkOf } from '../message';
 import { phrasebookOf } from '../phrasebook';
 import { localeOf, settingsOf } from '../settings';
@@ -50,10 +50,13 @@ export const suggestionsOf = defineService<Suggestions>(host => {
 
   async function open(isWanted: () => boolean): Promise<Session> {
     const [{ openSession }] = await Promise.all([import('./session'), catalog.loadAll()]);
+    await lullOf(host).wait();
     const { language, lexicon } = locale.getState();
     const session = openSession(host, { language: language.code, lexicon });
     const pack = session.loadPack();
     await within(PATIENCE_MS, Promise.all([pack, session.remembered]));
+    await lullOf(host).wait();
+    session.followPhrases();
     if (isWanted()) shown = session;
     publish(session);
     void followPack(session, pack);
