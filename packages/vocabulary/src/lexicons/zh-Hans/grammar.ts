@@ -12,14 +12,14 @@ const counted = (stem: string): string =>
 export const patterns = {
   n: '* <$1 | 一$1*',
   det: `*个 | COUNT:(*) | ${counted('*')}`,
-  number: `* | 个:$1个 | ${counted('$1')} | ${KEPT}:第* | ${KEPT}:$1点 | ${KEPT}:$1岁`,
+  number: `* | COUNT:($1) | 个:$1个 | ${counted('$1')} | ${KEPT}:第* | ${KEPT}:$1点 | ${KEPT}:$1岁`,
   pronoun: '* ; <OBJ',
   verb: '* | *了 | 不* | 没* | 别*',
   activity: '* | 在* ; @verb',
   action: '* | *过 | *一下 ; @activity',
   state: '* | 不* | 很* | 最*',
   modal: '* | 不* | *不*',
-  adj: '* | 很* | 不* | 太*了 | 有点* | 更*',
+  adj: '* | 很* | 不* | 太*了 | 有点* | 更* ; through',
   person: '* <个 | *们 | 一个*',
 };
 

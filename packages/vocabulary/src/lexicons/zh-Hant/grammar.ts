@@ -12,14 +12,14 @@ const counted = (stem: string): string =>
 export const patterns = {
   n: '* <$1 | 一$1*',
   det: `*個 | COUNT:(*) | ${counted('*')}`,
-  number: `* | 個:$1個 | ${counted('$1')} | ${KEPT}:第* | ${KEPT}:$1點 | ${KEPT}:$1歲`,
+  number: `* | COUNT:($1) | 個:$1個 | ${counted('$1')} | ${KEPT}:第* | ${KEPT}:$1點 | ${KEPT}:$1歲`,
   pronoun: '* ; <OBJ',
   verb: '* | *了 | 不* | 沒* | 不要*',
   activity: '* | 在* ; @verb',
   action: '* | *過 | *一下 ; @activity',
   state: '* | 不* | 很* | 最*',
   modal: '* | 不* | *不*',
-  adj: '* | 很* | 不* | 太*了 | 有點* | 比較*',
+  adj: '* | 很* | 不* | 太*了 | 有點* | 比較* ; through',
   person: '* <個 | *們 | 一個*',
 };
 
