@@ -14,6 +14,12 @@ test("Piper's voices are listed without signing in, and text reaches it as plain
   ]);
 });
 
+test('two qualities of one speaker get different names', async () => {
+  const piper = await startEngine(undefined, ['en_US-amy-low', 'en_US-amy-high', 'en_US-joe-low']);
+  const voices = await createPiper(piper.url).listVoices();
+  expect(voices.map(voice => voice.name)).toEqual(['Amy (low)', 'Amy (high)', 'Joe']);
+});
+
 test('an error status is a failure, whatever its body', async () => {
   const piper = await startEngine(() => new Response(silentWav(200), { status: 500 }));
   await expect(createPiper(piper.url).synthesize({ text: 'hi' })).rejects.toThrow('answered 500');

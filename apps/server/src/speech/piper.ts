@@ -14,13 +14,19 @@ const configsSchema = z.record(
 /** Ids read `en_GB-northern_english_male-medium`; a home-trained voice may name no language. */
 function parseVoices(reply: Buffer): NaturalVoice[] {
   const configs = configsSchema.parse(JSON.parse(reply.toString()));
-  return Object.entries(configs).map(([id, config]) => {
+  const voices = Object.entries(configs).map(([id, config]) => {
     const [locale = id, speaker = id] = id.split('-');
     return {
       id,
       name: speaker.replaceAll('_', ' ').replace(/^./, first => first.toUpperCase()),
       language: (config.language?.code ?? locale).replaceAll('_', '-'),
     };
+  });
+  // One speaker often comes in several qualities, which a caregiver must be able to tell apart.
+  return voices.map(voice => {
+    const { id, name, language } = voice;
+    const alike = voices.filter(other => other.name === name && other.language === language);
+    return alike.length > 1 ? { ...voice, name: `${name} (${id.split('-').at(-1)})` } : voice;
   });
 }
 

@@ -3,11 +3,16 @@ import { listen } from '..';
 import { INSTANT_VOICE, silentWav } from '../../../../dev/backend/instantVoice';
 
 /** An engine's HTTP side. `answer` gets each posted body. */
-export async function startEngine(answer = () => new Response(silentWav(200))) {
+export async function startEngine(
+  answer = () => new Response(silentWav(200)),
+  voiceIds = [INSTANT_VOICE.id]
+) {
   const posts = [];
   async function fetch(request) {
     if (request.method === 'GET') {
-      return Response.json({ [INSTANT_VOICE.id]: { language: { code: 'en_US' } } });
+      return Response.json(
+        Object.fromEntries(voiceIds.map(id => [id, { language: { code: 'en_US' } }]))
+      );
     }
     const body = await request.json();
     posts.push({ path: new URL(request.url).pathname, body });
