@@ -19,11 +19,9 @@ const megabytes = (bytes: number): number => Math.ceil(bytes / 100_000) / 10;
 function PrepareRow({ texts }: { texts: Essentials }): ReactNode {
   const { t } = useTranslation();
   const subscribed = useSubscribed();
-  const { pin, stop } = useService(preparationOf);
+  const { stop } = useService(preparationOf);
   const { cost, progress, run } = usePreparation(texts);
   const label = t('naturalVoice.essentials');
-
-  useEffect(() => void pin(texts), [pin, texts]);
 
   if (progress) {
     return (

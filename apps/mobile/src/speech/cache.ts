@@ -28,8 +28,10 @@ interface SpeechCache {
   read(key: string): Promise<Clip | null>;
   /** Resolves to whether the clip is now stored. */
   put(key: string, clip: Clip, chars: number): Promise<boolean>;
-  /** Marks a clip as just used. Once pinned, it is never evicted. */
-  touch(key: string, pin: boolean): Promise<void>;
+  /** Marks a clip as just used. */
+  touch(key: string): Promise<void>;
+  /** These clips are never evicted, whether they are stored already or later. */
+  pin(keys: readonly string[]): Promise<void>;
   clear(): Promise<void>;
 }
 
@@ -55,6 +57,7 @@ export const speechCacheOf = defineService<SpeechCache>(host => {
   const state = createStore(() => ({ loaded: false, clips: 0, bytes: 0 }));
   /** In order of use. */
   const entries = new Map<string, Entry>();
+  const toPin = new Set<string>();
   let bytes = 0;
   let lastStamp = 0;
 
@@ -97,7 +100,7 @@ export const speechCacheOf = defineService<SpeechCache>(host => {
     const now = stamp();
     const filePath = `${FOLDER}/${key}.wav`;
     const times = { createdAt: now, lastUsedAt: now };
-    const entry = { key, filePath, chars, bytes: clip.length, pinned: false, ...times };
+    const entry = { key, filePath, chars, bytes: clip.length, pinned: toPin.has(key), ...times };
     if (!(await storage.write(upsert('speechCache', [entry])))) return;
     await host.files.write(filePath, clip).then(
       () => list(entry),
@@ -120,13 +123,23 @@ export const speechCacheOf = defineService<SpeechCache>(host => {
       return null;
     },
     put: (key, clip, chars) => change(() => add(key, clip, chars)).then(() => entries.has(key)),
-    touch: (key, pin) =>
+    touch: key =>
       change(async () => {
         const entry = entries.get(key);
         if (!entry) return;
-        const used = { ...entry, pinned: entry.pinned || pin, lastUsedAt: stamp() };
+        const used = { ...entry, lastUsedAt: stamp() };
         list(used);
         await storage.write(upsert('speechCache', [used]));
+      }),
+    pin: keys =>
+      change(async () => {
+        for (const key of keys) {
+          toPin.add(key);
+          const entry = entries.get(key);
+          if (!entry || entry.pinned) continue;
+          entry.pinned = true;
+          await storage.write(upsert('speechCache', [entry]));
+        }
       }),
     clear: () =>
       change(async () => {

@@ -1,5 +1,6 @@
 import { countCharacters } from '@vireo/contracts/allowance';
-import { defineService } from '../host';
+import { catalogOf } from '../catalog';
+import { defineService, type Host } from '../host';
 import { settingsOf } from '../settings';
 import { speechCacheOf } from './cache';
 import { keyOf, type Line } from './lines';
@@ -8,23 +9,30 @@ import type { Clip } from './wav';
 /** Enough for the longest message, at about 3 kB a character. */
 const MEMORY_BYTES = 16_000_000;
 
-/** Keeps what one utterance uses, as far as "Don't remember" allows. */
+/** Keeps what one utterance uses, on disk unless it is private. */
 export interface Keeper {
   keep(line: Line, clip: Clip): void;
-  markUsed(key: string, pin: boolean): void;
+  markUsed(key: string): void;
 }
 
 interface Clips {
   /** False only if the clip is certainly not on the device. */
   mayHave(key: string): boolean;
   read(key: string): Promise<Clip | null>;
-  keeper(): Keeper;
+  keeper(text: string): Keeper;
   clear(): Promise<void>;
 }
 
+async function isSensitive(host: Host, text: string): Promise<boolean> {
+  // Imported late, to stay out of the web app's first chunk.
+  const { sensitiveTestOf } = await import('../usage');
+  await catalogOf(host).loadAll();
+  return sensitiveTestOf(host)(text);
+}
+
 /**
- * The clips on this device. A file is a recording of what was said, and its row tells when, so what
- * is said under "Don't remember" touches neither: its clips stay in memory until that ends.
+ * The clips on this device. A file is a recording of what was said, and its row tells when. So a
+ * message with a Safety or private word, or one said under "Don't remember", stays in memory.
  * Memory also holds a clip while it is written, or if it cannot be, so that it is not paid for twice.
  */
 export const clipsOf = defineService<Clips>(host => {
@@ -49,22 +57,22 @@ export const clipsOf = defineService<Clips>(host => {
   return {
     mayHave: key => memory.has(key) || cache.has(key) || !cache.state.getState().loaded,
     read: async key => memory.get(key) ?? cache.read(key),
-    keeper() {
+    keeper(text) {
       const held = memory;
-      const mayWrite = (): boolean => held === memory && settings.getState().remember;
+      async function mayWrite(): Promise<boolean> {
+        const isPrivate = await isSensitive(host, text).catch(() => true);
+        return !isPrivate && held === memory && settings.getState().remember;
+      }
       return {
         keep(line, clip) {
           const key = keyOf(line);
           if (held.has(key)) return;
           hold(held, key, clip);
-          if (!mayWrite()) return;
-          void cache
-            .put(key, clip, countCharacters(line.text))
+          void mayWrite()
+            .then(may => may && cache.put(key, clip, countCharacters(line.text)))
             .then(stored => stored && held.delete(key));
         },
-        markUsed(key, pin) {
-          if (mayWrite()) void cache.touch(key, pin);
-        },
+        markUsed: key => void mayWrite().then(may => may && void cache.touch(key)),
       };
     },
     clear() {

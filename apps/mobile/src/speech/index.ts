@@ -1,9 +1,9 @@
-export { speechCacheOf } from './cache';
 export { chime } from './chime';
 export { asWord } from './deviceVoice';
 export { NaturalVoiceLink } from './NaturalVoiceLink';
 export { NaturalVoicePicker } from './NaturalVoicePicker';
 export { sentencesOf } from './passages';
+export { keepPinned } from './pins';
 export { SavedSpeech } from './SavedSpeech';
 export { ShownTextLayer } from './ShownText';
 export { speechOf } from './speech';

@@ -41,6 +41,7 @@ describe('what leaves the device', () => {
     expect(app.heard.splice(0)).toEqual(['device: Epilepsy. Takes lamotrigine.']);
     for (const kind of ['phrase', 'emergency', 'sample'] as const) await app.say('Help', kind);
     expect(app.heard).toEqual(['natural: Help', 'natural: Help', 'device: Help']);
+    await app.stored(1);
     app.files.stored.clear();
     await app.say('Help', 'emergency');
     expect(app.heard.at(-1)).toBe('device: Help');
@@ -241,6 +242,7 @@ it.each([
 ])('uses the device voice when the player %s, and keeps the clip', async (_, play) => {
   const { cloud, app: first } = await start();
   await first.say('hello');
+  await first.stored(1);
   const app = await first.launch({ audio: { play, stop() {} } });
   app.speech.say('hello', 'message');
   await cloud.wait(3000);

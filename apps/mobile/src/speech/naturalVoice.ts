@@ -43,7 +43,7 @@ export const naturalVoiceOf = defineService<NaturalVoice>(host => {
 
     if (!clips.mayHave(key)) return generate();
     return clips.read(key).then(clip => {
-      if (clip) keeper.markUsed(key, kind === 'emergency');
+      if (clip) keeper.markUsed(key);
       return clip ?? generate();
     });
   }
@@ -62,7 +62,7 @@ export const naturalVoiceOf = defineService<NaturalVoice>(host => {
     if (kind === 'sample') return null;
     const lines = linesOf(host, text);
     if (!lines[0]) return null;
-    const keeper = clipsOf(host).keeper();
+    const keeper = clipsOf(host).keeper(text);
     let coming = find(lines[0], kind, keeper);
     if (!coming) return null;
     let silentSince = host.clock.elapsed();

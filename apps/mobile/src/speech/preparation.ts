@@ -7,7 +7,7 @@ import { generatorOf } from './generator';
 import { chosenVoice, keyOf, linesOf, type Line } from './lines';
 
 export interface Essentials {
-  /** Prepared first, and pinned. */
+  /** Prepared first, in case the allowance runs out. */
   emergency: readonly string[];
   core: readonly string[];
 }
@@ -24,8 +24,6 @@ interface Preparation {
   state: StoreApi<PreparationState>;
   /** The characters that a run would use: each text once, and none that is cached. */
   costOf(texts: Essentials): number;
-  /** Pins the emergency phrases that are cached already. */
-  pin(texts: Essentials): Promise<void>;
   /** Resolves to whether everything is now cached. */
   run(texts: Essentials): Promise<boolean>;
   stop(): void;
@@ -46,10 +44,6 @@ export const preparationOf = defineService<Preparation>(host => {
   const missing = ({ emergency, core }: Essentials): [string, Line][] =>
     [...byKey([...emergency, ...core])].filter(([key]) => !isDone(key));
 
-  async function pin({ emergency }: Essentials): Promise<void> {
-    await Promise.all([...byKey(emergency).keys()].map(key => cache.touch(key, true)));
-  }
-
   async function store(key: string, line: Line): Promise<Setback | null> {
     if (cache.has(key)) return null;
     const reply = await generatorOf(host).generate(line);
@@ -63,7 +57,6 @@ export const preparationOf = defineService<Preparation>(host => {
 
   return {
     state,
-    pin,
     costOf: texts => missing(texts).reduce((sum, [, line]) => sum + countCharacters(line.text), 0),
     stop: () => void (stopped = true),
     async run(texts) {
@@ -77,7 +70,6 @@ export const preparationOf = defineService<Preparation>(host => {
         state.setState({ progress: { done, total: lines.length }, setback });
         setback = await store(key, line);
       }
-      await pin(texts);
       state.setState({ progress: null, setback });
       return lines.every(([key]) => isDone(key));
     },

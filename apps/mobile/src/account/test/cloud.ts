@@ -7,7 +7,8 @@ import { newDevice } from '../../../test/device';
 import type { Host } from '../../host';
 import { noticesOf } from '../../notices';
 import { settingsOf } from '../../settings';
-import { speechCacheOf, speechOf } from '../../speech';
+import { speechOf } from '../../speech';
+import { speechCacheOf } from '../../speech/cache';
 import type { SpeechKind } from '../../speech/kinds';
 import { entitlementOf } from '../entitlement';
 import { accountRecordOf } from '../record';
@@ -57,7 +58,7 @@ export async function startCloud() {
       speech,
       quiet,
       record,
-      cache: speechCacheOf(host),
+      stored: (clips: number) => until(() => speechCacheOf(host).state.getState().clips === clips),
       meter: () => record().entitlement,
       notice: () => noticesOf(host).state.getState().notice?.key,
       refresh: () => refreshAccount(host),

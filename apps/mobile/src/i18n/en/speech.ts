@@ -25,7 +25,7 @@ export const naturalVoice = {
   },
   kept: {
     label: 'What this device keeps',
-    hint: 'The sound is saved, so saying it again is free and works offline. Nothing is saved while “Don’t remember” is on.',
+    hint: 'The sound is saved, so saying it again is free and works offline. A message with a Safety or private body word is not saved, nor is anything while “Don’t remember” is on.',
   },
   use: 'Use a natural voice',
   useHint: 'If it is slow or out of reach, the device voice speaks instead.',
