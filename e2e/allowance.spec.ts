@@ -1,16 +1,31 @@
 import { expect, test } from './support/cloud';
+import type { CloudApp } from './support/cloudApp';
 
 const SUBSCRIBED = 'subscribed@example.com';
 const AT_LIMIT = 'limit@example.com';
 const TWENTY = 'I would like a drink';
+
+const expectPlayed = (user: CloudApp, act: () => Promise<void>, clips: string[]) =>
+  user.withTimeStopped(async () => {
+    await act();
+    await expect.poll(user.played).toEqual(clips);
+  });
+
+const expectSaved = (user: CloudApp) =>
+  user.inSettings(async () => {
+    await user.press('Natural voice');
+    await expect(user.text('0.1 MB of 500 MB')).toBeVisible();
+  });
 
 test('check 5: at 49,990, twenty characters get the device voice and the notice', async ({
   user,
 }) => {
   await user.startAs(AT_LIMIT);
   await user.write(TWENTY);
-  await user.press('Speak');
-  await expect(user.notice).toHaveText('Monthly natural-voice allowance used');
+  await user.withTimeStopped(async () => {
+    await user.press('Speak');
+    await expect(user.notice).toHaveText('Monthly natural-voice allowance used');
+  });
   await expect.poll(user.heard).toEqual([TWENTY]);
   await user.openAccount();
   await user.expectMeters('49,990 / 50,000', '100 / 100');
@@ -20,13 +35,12 @@ test('check 5: at 49,990, twenty characters get the device voice and the notice'
 test('check 6: a cached phrase spoken twice leaves the meter alone', async ({ user, cloud }) => {
   await user.startAs(SUBSCRIBED);
   await user.write(TWENTY);
-  await user.press('Speak');
-  await expect.poll(user.played).toEqual([TWENTY]);
+  await expectPlayed(user, () => user.press('Speak'), [TWENTY]);
+  await expectSaved(user);
   await user.page.reload();
-  await user.press('Speak');
-  await expect.poll(user.played).toEqual([TWENTY]);
-  await user.press('Tools', 'Say it again');
-  await expect.poll(user.played).toEqual([TWENTY, TWENTY]);
+  await expectPlayed(user, () => user.press('Speak'), [TWENTY]);
+  await user.press('Tools');
+  await expectPlayed(user, () => user.press('Say it again'), [TWENTY, TWENTY]);
   await user.openAccount();
   await user.expectMeters('20 / 50,000', '0 / 100');
   expect([await cloud.count(), await user.heard()]).toEqual([1, []]);
@@ -70,17 +84,18 @@ test.describe('installed', () => {
     const requests = await cloud.count();
 
     await user.press('Board');
-    await user.tap('more');
-    await expect.poll(user.played).toEqual(['more']);
-    await user.press('Save', 'Phrases', 'more');
-    await expect.poll(user.played).toEqual(['more', 'more']);
+    await expectPlayed(user, () => user.tap('more'), ['more']);
+    await user.press('Save', 'Phrases');
+    await expect(user.all('tile')).toHaveCount(0);
+    await expect(user.button('more')).toBeVisible();
+    await expectPlayed(user, () => user.press('more'), ['more', 'more']);
     await user.write(TWENTY);
     await user.press('Speak');
     await expect.poll(user.heard).toEqual([TWENTY]);
 
     await user.installAndGoOffline();
-    await user.press('Emergency', 'I need help');
-    await expect.poll(user.played).toEqual(['I need help']);
+    await user.press('Emergency');
+    await expectPlayed(user, () => user.press('I need help'), ['I need help']);
     expect(await cloud.count()).toBe(requests);
   });
 });
@@ -113,19 +128,21 @@ test("check 9: the meters reset at the server's 00:00 UTC on the 1st", async ({
 
 test('a server that answers after 10 s is never heard late', async ({ user, cloud }) => {
   await user.startAs(SUBSCRIBED);
-  await cloud.dev('delay', { ms: 10_000 });
-  await user.tap('more');
-  await expect.poll(user.heard).toEqual(['more']);
-  expect((await cloud.dev('state')).accounts).toContainEqual(
-    expect.objectContaining({ email: SUBSCRIBED, charsUsed: 0 })
-  );
-  await user.inSettings(async () => {
-    await user.press('Natural voice');
-    await expect(user.text('0.1 MB of 500 MB')).toBeVisible();
+  let answer = () => {};
+  const answered = new Promise<void>(resolve => (answer = resolve));
+  await user.page.route('**/speech', route => answered.then(() => route.continue()));
+  await user.withTimeStopped(async () => {
+    await user.tap('more');
+    await user.page.clock.runFor(650);
+    expect(await user.speech()).toEqual([]);
+    await user.page.clock.runFor(100);
+    expect(await user.speech()).toMatchObject([{ text: 'more' }]);
+    await user.page.clock.runFor(9250);
   });
-  expect(await user.played()).toEqual([]);
-  await user.tap('more');
-  await expect.poll(user.played).toEqual(['more']);
+  answer();
+  await expectSaved(user);
+  expect([await user.heard(), await user.played()]).toEqual([['more'], []]);
+  await expectPlayed(user, () => user.tap('more'), ['more']);
   expect(await cloud.count()).toBe(1);
 });
 
