@@ -7,7 +7,8 @@ const layers = [
   ['controls'],
   ['forms'],
   ['account', 'catalog', 'phrasebook'],
-  ['speech', 'usage', 'picture-choice'],
+  ['usage', 'picture-choice'],
+  ['speech'],
   ['message'],
   ['suggestions'],
   ['board', 'keyboard', 'phrases', 'emergency', 'schedule', 'games', 'hands-free'].concat([

@@ -49,6 +49,7 @@ export const test = base.extend<Fixtures>({
   },
   baseURL: ({ cloud }, provide) => provide(cloud.siteUrl),
   async user({ app, context, cloud }, provide) {
+    await context.clock.install();
     await context.addInitScript(recordClips);
     await provide(driveCloudApp(app, cloud));
   },

@@ -75,6 +75,17 @@ export function driveCloudApp(app: App, cloud: RemoteControl) {
       await app.all('message').fill(message);
     },
 
+    /** Stops the app's timers, so that no deadline passes however slowly the steps run. */
+    async withTimeStopped(steps: () => Promise<unknown>) {
+      await expect(app.button('Emergency')).toBeVisible();
+      const now = Date.now();
+      // A running clock would be past this moment before it could be paused at it.
+      await page.clock.setFixedTime(now);
+      await page.clock.pauseAt(now);
+      await steps();
+      await page.clock.resume();
+    },
+
     /** What Wren has said to its end. */
     async played() {
       const clips = await page.evaluate(() =>

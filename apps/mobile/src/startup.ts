@@ -1,5 +1,6 @@
 import { refreshAccount } from './account';
 import { catalogOf } from './catalog';
+import { emergencyMessagesOf } from './emergency';
 import { defineService, LATE, within, type Host } from './host';
 import { purgeLegacyPictures } from './legacy';
 import { messageOf, talkOf } from './message';
@@ -8,7 +9,7 @@ import { phrasebookOf } from './phrasebook';
 import { pinOf } from './pin';
 import type { RouteName } from './screens';
 import { localeOf, settingsOf } from './settings';
-import { speechCacheOf, voiceListOf } from './speech';
+import { keepPinned, voiceListOf } from './speech';
 import { storageOf } from './storage';
 import { suggestionsOf } from './suggestions';
 
@@ -65,7 +66,7 @@ async function startUsageRecord(host: Host): Promise<void> {
 export async function finishStartup(host: Host): Promise<void> {
   host.keepAwake();
   pinOf(host);
-  speechCacheOf(host);
+  keepPinned(host, emergencyMessagesOf(host).state);
   void refreshAccount(host);
   await Promise.all([startUsageRecord(host), phrasebookOf(host).load()]);
   await catalogOf(host).loadAll();

@@ -13,16 +13,16 @@ function Crashed({ resetErrorBoundary }: FallbackProps): ReactNode {
   const { t } = useTranslation();
   const { say } = useService(speechOf);
   const essentials = [
-    t('message.replies.yes'),
-    t('message.replies.no'),
-    t('emergency.messages.help'),
-  ];
+    [t('message.replies.yes'), 'phrase'],
+    [t('message.replies.no'), 'phrase'],
+    [t('emergency.messages.help'), 'emergency'],
+  ] as const;
   return (
     <EmptyState icon={TriangleAlert} title={t('frame.crashed')} advice={t('frame.crashedAdvice')}>
       <Button tone="primary" label={t('frame.retry')} onSelect={() => resetErrorBoundary()} />
       <View style={styles.essentials}>
-        {essentials.map(text => (
-          <Button key={text} icon={Volume} label={text} onSelect={() => say(text, 'phrase')} />
+        {essentials.map(([text, kind]) => (
+          <Button key={text} icon={Volume} label={text} onSelect={() => say(text, kind)} />
         ))}
       </View>
     </EmptyState>

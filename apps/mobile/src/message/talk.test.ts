@@ -95,3 +95,14 @@ it('refuses to pass 5,000 characters, and keeps what was there', async () => {
   expect([type('a'.repeat(5000)), type('b')]).toEqual([true, false]);
   expect([text().length, notice()]).toEqual([5000, 'message.full']);
 });
+
+it('cannot say again what was said under "Don\'t remember", once that has ended', async () => {
+  const { host, talk, notice } = await start();
+  await settingsOf(host).update({ remember: false });
+  talk.sayPhrase('a secret');
+  talk.sayAgain();
+  expect(notice()).toBeUndefined();
+  await settingsOf(host).update({ remember: true });
+  talk.sayAgain();
+  expect(notice()).toBe('message.nothingSaid');
+});

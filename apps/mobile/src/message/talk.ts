@@ -39,6 +39,11 @@ export const talkOf = defineService<Talk>(host => {
   let lastSaid: { text: string; spokenText: string } | undefined;
   let speakPressedAt = -Infinity;
 
+  // What was said under "Don't remember" must not be there for the next person to say again.
+  settingsOf(host).state.subscribe((now, before) => {
+    if (now.remember && !before.remember) lastSaid = undefined;
+  });
+
   // In a later task, so that learning and counting never hold up the frame that shows the word.
   const emit = (event: TalkEvent): void =>
     void setTimeout(() => listeners.forEach(listener => listener(event)), 0);
