@@ -1,0 +1,26 @@
+export const sentences = [
+  ['i water drink want', '저는 물을 마시고 싶어요'],
+  ['water more please', '물 더 주세요'],
+  ['i apple not eat want', '저는 사과를 안 먹고 싶어요'],
+  ['toilet go want', '화장실에 가고 싶어요'],
+  ['stomach too hurt', '배가 너무 아파요'],
+  ['i happy', '저는 행복해요'],
+  ['mom where is him', '엄마는 어디예요?'],
+  ['window open please', '창문을 열어 주세요'],
+  ['touch dont', '만지지 마세요'],
+  ['dad a yesterday hospital go was', '아빠가 어제 병원에 갔어요'],
+  ['i walk can are', '저는 걸을 수 없어요'],
+  ['we park play will', '우리는 공원에서 놀 거예요'],
+  ['cookie two [두 개] please', '쿠키 두 개 주세요'],
+  ['money not have', '돈이 없어요'],
+  ['friend [친구들] come was', '친구들이 왔어요'],
+  ['i big ball like', '저는 큰 공을 좋아해요'],
+  ['mom where have him', '엄마는 어디에 있어요?'],
+  ['not hug please', '안지 말아 주세요'],
+  ['i not sick', '저는 아프지 않아요'],
+  ['today not study', '오늘 공부 안 해요'],
+  ['i a do i-will', '제가 할게요'],
+  ['now two minute wait please', '지금 2분 기다려 주세요'],
+];
+
+export const loanwords = '';
