@@ -20,6 +20,7 @@ const layers = [
     'insights',
     'backup',
     'cloud-ai',
+    'credits',
   ]),
   ['frame', 'watch'],
   ['screens'],

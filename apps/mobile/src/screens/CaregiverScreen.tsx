@@ -1,5 +1,6 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Heart from 'lucide-react-native/icons/heart';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
@@ -30,6 +31,7 @@ const RECORDS = [
 const SETUP = [
   ['Settings', Settings, 'settings.title', 'caregiver.settingsHint'],
   ['Account', UserRound, 'account.title', 'account.hint'],
+  ['Credits', Heart, 'credits.title', 'credits.hint'],
 ] as const;
 
 type Link = (typeof EDITORS | typeof RECORDS | typeof SETUP)[number];

@@ -38,6 +38,8 @@ export type RouteParams = {
   HandsFree: undefined;
   HandsFreePractice: undefined;
   Pin: undefined;
+  Credits: undefined;
+  Licences: undefined;
   Account: undefined;
   SignIn: undefined;
   NaturalVoice: undefined;

@@ -1,0 +1,2 @@
+export { Credits } from './Credits';
+export { Licences } from './Licences';
