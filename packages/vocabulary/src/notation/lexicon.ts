@@ -13,6 +13,8 @@ interface LexiconSource {
   joins?: readonly Join[];
 }
 
+const MENTIONS_SELF = new RegExp(`\\b${SELF}\\b`);
+
 function toWordText({ options, ...entry }: Entry): WordText {
   const first = bestForm(entry.forms, options.label?.split('.') ?? []);
   if (!first?.text) throw new Error('it has no label');
@@ -40,27 +42,32 @@ function toWordText({ options, ...entry }: Entry): WordText {
   };
 }
 
-function parseLine(line: string, patterns: Patterns): [string, WordText] {
+function parseLine(line: string, patterns: Patterns): WordText {
   try {
-    const [, id, entry] = /^([a-z-]+)\s*=(.+)$/.exec(line) ?? [];
-    if (!id || !entry) throw new Error('expected "id = label"');
-    return [id, toWordText(parseEntry(entry, patterns))];
+    return toWordText(parseEntry(line.slice(line.indexOf('=') + 1), patterns));
   } catch (cause) {
     throw new Error(`Cannot read "${line}". ${String(cause)}`, { cause });
   }
 }
 
+/** Each word is worked out when it is first read, since start-up needs only a page of them. */
 export function defineLexicon(source: LexiconSource): Lexicon {
   const { categories, patterns = {}, far = [], joins = [] } = source;
   const words: Record<string, WordText> = {};
   for (const line of source.words.join('\n').match(/\S.*/g) ?? []) {
     if (line.startsWith('#')) continue;
-    const [id, text] = parseLine(line, patterns);
+    const id = /^([a-z-]+)\s*=/.exec(line)?.[1];
+    if (!id) throw new Error(`Cannot read "${line}". Expected "id = label".`);
     if (id in words) throw new Error(`"${id}" is defined twice.`);
-    words[id] = text;
+    let text: WordText | undefined;
+    const get = (): WordText => (text ??= parseLine(line, patterns));
+    Object.defineProperty(words, id, { get, enumerable: true });
   }
-  const isGendered = Object.values(words).some(
-    ({ grammar }) => grammar?.self || grammar?.forms.some(form => form.calls.includes(SELF))
-  );
+  const isGendered =
+    [...source.words, ...Object.values(patterns)].some(text => MENTIONS_SELF.test(text)) &&
+    Object.keys(words).some(id => {
+      const grammar = words[id]?.grammar;
+      return grammar?.self || grammar?.forms.some(form => form.calls.includes(SELF));
+    });
   return { categories, words, grammar: { far, joins, ...(isGendered && { speaker: 'm' }) } };
 }
