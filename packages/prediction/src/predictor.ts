@@ -2,7 +2,7 @@ import { indexLabels, labelSuggestions, type LabelIndex } from './chips/labels';
 import { phraseSuggestions } from './chips/phrases';
 import { arrange, type Suggestion } from './chips/row';
 import { survivors } from './chips/survivors';
-import { wordSuggestions } from './chips/words';
+import { allSuggestions, wordSuggestions } from './chips/words';
 import { rulesFor, type LanguageRules } from './languages';
 import { forgetWord, learnMessage } from './learning/learn';
 import { createMemory } from './learning/memory';
@@ -13,10 +13,14 @@ import { phraseOf } from './model/phrase';
 import { createSensitiveTest, sensitiveTexts } from './privacy/sensitive';
 import { LONGEST_WORD, readCaret } from './text/caret';
 import { spellingOf } from './text/fold';
-import type { LearnedChanges, PredictOptions, Predictor, Vocabulary } from './types';
+import type { Chip, LearnedChanges, PredictOptions, Predictor, Vocabulary } from './types';
 
 /** Phrases take one position of three or four, and two of five. */
 const PHRASE_SHARE = 0.4;
+
+function placedIn(text: string, suggestions: readonly Suggestion[]): Chip[] {
+  return suggestions.map(chip => ({ ...chip, start: text.length - chip.replace }));
+}
 
 /** Makes a predictor that works at once from the board's words. All else can be given later. */
 export function createPredictor(
@@ -64,12 +68,15 @@ export function createPredictor(
   }
 
   return {
-    predict(text, options) {
-      const chips = suggest(text, options).map(chip => ({
-        ...chip,
-        start: text.length - chip.replace,
-      }));
-      return arrange(chips, options.previous ?? [], options.count);
+    predict: (text, options) =>
+      arrange(placedIn(text, suggest(text, options)), options.previous ?? [], options.count),
+    candidates(text, options) {
+      const caret = readCaret(text, rules, segmenterOf(knowledge), options?.composing);
+      if (caret.typed.length > LONGEST_WORD) return [];
+      const seen = new Set<string>();
+      return placedIn(text, allSuggestions(knowledge, caret)).filter(
+        chip => !seen.has(chip.text) && seen.add(chip.text)
+      );
     },
     setPack(pack) {
       if (pack.language !== language)

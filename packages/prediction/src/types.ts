@@ -7,7 +7,7 @@ export interface Vocabulary {
   lexicon: Lexicon;
 }
 
-export type ChipKind = 'word' | 'pair' | 'phrase' | 'correction';
+export type ChipKind = 'word' | 'pair' | 'phrase' | 'correction' | 'conversion';
 
 export interface Chip {
   /** What to show and insert, in the right case and without a trailing space. */
@@ -17,6 +17,8 @@ export interface Chip {
   replace: number;
   /** Where in the text the replaced part begins. */
   start: number;
+  /** The end of the reading, if only its start is converted. It goes back in after `text`. */
+  rest?: string;
 }
 
 /** One entry for each position. An empty position is null, so that its neighbours stay put. */
@@ -59,6 +61,8 @@ export interface LearnedWord {
 
 export interface Predictor {
   predict(textBeforeCaret: string, options: PredictOptions): ChipRow;
+  /** For "see more": all that the reading or its start can become, best first. */
+  candidates(textBeforeCaret: string, options?: Pick<PredictOptions, 'composing'>): Chip[];
   /** Throws if the pack is of another language. */
   setPack(pack: Pack): void;
   /** Replaces the labels of the user's own visible tiles. */

@@ -7,7 +7,7 @@ import {
   type PredictOptions,
   type Predictor,
 } from '../src';
-import { loadPredictor } from '../tools/pack-file';
+import { loadPredictor, loadWithLexicon } from '../tools/pack-file';
 
 export const withPack = () => loadPredictor('en');
 export const withoutPack = (language = 'en') => createPredictor({ language, lexicon: english });
@@ -28,3 +28,5 @@ export function learnedTable() {
     },
   };
 }
+
+export const inLanguage = loadWithLexicon;

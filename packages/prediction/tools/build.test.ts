@@ -19,9 +19,9 @@ async function build(
     readings: new Map<string, string[]>(Object.entries(readings)),
   };
   const bytes = await buildPack(
-    language,
+    { language, lexicon },
     corpus,
-    { lexicon, maxBytes: 100_000, maxWords: 1_000, minCount: 1, ...recipe },
+    { maxBytes: 100_000, maxWords: 1_000, minCount: 1, ...recipe },
     rules
   );
   const predictor = createPredictor({ language, lexicon }, rules);
@@ -102,7 +102,7 @@ describe('other languages', () => {
       ...common,
       reading: /[a-z]+$/i,
       keyFolds: [[/[\d ]/g, '']] as const,
-      sensitive: ['打我'],
+      sensitive: '打我',
     };
     const readings = {
       我: ['wo3'],

@@ -1,8 +1,11 @@
+import type { Lexicon } from '@vireo/vocabulary';
+import type { Vocabulary } from '../src';
 import { rulesFor, type LanguageRules } from '../src/languages';
 import { boardLabels } from '../src/model/knowledge';
 import { FIRST_WORD } from '../src/pack/format';
-import { longestMatch, runsOf, type Segmenter } from '../src/text/sentences';
+import { runsOf } from '../src/text/sentences';
 import type { Corpus } from './corpus/read';
+import { readerFor, withReadingsFor } from './corpus/reader';
 import { tokenise, type Text } from './corpus/tokenise';
 import { chooseWords, withWordIds, type PackWord } from './corpus/words';
 import { encodePack } from './encode';
@@ -16,38 +19,35 @@ import { ngramSections, unitsOf, wordSections } from './sections';
 /** Users say "wheelchair" and "suction" far more often than any corpus does. */
 const REQUIRED_WORD_PROBABILITY = 2e-5;
 const PADDING_BYTES = 128;
-
-async function segmenterFor(
-  corpus: Corpus,
-  recipe: Recipe,
-  rules: LanguageRules
-): Promise<Segmenter | undefined> {
-  if (!rules.reading) return undefined;
-  return recipe.loadSegmenter?.() ?? longestMatch(text => corpus.readings.has(text));
-}
+const SPARE_ROOM_USED = 0.95;
 
 async function prepareText(
   corpus: Corpus,
+  lexicon: Lexicon,
   recipe: Recipe,
   rules: LanguageRules
 ): Promise<{ text: Text; words: PackWord[] }> {
-  const segment = await segmenterFor(corpus, recipe, rules);
-  const { text, forms } = tokenise(corpus, recipe, rules, segment);
-  const required = [...boardLabels(recipe.lexicon), ...(recipe.extraWords ?? [])]
+  const reader = rules.reading && (await readerFor(corpus, recipe));
+  const { text, forms } = tokenise(corpus, lexicon, recipe, rules, reader?.segment);
+  const labels = recipe.packsForms
+    ? boardLabels(lexicon)
+    : Object.values(lexicon.words).map(({ label }) => label);
+  const readings = reader ? withReadingsFor(recipe.extraWords ?? [], reader) : corpus.readings;
+  const required = [...labels, ...(recipe.extraWords ?? [])]
     .flatMap(runsOf)
-    .flatMap(run => segment?.(run) ?? run);
-  const words = chooseWords({ text, forms, required, readings: corpus.readings }, recipe, rules);
+    .flatMap(run => (reader && !readings.has(run) ? reader.segment(run) : run));
+  const words = chooseWords({ text, forms, required, readings }, recipe, rules);
   return { text: withWordIds(text, forms, words, rules), words };
 }
 
-/** The same corpus and recipe always give the same bytes. */
+/** The same words, corpus and recipe always give the same bytes. */
 export async function buildPack(
-  language: string,
+  { language, lexicon }: Vocabulary,
   corpus: Corpus,
   recipe: Recipe,
   rules: LanguageRules = rulesFor(language)
 ): Promise<Uint8Array> {
-  const { text, words } = await prepareText(corpus, recipe, rules);
+  const { text, words } = await prepareText(corpus, lexicon, recipe, rules);
   const trie = buildTrie(text, FIRST_WORD + words.length);
   const { model, ranked } = trainNgrams(trie, recipe.targetSource);
   const wordProbabilities = model[0]?.probabilities ?? new Float32Array();
@@ -65,5 +65,10 @@ export async function buildPack(
   const room = recipe.maxBytes - encodePack(fixed).length - PADDING_BYTES;
   if (room < 0)
     throw new Error(`The words of "${language}" alone exceed ${recipe.maxBytes} bytes.`);
-  return encodePack({ ...fixed, ...ngramSections(prune(model, room)) });
+  const within = (bytes: number): Uint8Array =>
+    encodePack({ ...fixed, ...ngramSections(prune(model, bytes)) });
+  // Pruning reckons with the widest numbers, so a first try leaves room to spare.
+  const cautious = within(room);
+  const fuller = within(room + SPARE_ROOM_USED * (recipe.maxBytes - cautious.length));
+  return fuller.length <= recipe.maxBytes ? fuller : cautious;
 }

@@ -2,7 +2,7 @@ import { createInterface } from 'node:readline';
 import { parseArgs } from 'node:util';
 import type { ChipRow } from '../src';
 import { runCommand } from './command';
-import { loadPredictor } from './pack-file';
+import { loadWithLexicon } from './pack-file';
 
 const USAGE = 'Usage: npm run -s predict -- <language> [--single]';
 const MOST_CHIPS = 100;
@@ -14,7 +14,7 @@ runCommand(async () => {
     options: { single: { type: 'boolean' } },
   });
   if (!positionals[0]) throw new Error(USAGE);
-  const predictor = loadPredictor(positionals[0]);
+  const predictor = await loadWithLexicon(positionals[0]);
   // As on the keyboard, the row on show is handed back with the next key.
   let row: ChipRow = [];
 

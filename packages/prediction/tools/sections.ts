@@ -6,6 +6,7 @@ import type { PackWord } from './corpus/words';
 import type { Sections } from './encode';
 import { costOf, type PrunedLevel } from './ngrams/prune';
 
+const BYTE = 256;
 const COMMON_WORDS = 200;
 const WORDS_FOUND_BY_SOUND = 12_000;
 
@@ -14,10 +15,14 @@ export function unitsOf(text: string): number[] {
 }
 
 function strings(name: 'key' | 'text' | 'alias' | 'sound', texts: readonly string[]): Sections {
+  const units = unitsOf(texts.join(''));
+  const used = [...new Set(units)];
+  const alphabet = used.length <= BYTE && used.some(unit => unit >= BYTE) ? used : [];
   let end = 0;
   return {
     [`${name}Starts`]: [0, ...texts.map(text => (end += text.length))],
-    [`${name}Units`]: unitsOf(texts.join('')),
+    [`${name}Units`]: alphabet.length > 0 ? units.map(unit => alphabet.indexOf(unit)) : units,
+    [`${name}Alphabet`]: alphabet,
   };
 }
 
@@ -33,6 +38,23 @@ function keyTable(name: 'alias' | 'sound', entries: { key: string; id: number }[
   };
 }
 
+/** How words sound: roughly, for correcting them, or each character exactly where tones are typed. */
+function soundKeys(
+  likeliest: readonly (PackWord & { id: number })[],
+  { tones, soundFolds }: LanguageRules
+): { key: string; id: number }[] {
+  if (tones) {
+    const withTone = (reading: string): string =>
+      tones.includes(reading.slice(-1)) ? reading : reading + tones.charAt(0);
+    return likeliest
+      .filter(({ text }) => [...text].length === 1)
+      .flatMap(({ readings, id }) => readings.map(reading => ({ key: withTone(reading), id })));
+  }
+  return likeliest
+    .slice(0, soundFolds.length > 0 ? WORDS_FOUND_BY_SOUND : 0)
+    .map(({ key, id }) => ({ key: rewrite(key, soundFolds), id }));
+}
+
 export function wordSections(
   words: readonly PackWord[],
   probabilities: Float32Array,
@@ -42,7 +64,6 @@ export function wordSections(
   const likeliest = words
     .map((word, index) => ({ ...word, id: FIRST_WORD + index }))
     .sort((a, b) => (probabilities[b.id] ?? 0) - (probabilities[a.id] ?? 0));
-  const bySound = rules.soundFolds.length > 0 ? likeliest.slice(0, WORDS_FOUND_BY_SOUND) : [];
   return {
     ...strings('key', [...reserved, ...words.map(({ key }) => key)]),
     ...strings('text', [...reserved, ...words.map(({ text, key }) => (text === key ? '' : text))]),
@@ -50,10 +71,12 @@ export function wordSections(
       'alias',
       likeliest.flatMap(({ aliases, id }) => aliases.map(key => ({ key, id })))
     ),
-    ...keyTable(
-      'sound',
-      bySound.map(({ key, id }) => ({ key: rewrite(key, rules.soundFolds), id }))
-    ),
+    ...keyTable('sound', soundKeys(likeliest, rules)),
+    textOrder: likeliest
+      .filter(({ text, key }) => rules.reading && text !== key)
+      .map(({ text, id }) => ({ key: text, id }))
+      .sort(byKey)
+      .map(({ id }) => id),
     costs1: Array.from(probabilities, probability => costOf(probability)),
     commonWords: likeliest.slice(0, COMMON_WORDS).map(({ id }) => id),
   };

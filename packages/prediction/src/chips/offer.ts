@@ -1,12 +1,14 @@
-import { mayOffer, type Knowledge } from '../model/knowledge';
+import { mayOfferAll, type Knowledge } from '../model/knowledge';
 import type { Word } from '../model/word';
 import type { ChipKind } from '../types';
 
-/** One or two words that could take the place of the word being typed. */
+/** One or more words that could take the place of the word being typed. */
 export interface Offer {
   kind: ChipKind;
   word: Word;
-  second?: Word;
+  later?: Word[];
+  /** The end of the reading, if this converts only its start. */
+  rest?: string;
   /** The chance that the user means this. */
   probability: number;
   /** What showing it is expected to save. Offers are ranked by this. */
@@ -24,7 +26,7 @@ export function bestPermitted(knowledge: Knowledge, offers: Offer[], count: numb
   const permitted: Offer[] = [];
   for (const offer of offers.sort(byValue)) {
     if (permitted.length >= count) break;
-    if (mayOffer(knowledge, offer.word)) permitted.push(offer);
+    if (mayOfferAll(knowledge, [offer.word, ...(offer.later ?? [])])) permitted.push(offer);
   }
   return permitted;
 }

@@ -1,6 +1,6 @@
 import { distinct, wordsStarting } from '../model/candidates';
 import { forecastAfter, type Forecast } from '../model/forecast';
-import { mayOffer, type Knowledge } from '../model/knowledge';
+import { mayOfferAll, type Knowledge } from '../model/knowledge';
 import type { Offer } from './offer';
 
 /** The least chance of the second word, given the first. */
@@ -21,14 +21,14 @@ export function pairs(
     const forecast = forecastAfter(knowledge, [...context, first.word.spelling]);
     return distinct(wordsStarting(knowledge, forecast, '', 2)).flatMap((second): Offer[] => {
       const chance = forecast.goesOn * forecast.probability(second.spelling);
-      if (chance < SURE || !mayOffer(knowledge, second)) return [];
+      if (chance < SURE || !mayOfferAll(knowledge, [first.word, second])) return [];
       const firstWordValue = first.value * chance;
       const probability = first.probability * chance;
       return [
         {
           kind: 'pair',
           word: first.word,
-          second,
+          later: [second],
           probability,
           value: firstWordValue + probability * SECOND_WORD_BENEFIT,
           firstWordValue,

@@ -1,4 +1,4 @@
-import { mayOffer, wordsIn, type Knowledge } from '../model/knowledge';
+import { mayOfferAll, wordsIn, type Knowledge } from '../model/knowledge';
 import { phraseOf, type Phrase } from '../model/phrase';
 import { matchCase, type Caret } from '../text/caret';
 import type { Suggestion } from './row';
@@ -38,7 +38,7 @@ export function phraseSuggestions(knowledge: Knowledge, caret: Caret, limit: num
   for (const { phrase, replaced } of matches.sort((a, b) => b.weight - a.weight)) {
     if (chosen.size >= limit) break;
     if (chosen.has(phrase.key) || knowledge.isSensitive(phrase.text)) continue;
-    if (!wordsIn(knowledge, phrase.text).every(word => mayOffer(knowledge, word))) continue;
+    if (!mayOfferAll(knowledge, wordsIn(knowledge, phrase.text))) continue;
     const text = matchCase(phrase.text, '', replaced === caret.sentence, rules);
     chosen.set(phrase.key, { kind: 'phrase', text, replace: replaced.length });
   }

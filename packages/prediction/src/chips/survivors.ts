@@ -2,7 +2,7 @@ import { displayText, mayOffer, standardText, type Knowledge } from '../model/kn
 import { wordOf } from '../model/word';
 import { matchCase, type Caret } from '../text/caret';
 import type { ChipRow } from '../types';
-import { hasTypedMarks } from './completions';
+import { hasMarks, typedMarks } from './completions';
 import type { Suggestion } from './row';
 
 /**
@@ -16,12 +16,15 @@ export function survivors(
   textLength: number
 ): Suggestion[] {
   const { rules, tiles, memory } = knowledge;
+  // Longer words would crowd out those that a finished reading types, which no key can bring up.
+  if (rules.reading) return [];
   const replace = caret.typed.length;
+  const marks = typedMarks(caret, rules);
   return previous.flatMap((chip): Suggestion[] => {
     if (chip?.kind !== 'word' || chip.start !== textLength - replace) return [];
     if (replace === 0 || replace < chip.replace) return [];
     const word = wordOf(chip.text, rules);
-    if (!word.key.startsWith(caret.key) || !hasTypedMarks(word, caret, rules)) return [];
+    if (!word.key.startsWith(caret.key) || !hasMarks(word, marks)) return [];
     // It may have been forgotten, or its tile removed, since it was shown.
     const known =
       standardText(knowledge, word.spelling) ??

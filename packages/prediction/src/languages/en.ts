@@ -1,4 +1,4 @@
-import { anyWord, common } from './common';
+import { anyKey, common } from './common';
 import type { LanguageRules } from './types';
 
 export const en: LanguageRules = {
@@ -31,10 +31,10 @@ export const en: LanguageRules = {
     [/(?:y|ie?)$/, 'Y'],
     [/\B[aeiouyhw]/g, ''],
   ],
-  numberWords: anyWord(`zero one two three four five six seven eight nine ten eleven twelve
+  numberWords: anyKey(`zero one two three four five six seven eight nine ten eleven twelve
     (?:thir|four|fif|six|seven|eigh|nine)teen (?:twen|thir|for|fif|six|seven|eigh|nine)ty
     hundred thousand million billion`),
-  slurs: anyWord(
+  slurs: anyKey(
     `.*nigg(?:er|a|ah|uh|az) nignog negro negroe negress coon dark(?:ie|y) jigg?aboo sambo
     golliwog wog pickaninny mulatto kaffir chink chinky chinam[ae]n gook jap coolie slanteye paki
     raghead towelhead kike yid heeb spick? beaner wetback wop dago kraut polack gypp?o gypped pikey
@@ -43,7 +43,7 @@ export const en: LanguageRules = {
     spacker mong mongoloid crippled? midget gimp schizo`,
     's'
   ),
-  swearing: anyWord(
+  swearing: anyKey(
     `.*fuck.* (?:bull|horse|dip|ape|bat)?shit(?:e|ty|ting|ted|head|hole|load)? (?:god)?damn(?:ed|it)?
     (?:god)?dammit (?:dumb|jack|bad|smart|kick)?ass(?:es)? arse (?:ass|arse)hole bitch.* bastard
     bollock bugger crap(?:py|ped|ping)? cunt cock(?:sucker)? dick(?:head)? douche(?:bag)?
@@ -71,5 +71,5 @@ export const en: LanguageRules = {
     nude, porn, threat, punch, slap, slapped, strangle, beat me, hurt me, hurt myself, kill myself,
     suicide, suicidal, unsafe, dangerous, safety, call cops, genital, vaginal, anal, clitoris,
     scrotum, rectum, nipple, boob, tit, butt, buttock, bum, willy, dick, cock, pussy, crotch,
-    groin, masturbate, pregnancy, locked me, leave me alone`.split(/,\s+/),
+    groin, masturbate, pregnancy, locked me, leave me alone`,
 };

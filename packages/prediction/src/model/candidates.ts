@@ -4,8 +4,9 @@ import { best } from './best';
 import { idsIn } from './dictionary';
 import type { Forecast } from './forecast';
 import type { Knowledge } from './knowledge';
+import { byReading } from './readings';
 import type { Word } from './word';
-import type { WordList } from './word-list';
+import type { SortedWords } from './word-list';
 
 /** Somewhere to look words up by their typing key. */
 export interface Source {
@@ -14,13 +15,16 @@ export interface Source {
   likely(range: Range, limit: number): Word[];
 }
 
+/** Among this many words of the pack, those that the user has said are sought one by one. */
+const MOST_SEARCHED = 250;
+
 /** Each word listed is costly to score, and the user's lists mostly repeat the pack's. */
 function ownShare(limit: number): number {
   return Math.ceil(limit / 2);
 }
 
 function listSource<Item extends Word>(
-  list: WordList<Item>,
+  list: SortedWords<Item>,
   weight: (item: Item) => number
 ): Source {
   return {
@@ -29,15 +33,14 @@ function listSource<Item extends Word>(
   };
 }
 
-export function sourcesOf(
-  { dictionary, board, tiles, memory }: Knowledge,
-  { ngrams }: Forecast
-): Source[] {
+export function sourcesOf(knowledge: Knowledge, { ngrams }: Forecast): Source[] {
+  const { rules, dictionary, board, tiles, memory } = knowledge;
   const often = listSource(memory.words, word => word.count);
   const lately = listSource(memory.words, word => word.lastUsed);
   const sources: Source[] = [
-    listSource(board, word => word.prior),
-    listSource(tiles, word => word.prior),
+    ...[board, tiles].map(list =>
+      listSource(rules.reading ? byReading(knowledge, list) : list, word => word.prior)
+    ),
     {
       keys: often.keys,
       likely: (range, limit) => [...often.likely(range, limit), ...lately.likely(range, limit)],
@@ -45,15 +48,29 @@ export function sourcesOf(
   ];
   if (!dictionary || !ngrams) return sources;
   const { pack, wordAt } = dictionary;
+
+  /** Learned words are kept as they are written, so only the pack knows their readings. */
+  function saidIn({ from, to }: Range, idAt: (position: number) => number): Word[] {
+    if (!rules.reading || memory.wordsSaid() === 0 || to - from > MOST_SEARCHED) return [];
+    return Array.from({ length: to - from }, (_, at) => wordAt(idAt(from + at))).filter(word =>
+      memory.words.get(word.spelling)
+    );
+  }
+
   return [
     {
       keys: pack.keys,
-      likely: (range, limit) => likelyIds(pack, ngrams, limit, range).map(wordAt),
+      likely: (range, limit) =>
+        likelyIds(pack, ngrams, limit, range)
+          .map(wordAt)
+          .concat(saidIn(range, id => id)),
     },
     {
       keys: pack.aliases.keys,
       likely: (range, limit) =>
-        best(idsIn(pack.aliases, range), limit, id => 256 - (pack.wordCosts[id] ?? 0)).map(wordAt),
+        best(idsIn(pack.aliases, range), limit, id => 256 - (pack.wordCosts[id] ?? 0))
+          .map(wordAt)
+          .concat(saidIn(range, at => pack.aliases.words[at] ?? 0)),
     },
     ...sources,
   ];
@@ -77,9 +94,13 @@ export function wordsStarting(
   key: string,
   limit: number
 ): Word[] {
+  const { rules, dictionary } = knowledge;
+  const packed = rules.reading && dictionary;
+  const matches = (next: Pick<Word, 'key' | 'spelling'>): boolean | undefined =>
+    next.key.startsWith(key) || packed?.wordAt(packed.idOf(next.spelling)).key.startsWith(key);
   const habitual = forecast.habits
     .flatMap(({ sequences }) =>
-      best(sequences, ownShare(limit), next => (!key || next.key.startsWith(key) ? next.count : 0))
+      best(sequences, ownShare(limit), next => (!key || matches(next) ? next.count : 0))
     )
     .flatMap(({ spelling }) => knowledge.memory.words.get(spelling) ?? []);
   const general = key

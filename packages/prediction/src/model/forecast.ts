@@ -24,6 +24,8 @@ const OWN_WORDS_HALFWAY = 300;
 /** Keeps a name that was said once within reach, however much else has been said. */
 const NEW_WORD_PRIOR = 1e-4;
 const SAID_WORD_PRIOR = 1e-5;
+/** A board word that the pack lacks is about as likely as one that it holds. */
+const UNPACKED = { factor: 100, most: 2e-5 };
 
 function packForecast(
   dictionary: Dictionary,
@@ -61,7 +63,10 @@ export function forecastAfter(knowledge: Knowledge, context: readonly string[]):
 
   function probability(spelling: string): number {
     const fromPack = general?.probability(spelling) ?? 0;
-    const chance = fromPack + ((tiles.get(spelling) ?? board.get(spelling))?.prior ?? 0);
+    const onBoard = board.get(spelling)?.prior ?? 0;
+    const isUnpacked = general && fromPack === 0;
+    const fromBoard = isUnpacked ? Math.min(UNPACKED.factor * onBoard, UNPACKED.most) : onBoard;
+    const chance = fromPack + (tiles.get(spelling)?.prior ?? fromBoard);
     const said = memory.words.get(spelling);
     if (!said) return chance * unsaidShare;
     const prior = fromPack > 0 ? SAID_WORD_PRIOR : NEW_WORD_PRIOR;

@@ -2,9 +2,22 @@ import { byKey, type SortedKeys } from '../pack/search';
 import type { Word } from './word';
 
 /** Words outside the pack, kept in the order of their keys so that they are searched alike. */
-export interface WordList<Item extends Word> {
+export interface SortedWords<Item extends Word> {
   keys: SortedKeys;
   items: readonly Item[];
+}
+
+export function keysOf(items: readonly Word[]): SortedKeys {
+  return {
+    all: () => ({ from: 0, to: items.length }),
+    unitAt(position, depth) {
+      const key = items[position]?.key ?? '';
+      return depth < key.length ? key.charCodeAt(depth) : -1;
+    },
+  };
+}
+
+export interface WordList<Item extends Word> extends SortedWords<Item> {
   get(spelling: string): Item | undefined;
   add(item: Item): void;
   remove(item: Item): void;
@@ -27,13 +40,7 @@ export function createWordList<Item extends Word>(initial: readonly Item[] = [])
 
   return {
     items,
-    keys: {
-      all: () => ({ from: 0, to: items.length }),
-      unitAt(position, depth) {
-        const key = items[position]?.key ?? '';
-        return depth < key.length ? key.charCodeAt(depth) : -1;
-      },
-    },
+    keys: keysOf(items),
     get: spelling => bySpelling.get(spelling),
     add(item) {
       bySpelling.set(item.spelling, item);

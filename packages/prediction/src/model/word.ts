@@ -1,4 +1,4 @@
-import type { LanguageRules } from '../languages';
+import type { LanguageRules, WordTest } from '../languages';
 import { keyOf, spellingOf } from '../text/fold';
 
 export interface Word {
@@ -14,7 +14,9 @@ export function wordOf(text: string, rules: LanguageRules): Word {
 }
 
 /** Whether one of a language's lists, such as its slurs, holds a word. */
-export function isListed(word: Word, list: RegExp | undefined): boolean {
+export function isListed({ spelling, key }: Word, list: WordTest | undefined): boolean {
   if (!list) return false;
-  return list.test(word.spelling) || (word.key !== word.spelling && list.test(word.key));
+  if (list.test(spelling) || (list.byKey && key !== spelling && list.test(key))) return true;
+  // An apostrophe may join an article or an ending to the word.
+  return !list.byKey && spelling.includes("'") && spelling.split("'").some(list.test);
 }

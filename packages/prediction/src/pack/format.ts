@@ -3,7 +3,7 @@
  * item width and item count of each section; then the sections, each padded to a whole word.
  */
 export const MAGIC = 0x4b505256;
-export const VERSION = 2;
+export const VERSION = 3;
 export const HEADER_WORDS = 3;
 
 export const SECTIONS = [
@@ -39,6 +39,11 @@ export const SECTIONS = [
   'networkTables',
   'networkWeights',
   'networkSteps',
+  'keyAlphabet',
+  'textAlphabet',
+  'aliasAlphabet',
+  'soundAlphabet',
+  'textOrder',
 ] as const;
 
 export type SectionName = (typeof SECTIONS)[number];

@@ -40,7 +40,9 @@ export interface Pack {
   keys: Strings;
   /** Each word as it is written. Empty where that is its key. */
   texts: Strings;
-  /** A word's other readings, and its own spelling where its key is a reading. */
+  /** Where keys are readings, the words again by how they are written. */
+  written: { keys: SortedKeys; words: Numbers };
+  /** A word's other readings. */
   aliases: KeyTable;
   sounds: KeyTable;
   wordCosts: Numbers;
@@ -50,17 +52,27 @@ export interface Pack {
   network: Network;
 }
 
-function strings(starts: Numbers, units: Numbers, first = 0): Strings {
+/** Where a table has an alphabet, its units are positions in that, and so take one byte each. */
+function strings(
+  sections: Record<SectionName, Numbers>,
+  name: 'key' | 'text' | 'alias' | 'sound',
+  first = 0
+): Strings {
+  const starts = sections[`${name}Starts`];
+  const units = sections[`${name}Units`];
+  const alphabet = sections[`${name}Alphabet`];
+  const isDirect = alphabet.length === 0;
   return {
     all: () => ({ from: first, to: starts.length - 1 }),
     unitAt(position, depth) {
       const at = (starts[position] ?? 0) + depth;
-      return at < (starts[position + 1] ?? 0) ? (units[at] ?? -1) : -1;
+      if (at >= (starts[position + 1] ?? 0)) return -1;
+      return (isDirect ? units[at] : alphabet[units[at] ?? 0]) ?? -1;
     },
     textAt(position) {
       let text = '';
       for (let at = starts[position] ?? 0, end = starts[position + 1] ?? 0; at < end; at++) {
-        text += String.fromCharCode(units[at] ?? 0);
+        text += String.fromCharCode((isDirect ? units[at] : alphabet[units[at] ?? 0]) ?? 0);
       }
       return text;
     },
@@ -98,13 +110,22 @@ function readSections(file: Uint8Array): Record<SectionName, Numbers> {
 export function openPack(bytes: Uint8Array | ArrayBuffer): Pack {
   const sections = readSections(ArrayBuffer.isView(bytes) ? bytes : new Uint8Array(bytes));
   const keyTable = (name: 'alias' | 'sound'): KeyTable => ({
-    keys: strings(sections[`${name}Starts`], sections[`${name}Units`]),
+    keys: strings(sections, name),
     words: sections[`${name}Words`],
   });
+  const texts = strings(sections, 'text');
+  const { textOrder } = sections;
   return {
     language: String.fromCharCode(...sections.language),
-    keys: strings(sections.keyStarts, sections.keyUnits, FIRST_WORD),
-    texts: strings(sections.textStarts, sections.textUnits),
+    keys: strings(sections, 'key', FIRST_WORD),
+    texts,
+    written: {
+      words: textOrder,
+      keys: {
+        all: () => ({ from: 0, to: textOrder.length }),
+        unitAt: (position, depth) => texts.unitAt(textOrder[position] ?? 0, depth),
+      },
+    },
     aliases: keyTable('alias'),
     sounds: keyTable('sound'),
     wordCosts: sections.costs1,

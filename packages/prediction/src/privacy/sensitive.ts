@@ -1,24 +1,33 @@
 import { words, type Lexicon, type WordText } from '@vireo/vocabulary';
 import { rulesFor, type LanguageRules } from '../languages';
-import { keyOf, rewrite, spellingOf } from '../text/fold';
-import { runsOf } from '../text/sentences';
+import { anyOf } from '../languages/common';
+import { keyOf, spellingOf } from '../text/fold';
 import type { Vocabulary } from '../types';
+import { createSearch } from './search';
 
-/** A text as its stems, joined so that `includes` finds whole words where there are spaces. */
-function stemsOf(text: string, rules: LanguageRules): string {
-  const visible = text
-    .replace(/\p{Cf}/gu, '')
-    .replace(/\p{N}/gu, ' ')
-    .replace(/[`´]/g, "'");
-  const stems = runsOf(keyOf(spellingOf(visible, rules), rules))
-    .map(key => rewrite(key, rules.stemFolds))
-    .filter(stem => stem !== '');
-  return rules.reading ? stems.join('') : ` ${stems.join(' ')} `;
-}
+/** A shorter reading is part of too many other words. */
+const SHORTEST_READING = 6;
 
 interface SensitiveVocabulary extends Vocabulary {
   /** What a caregiver wrote on Safety and private tiles. */
   own?: readonly string[];
+}
+
+function plainSpelling(text: string, rules: LanguageRules): string {
+  const visible = text
+    .replace(/\p{Cf}/gu, '')
+    .replace(/\p{N}/gu, ' ')
+    .replace(/[`´]/g, "'");
+  return spellingOf(visible, rules);
+}
+
+/** Leaves a letter in a harmless word's place, so that its neighbours do not meet. */
+function harmlessRemover({ harmless, reading }: LanguageRules): (spelling: string) => string {
+  if (!harmless) return spelling => spelling;
+  const pattern = reading
+    ? new RegExp(`()${anyOf(harmless)}`, 'gu')
+    : new RegExp(`(^|[^\\p{L}\\p{M}])${anyOf(harmless)}(?![\\p{L}\\p{M}])`, 'gu');
+  return spelling => spelling.replace(pattern, '$1x');
 }
 
 export function sensitiveTexts(lexicon: Lexicon): WordText[] {
@@ -32,12 +41,27 @@ export function createSensitiveTest(
   { language, lexicon, own = [] }: SensitiveVocabulary,
   rules: LanguageRules = rulesFor(language)
 ): (text: string) => boolean {
-  const builtIn = sensitiveTexts(lexicon).flatMap(text => [text.label, ...text.forms]);
-  const sought = [
-    ...new Set([...builtIn, ...rules.sensitive, ...own].map(text => stemsOf(text, rules))),
-  ].filter(stems => stems.trim() !== '');
+  const builtIn = sensitiveTexts(lexicon).flatMap(({ label, forms, reading = '' }) => [
+    label,
+    ...forms,
+    ...(keyOf(reading, rules).length >= SHORTEST_READING ? [reading] : []),
+  ]);
+  const onTiles = [...builtIn, ...own].map(text => text.replace(/\*/g, ' '));
+  const sought = [...onTiles, ...rules.sensitive.split(/,\s+/)].map(text =>
+    plainSpelling(text, rules)
+  );
+  const withoutHarmless = harmlessRemover(rules);
+  const holdsAny = createSearch(sought, rules);
+  // What is itself sought is never harmless, though a word of it may be.
+  const holdsLookalike = createSearch(
+    sought.filter(entry => withoutHarmless(entry) !== entry && !entry.includes('*')),
+    rules
+  );
   return text => {
-    const stems = stemsOf(text, rules);
-    return sought.some(entry => stems.includes(entry));
+    const spelling = plainSpelling(text, rules);
+    // An apostrophe may join two words: "l'abus".
+    return [...new Set([spelling, spelling.replace(/'/g, ' ')])].some(
+      each => holdsAny(withoutHarmless(each)) || holdsLookalike(each)
+    );
   };
 }

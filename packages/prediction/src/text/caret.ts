@@ -10,12 +10,14 @@ export interface Caret {
   key: string;
   /** The spellings of the sentence's finished words. */
   context: string[];
-  /** The sentence so far, as typed. */
+  /** The sentence so far, as typed. Empty if it began before the part that is read. */
   sentence: string;
 }
 
 /** Only this much is read, so that a long message costs no more than a short one. */
 const WINDOW = 120;
+/** Cutting unspaced text into words is slow, and only the last few of them count. */
+const UNSPACED_WINDOW = 20;
 export const LONGEST_WORD = 40;
 
 function unfinishedWord(text: string, last: Token | undefined): string {
@@ -28,23 +30,27 @@ export function readCaret(
   segment?: Segmenter,
   composing?: number
 ): Caret {
-  const text = before.slice(-WINDOW);
+  const recent = before.slice(-WINDOW);
   const readingLength = rules.reading
-    ? (composing ?? rules.reading.exec(text)?.[0].length ?? 0)
+    ? (composing ?? rules.reading.exec(recent)?.[0].length ?? 0)
     : 0;
+  const text = rules.reading ? recent.slice(-readingLength - UNSPACED_WINDOW) : recent;
   const settled = text.slice(0, Math.max(0, text.length - readingLength));
-  const tokens = splitSentences(settled, rules, segment).pop() ?? [];
+  const sentences = splitSentences(settled, rules, segment);
+  const tokens = sentences.pop() ?? [];
   const typed = rules.reading
     ? text.slice(settled.length)
     : unfinishedWord(text, tokens[tokens.length - 1]);
   const typedStart = text.length - typed.length;
   const spelling = spellingOf(typed, rules);
+  const start = tokens[0]?.start ?? typedStart;
+  const isCut = text.length < before.length && sentences.length === 0;
   return {
     typed,
     spelling,
     key: keyOf(spelling, rules),
     context: tokens.filter(token => token.start < typedStart).map(token => token.spelling),
-    sentence: text.slice(tokens[0]?.start ?? typedStart),
+    sentence: isCut ? '' : text.slice(start),
   };
 }
 

@@ -4,7 +4,13 @@ import type { LanguageRules, Rewrite } from '../languages';
 const BEYOND_ASCII = /[^ -~]/;
 
 export function rewrite(text: string, rewrites: readonly Rewrite[]): string {
-  return rewrites.reduce((result, step) => result.replace(step[0], step[1]), text);
+  return rewrites.reduce((result, step) => {
+    const replacement = step[1];
+    // The branches differ only in which overload of `replace` they take.
+    return typeof replacement === 'string'
+      ? result.replace(step[0], replacement)
+      : result.replace(step[0], replacement);
+  }, text);
 }
 
 /** What identifies a word: lower case, composed, with a straight apostrophe. */

@@ -50,20 +50,3 @@ export function splitSentences(text: string, rules: LanguageRules, segment?: Seg
   passGap(text.length);
   return sentences;
 }
-
-const LONGEST_UNSPACED_WORD = 8;
-
-/** Takes the longest known word at each point, and else a number, a Latin word or one character. */
-export function longestMatch(isWord: (text: string) => boolean): Segmenter {
-  return run => {
-    const pieces = run.match(/[\p{N}.,:A-Za-z']+|.\p{M}*/gu) ?? [];
-    const words: string[] = [];
-    for (let at = 0; at < pieces.length;) {
-      let end = Math.min(pieces.length, at + LONGEST_UNSPACED_WORD);
-      while (end > at + 1 && !isWord(pieces.slice(at, end).join(''))) end--;
-      words.push(pieces.slice(at, end).join(''));
-      at = end;
-    }
-    return words;
-  };
-}

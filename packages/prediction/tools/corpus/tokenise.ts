@@ -1,3 +1,4 @@
+import type { Lexicon } from '@vireo/vocabulary';
 import type { LanguageRules } from '../../src/languages';
 import { boardLabels } from '../../src/model/knowledge';
 import { rewrite } from '../../src/text/fold';
@@ -19,6 +20,7 @@ export interface Text {
 /** Here a token numbers a form: a word exactly as written. Form 1 stands for the stock names. */
 export function tokenise(
   corpus: Corpus,
+  lexicon: Lexicon,
   recipe: Recipe,
   rules: LanguageRules,
   segment?: Segmenter
@@ -30,7 +32,7 @@ export function tokenise(
   const tokens = [0];
   const starts: number[] = [];
   const sources = new Map<string, number[]>();
-  const board = { name: BOARD_SOURCE, lines: () => boardLabels(recipe.lexicon) };
+  const board = { name: BOARD_SOURCE, lines: () => boardLabels(lexicon) };
 
   for (const source of [...corpus.sources, board]) {
     const stockNames = recipe.stockNames?.[source.name];

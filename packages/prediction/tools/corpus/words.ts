@@ -9,9 +9,12 @@ import { add } from '../numbers';
 import type { Recipe } from '../recipes';
 import type { Corpus } from './read';
 import { eachPosition, type Text } from './tokenise';
+import { unseenWords } from './unseen';
 
 export interface PackWord extends Word {
   aliases: string[];
+  /** As the corpus gives them, with their tones. */
+  readings: readonly string[];
   /** On the board, or one of the recipe's extra words. */
   required: boolean;
 }
@@ -19,6 +22,7 @@ export interface PackWord extends Word {
 interface Tally extends Word {
   count: number;
   edited: number;
+  inTarget: number;
   /** The evidence for writing it as `text`. */
   support: number;
 }
@@ -38,6 +42,7 @@ function tally(
 ): Tally[] {
   const counts = new Float64Array(forms.length);
   const edited = new Float64Array(forms.length);
+  const inTarget = new Float64Array(forms.length);
   const midSentence = new Float64Array(forms.length);
   for (const [source, sentences] of text.sources) {
     const isEdited = recipe.editedSources?.includes(source) ?? true;
@@ -45,6 +50,7 @@ function tally(
       const form = text.tokens[at] ?? 0;
       add(counts, form, 1);
       if (isEdited) add(edited, form, 1);
+      if (source === recipe.targetSource) add(inTarget, form, 1);
       if (text.tokens[at - 1] !== BOUNDARY) add(midSentence, form, isEdited ? EDITED_ADVANTAGE : 1);
     });
   }
@@ -57,13 +63,16 @@ function tally(
       text: word.spelling,
       count: 0,
       edited: 0,
+      inTarget: 0,
       support: 0,
     };
     tallies.set(word.spelling, total);
     total.count += counts[number] ?? 0;
     total.edited += edited[number] ?? 0;
+    total.inTarget += inTarget[number] ?? 0;
     const support =
-      (midSentence[number] ?? 0) * (form === word.spelling ? LOWER_CASE_ADVANTAGE : 1);
+      (midSentence[number] ?? 0) *
+      (form === word.spelling && !recipe.capitalisesNouns ? LOWER_CASE_ADVANTAGE : 1);
     if (support > total.support) Object.assign(total, { text: form, support });
   });
   return [...tallies.values()];
@@ -90,7 +99,9 @@ export function chooseWords(
   const frequent = tally(text, forms, recipe, rules)
     .filter(word => word.count >= recipe.minCount && !isTypo(word) && !hasDigit(word.text))
     .filter(word => !recipe.omitted?.test(word.spelling))
-    .sort((a, b) => b.count - a.count)
+    .filter(word => !rules.reading || readings.has(word.text))
+    // Small texts have more words that occur once than there is room for.
+    .sort((a, b) => b.count - a.count || (a.count === 1 ? b.inTarget - a.inTarget : 0))
     .slice(0, recipe.maxWords);
   const needed = new Map(
     required.map(form => wordOf(form, rules)).map(word => [word.spelling, word])
@@ -102,6 +113,10 @@ export function chooseWords(
     if (given !== word.spelling && !recipe.extraWords?.includes(given))
       chosen.set(word.spelling, word);
   }
+  for (const form of unseenWords(readings, frequent, recipe.maxWords - frequent.length)) {
+    const word = wordOf(form, rules);
+    if (!chosen.has(word.spelling)) chosen.set(word.spelling, word);
+  }
   return [...chosen.values()]
     .filter(
       word =>
@@ -111,12 +126,13 @@ export function chooseWords(
       const readingKeys = (readings.get(word.text) ?? []).map(reading =>
         keyOf(spellingOf(reading, rules), rules)
       );
-      const [key = word.key, ...aliases] = new Set([...readingKeys, word.key]);
+      const [key = word.key, ...aliases] = new Set(readingKeys);
       return {
         text: word.text,
         spelling: word.spelling,
         key,
         aliases,
+        readings: readings.get(word.text) ?? [],
         required: needed.has(word.spelling),
       };
     })

@@ -1,3 +1,4 @@
+import { assemble, disassemble } from 'es-hangul';
 import type { ChipRow, Predictor } from '../../src';
 import { neighboursOf, QWERTY } from '../../src/chips/slips';
 import { seededRandom } from '../numbers';
@@ -27,6 +28,15 @@ export function textBefore(words: readonly string[], at: number): string {
     .join('');
 }
 
+/** What the field shows before each key of a word. A Korean key is a jamo. */
+function stepsOf(word: string): string[] {
+  const isKorean = /^[가-힣]+$/.test(word);
+  const keys = [...(isKorean ? disassemble(word) : word)];
+  return keys.map((_, at) =>
+    isKorean && at > 0 ? assemble(keys.slice(0, at)) : keys.slice(0, at).join('')
+  );
+}
+
 /** How many of the wanted words the best chip in a row gives. */
 export function wordsOffered(row: ChipRow, wanted: readonly string[]): number {
   const chips = row.flatMap(chip => (chip ? [chip.text.toLowerCase().split(' ')] : []));
@@ -46,18 +56,17 @@ export function keystrokeSavings(
   for (const words of messages) {
     let row: ChipRow = [];
     for (let at = 0; at < words.length; keys++) {
-      let text = textBefore(words, at);
+      const text = textBefore(words, at);
       let taken = 0;
-      for (const letter of words[at] ?? '') {
-        row = predictor.predict(text, { ...options, previous: row });
+      for (const typed of stepsOf(words[at] ?? '')) {
+        row = predictor.predict(text + typed, { ...options, previous: row });
         taken = wordsOffered(row, words.slice(at));
         if (taken > 0) break;
-        text += letter;
         keys++;
       }
       at += Math.max(taken, 1);
     }
-    keysWithout += [...textBefore(words, words.length)].length;
+    keysWithout += words.flatMap(stepsOf).length + words.length;
     if (learn) predictor.learn(words.join(' '), keysWithout);
   }
   return 1 - keys / keysWithout;

@@ -1,9 +1,8 @@
-import { english } from '@vireo/vocabulary';
 import { anyWord } from '../../src/languages/common';
 import type { Recipe } from './types';
 
 export const en: Recipe = {
-  lexicon: english,
+  packsForms: true,
   maxBytes: 5_000_000,
   maxWords: 32_000,
   minCount: 4,

@@ -1,6 +1,11 @@
-import type { Lexicon } from '@vireo/vocabulary';
-import type { Rewrite } from '../../src/languages';
+import type { Rewrite, WordTest } from '../../src/languages';
 import type { Segmenter } from '../../src/text/sentences';
+import type { Corpus } from '../corpus/read';
+
+/** Cuts unspaced text into words. `readings` holds those of every word that it has cut. */
+export interface Reader extends Pick<Corpus, 'readings'> {
+  segment: Segmenter;
+}
 
 export interface NetworkRecipe {
   /** How many words have a row of their own in each of the network's tables. */
@@ -12,18 +17,21 @@ export interface NetworkRecipe {
 
 /** How one language's pack is built. A source is named by its file, less `.txt.gz`. */
 export interface Recipe {
-  lexicon: Lexicon;
   maxBytes: number;
   /** The most words taken from the text. The board's words and `extraWords` come on top. */
   maxWords: number;
   /** A word that occurs less often is left out. */
   minCount: number;
+  /** Whether the other forms of the board's words are packed too. They are offered either way. */
+  packsForms?: boolean;
+  /** Whether a capital in mid-sentence is as likely to mark a noun as a title. */
+  capitalisesNouns?: boolean;
   /** Words that users need and the text lacks, as they are written. */
   extraWords?: readonly string[];
   /** Words that are offered only once the user has said them. */
-  omitted?: RegExp;
+  omitted?: WordTest;
   /** For each source, names that it overuses, as written. They count as "some unknown word". */
-  stockNames?: Readonly<Record<string, RegExp>>;
+  stockNames?: Readonly<Record<string, WordTest>>;
   /** Sources with few typos. A word that hardly occurs in them is taken for one. */
   editedSources?: readonly string[];
   /** The source most like what users say. Sentences that resemble it get more weight. */
@@ -32,6 +40,6 @@ export interface Recipe {
   network?: NetworkRecipe;
   /** Applied to each line, to settle spelling variants. */
   lineFolds?: readonly Rewrite[];
-  /** Replaces longest match over the readings, in a language without spaces. */
-  loadSegmenter?(): Promise<Segmenter>;
+  /** Without this, unspaced text is cut as Chinese. */
+  loadReader?(readings: Corpus['readings']): Promise<Reader>;
 }
