@@ -1,18 +1,10 @@
 import type { Join } from '../../grammar/types';
+import { counted, countingPatterns, numberJoins } from '../zh-Hans/counting';
 
 const CLASSIFIERS = [...'隻條間張塊粒架杯件支份部把包碗對碟罐盞封副卷餐道幅頂本套首棵朵座'];
 
-/** A form with every tag answers any call as it is, so a chosen 第一 stays before a noun. */
-const KEPT = ['COUNT', '個', ...CLASSIFIERS].join('.');
-
-const counted = (stem: string): string =>
-  CLASSIFIERS.map(unit => `${unit}:(${stem}${unit})`).join(' | ');
-
-// A noun calls back with its classifier, which a number or a pointing word then takes.
 export const patterns = {
-  n: '* <$1 | 一$1*',
-  det: `*個 | COUNT:(*) | ${counted('*')}`,
-  number: `* | COUNT:($1) | 個:$1個 | ${counted('$1')} | ${KEPT}:第* | ${KEPT}:$1點 | ${KEPT}:$1歲`,
+  ...countingPatterns('個', CLASSIFIERS, ['第*', '$1點', '$1歲']),
   pronoun: '* ; <OBJ',
   verb: '* | *咗 | 唔* | 冇* | 唔好*',
   action: '* | *緊 | *過 | *吓 ; @verb',
@@ -22,7 +14,7 @@ export const patterns = {
   modal: '* | 唔* | *唔*',
   adj: '* | 好* | 唔* | 太* | 有啲* | *啲 ; through',
   // Possession takes the classifier of the thing owned: 我隻手, but 我媽媽.
-  owner: `*嘅 | 個:(*個) | KIN:(*) | ${counted('*')}`,
+  owner: `*嘅 | 個:(*個) | KIN:(*) | ${counted('*', CLASSIFIERS)}`,
 };
 
 export const joins: Join[] = [
@@ -31,8 +23,5 @@ export const joins: Join[] = [
   // A question repeats only the first syllable: 可以 + 唔 + 可以 gives 可唔可以.
   [/^(可以|鍾意|需要|開心|記得|舒服)_唔$/, '$1唔'],
   [/^(.)(.)唔_\1\2$/, '$1唔$1$2'],
-  // Numbers that are built from several tiles.
-  [/十_兩/, '十_二'],
-  [/^([一二三四五六七八九兩])_一(?=[百千])/, '$1_'],
-  [/^二_(?=[百千])/, '兩_'],
+  ...numberJoins('兩'),
 ];
