@@ -65,5 +65,6 @@ export const joins: Join[] = [
   [/^안_(?=(?:.* )?[안못] |.*(?:않|없|마세요|말아)|몰[라랐]|모[르를])/, ''],
   // Two is written 2, because 이 would be taken for the subject particle.
   [/^2_(?=[분년원백천만]$)/, '2'],
+  [/([일삼사오육칠팔구십])_(?=[백천]$)/, '$1'],
   [/요_요\?$/, '요?'],
 ];
