@@ -35,7 +35,7 @@ export const editor = {
   deleteTileAdvice: 'Its place stays empty, so no other word moves.',
   reset: 'Reset',
   resetQuestion: 'Reset to the built-in “{{name}}”?',
-  resetAdvice: 'Your changes to its words, picture and colour will be lost. It stays where it is.',
+  resetAdvice: 'Your changes to its words, picture and color will be lost. It stays where it is.',
 
   categories: 'Categories',
   newCategory: 'New category',
@@ -68,7 +68,7 @@ export const editor = {
 } as const;
 
 export const colours = {
-  title: 'Colour',
+  title: 'Color',
   yellow: 'Yellow, for words like “I” and “you”',
   green: 'Green, for actions',
   blue: 'Blue, for describing words',
@@ -77,5 +77,5 @@ export const colours = {
   purple: 'Purple, for questions',
   red: 'Red, for “no” and “not”',
   grey: 'Plain, for little words',
-  imported: 'The colour that it came with',
+  imported: 'The color that it came with',
 } as const;

@@ -44,7 +44,7 @@ export const handsFree = {
     'More than one has that name. Say “{{select}}”, or say the name again for the next.',
   pause: 'Pause',
   resume: 'Resume',
-  recentre: 'Recentre',
+  recentre: 'Recenter',
   centring: 'Look here and hold still',
   startingCamera: 'Starting the camera',
   noFace: 'The camera cannot see a face',
@@ -68,7 +68,7 @@ export const handsFree = {
       denied:
         'Voice commands need the microphone. Allow it in the settings of this device or browser. Touch still works.',
       unsupported:
-        'Voice commands are off: this device cannot recognise this language without sending sound away. Touch still works.',
+        'Voice commands are off: this device cannot recognize this language without sending sound away. Touch still works.',
       notInstalled:
         'Voice commands need this language on the device. A caregiver can download it in Settings. Touch still works.',
       failed: 'Voice commands cannot hear. Another app may have the microphone. Touch still works.',
