@@ -31,11 +31,14 @@ export const patterns = {
   m: '* ; @thing <M >nm',
   ma: '*ा <M | obj:*ा <M | many:*े <MP >np | many.OBL:(*ों) ; @thing(*े) >nm',
   mp: '* ; @thing($1) <MP >np',
-  f: '* >imp | obj:* | need:(*) <dat ; <F >nf',
+  f: '* >imp | obj:* | OBL:(*) | need:(*) <dat ; <F >nf',
   fi: '*ी | many:*ियाँ >plural | many.OBL:(*ियों) ; @f',
   fc: '* | many:*ें >plural | many.OBL:(*ों) ; @f',
   mbody: '* | ache:($1 में) <OBL.dat ; @thing($1) <M >nm',
   fbody: '* | ache:(* में) <dat ; @f',
+  // After a subject, a pronoun is its object, and hands the verb's calls on to that subject.
+  pronoun:
+    '* | dat:$1 >obj | erg:$2 >obj | has:$3 पास >obj | obj:$1 | obj.dat:(*) <dat | obj.erg:($1) <erg | obj.has:(*) <has',
   he: '* >3s.m.obj | obj:* | need:($1) <OBL.dat | OBL:($1) <OBL ; <M',
   she: '* >3s.f.obj | obj:* | need:(*) <dat ; <F',
   sir: '* >pl.m.obj | obj:* | need:(*) <dat ; <MP',

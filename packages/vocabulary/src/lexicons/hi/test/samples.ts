@@ -18,6 +18,8 @@ export const sentences = [
   ['i you with play want', 'मुझे आपके साथ खेलना है'],
   ['me water give', 'मुझे पानी दो'],
   ['he school go', 'वह स्कूल जा रहा है'],
+  ['we he with go', 'हम उसके साथ जा रहे हैं'],
+  ['my book in what is', 'मेरी किताब में क्या है'],
 ];
 
 export const loanwords = '';
