@@ -71,8 +71,8 @@ beer = بيرة ; @f
 wine = نبيذ ; @m
 
 # home
-home = def:البيت | my:بيتي | your:بيتك | بيتنا | dest:إلى البيت ; <M >m.3m.noun
-bed = سرير | dest:إلى السرير ; @mp(أسرّة)
+home = def:البيت | my:بيتي | your:بيتك | بيتنا | dest:إلى البيت | my.dest:(إلى بيتي) ; <M >m.3m.noun
+bed = سرير | dest:إلى السرير | my.dest:(إلى سريري) ; @mp(أسرّة)
 bathroom = حمّام | dest:إلى الحمّام ; @mp(حمّامات)
 tv = تلفاز ; @m
 phone = هاتف ; @mp(هواتف)
@@ -148,11 +148,11 @@ car = سيارة ; @fp(سيارات)
 bus = حافلة ; @fp(حافلات)
 park = حديقة | dest:إلى الحديقة ; @fp(حدائق)
 store = متجر | dest:إلى المتجر ; @mp(متاجر)
-school = مدرسة | dest:إلى المدرسة ; @fp(مدارس)
+school = مدرسة | dest:إلى المدرسة | my.dest:(إلى مدرستي) ; @fp(مدارس)
 restaurant = مطعم | dest:إلى المطعم ; @mp(مطاعم)
 playground = ملعب | dest:إلى الملعب ; @mp(ملاعب)
 place = مكان ; @mp(أماكن)
-office = مكتب | dest:إلى المكتب ; @mp(مكاتب)
+office = مكتب | dest:إلى المكتب | my.dest:(إلى مكتبي) ; @mp(مكاتب)
 mall = مركز تسوق ; @mof(مركز,تسوق)
 vacation = إجازة ; @f
 library = مكتبة | dest:إلى المكتبة ; @f
