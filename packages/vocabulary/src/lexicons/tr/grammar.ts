@@ -133,5 +133,6 @@ export const joins: Join[] = [
   [/bilir(im|iz)_mi$/, 'bilir_miy$1'],
   [/(c[ae])ğ([ıi])([mz])_mi$/, '$1k_m$2y$2$3'],
   [/(bilir|c[ae]k)s([ıi])n_mi$/, '$1_m$2s$2n'],
+  [/^benim_ağrıyor$/, 'benim_ağrım var'],
   harmonise,
 ];
