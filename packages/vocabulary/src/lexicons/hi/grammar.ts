@@ -72,7 +72,7 @@ const STEMS: Readonly<Record<string, readonly [oblique: string, owner: string]>>
 /** A pronoun and its postposition are one word: मैं + के साथ is मेरे साथ. */
 const fusePronoun = (pair: string): string =>
   pair.replace(
-    /^(\p{sc=Deva}+)_(?:(को|से|में|पर)$|क([ाीे])(?= |$))/u,
+    /^(\S+)_(?:(को|से|में|पर)$|क([ाीे])(?= |$))/u,
     (whole, pronoun: string, simple?: string, vowel?: string) => {
       const stems = STEMS[pronoun];
       if (!stems) return whole;
