@@ -2,7 +2,7 @@ export const core = `
 # core
 want = möchte | möchtet >fin ; @finite(möchte,möchtest,möchte,möchten) >needs.inf.way
 more = mehr
-help = helfen | imp:hilf >fin | needs.1s.2s.3s.1p.3p:Hilfe <F.KF | cry:Hilfe | whom:helfen | whom.part:geholfen ; @strong(geholfen,hilf) >dat <DAT label(cry)
+help = helfen | imp:hilf >fin | needs.1s.2s.3s.1p.3p:Hilfe >fin.nom <F.KF | cry:Hilfe | whom:helfen <dat | whom.part:geholfen <dat ; @strong(geholfen,hilf) >dat <DAT label(cry)
 stop = stopp | hör auf | inf:aufhören | part:aufgehört
 no = nein ; stop
 what = was ; >ask stop

@@ -21,8 +21,8 @@ export const patterns = {
   sein: `* | seid | sei >fin | felt:(ist) <felt | felt.3p:(sind) | HAVE.1s:(habe)
     | HAVE.2s:(hast) | HAVE.3s:(hat) | HAVE.1p.3p:(haben)
     ; @v(bin,bist,ist,gewesen,sind) >nom.part`,
-  pronoun: `nom.acc.dat:* >$1.fin <$1 | fin.nom:* >$1.fin | fin.acc:$2 | fin.dat:$3 >acc.whom
-    | felt:($3) ; through`,
+  pronoun: `nom.acc.dat:* >$1.fin <$1 | fin.nom:* >$1.fin | fin.acc:$2 >whom
+    | fin.dat:$3 >acc.whom | felt:($3) ; through`,
   object: 'acc:* | dat.DAT:$1 >acc',
 
   // Nouns call back M, F, N or PL to articles and adjectives. KM, KF, KN and KP reach words that

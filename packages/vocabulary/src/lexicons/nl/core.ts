@@ -2,7 +2,7 @@ export const core = `
 # core
 want = willen | YOU:wilt >obj | wilde >obj.nom | wilden >obj.nom ; @v(wil,wil,gewild) >needs.inf label(bare)
 more = meer
-help = helpen | needs.1s.2s.3s.many:hulp <DE.GEEN | whom:helpen | whom.part:geholpen ; @s(help,geholpen,hielp,hielpen) label(bare)
+help = helpen | needs.1s.2s.3s.many:hulp >obj.nom <DE.GEEN | whom:helpen | whom.part:geholpen ; @s(help,geholpen,hielp,hielpen) label(bare)
 stop = stoppen ; @t(stop) label(bare)
 no = nee ; stop
 what = wat ; >ask stop

@@ -15,6 +15,7 @@ export const sentences = [
   ['he play with the little dog', 'er spielt mit dem kleinen Hund'],
   ['she have two cookie eat', 'sie hat zwei Kekse gegessen'],
   ['i open the door', 'ich mache die Tür auf'],
+  ['i want you help', 'ich möchte dir helfen'],
   ['i like you', 'ich mag dich'],
   ['i need help', 'ich brauche Hilfe'],
 ];
