@@ -18,5 +18,10 @@ export function createTranslator(): i18n {
     // React shows strings as text, so escaping would only garble apostrophes.
     interpolation: { escapeValue: false },
   });
+  // The built-in one makes a new, slow `Intl.NumberFormat` for each value, and keeps them all.
+  const formats: Record<string, Intl.NumberFormat> = {};
+  translator.services.formatter?.add('number', (value: number, language = 'en') =>
+    (formats[language] ??= new Intl.NumberFormat(language)).format(value)
+  );
   return translator;
 }

@@ -30,11 +30,11 @@ export interface Report {
 const TOP_TILES = 20;
 
 const wordsRow = z.object({ date: z.string(), words: z.number() });
-const usesRow = z.object({ tileId: z.string(), uses: z.number() });
+/** Pairs of a tile's id and its uses, as JSON: thousands of rows would be slow to hand over. */
+const usesRow = z.object({ byTile: z.string() });
 
 /** A word that stands in several categories is one tile to the reader. */
-function topTilesOf(host: Host, rows: z.infer<typeof usesRow>[]): TileUses[] {
-  const usesById = new Map(rows.map(({ tileId, uses }) => [tileId, uses]));
+function topTilesOf(host: Host, usesById: ReadonlyMap<string, number>): TileUses[] {
   const byFace = new Map<string, TileUses>();
   for (const tile of Object.values(catalogOf(host).state.getState().tiles).flat()) {
     const uses = usesById.get(tile.id);
@@ -62,7 +62,7 @@ export async function readReport(host: Host, dayCount: number): Promise<Report> 
   const [first, last] = [days[0], days.at(-1)];
   if (!first || !last || !storage.state.getState().usable) throw new Error('No record to read');
 
-  const [words, uses, scores] = await Promise.all([
+  const [words, [uses], scores] = await Promise.all([
     storage.read(
       wordsRow,
       sql`SELECT date, sum(words) AS words FROM usageDay
@@ -70,14 +70,15 @@ export async function readReport(host: Host, dayCount: number): Promise<Report> 
     ),
     storage.read(
       usesRow,
-      sql`SELECT tileId, sum(uses) AS uses FROM usageDay
-        WHERE date BETWEEN ${first.date} AND ${last.date} GROUP BY tileId`
+      sql`SELECT json_group_array(json_array(tileId, uses)) AS byTile FROM
+        (SELECT tileId, sum(uses) AS uses FROM usageDay
+          WHERE date BETWEEN ${first.date} AND ${last.date} GROUP BY tileId)`
     ),
     readScores(host, first.startsAt, now),
   ]);
 
   return {
-    topTiles: topTilesOf(host, uses),
+    topTiles: topTilesOf(host, new Map(JSON.parse(uses?.byTile ?? '[]'))),
     days: days.map((day, index) => {
       const endsAt = days[index + 1]?.startsAt ?? Infinity;
       return {

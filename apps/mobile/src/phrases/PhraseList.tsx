@@ -12,6 +12,8 @@ import { ListCard } from './ListCard';
 
 const SEARCH_FROM = 12;
 const STILL = { disabled: true };
+/** By default the list fills the screen a few rows at a time, and measures after each. */
+const AT_ONCE = { initialDrawBatchSize: 12 };
 
 interface Props {
   phrases: readonly Phrase[];
@@ -51,6 +53,8 @@ export function PhraseList({ phrases, onEdit }: Props): ReactNode {
         keyExtractor={phrase => phrase.id}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={STILL}
+        overrideProps={AT_ONCE}
+        drawDistance={150}
         ListEmptyComponent={
           <EmptyState
             icon={SearchX}

@@ -6,6 +6,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useAppearance } from '@vireo/design';
 import { useMemo, useState, type ComponentType, type ReactNode } from 'react';
+import { shallow } from 'zustand/shallow';
 import { DialogLayer, dialogsOf } from '../controls';
 import { destinations, Frame, type Destination } from '../frame';
 import { HandsFreeLayer, usePauseControl } from '../hands-free';
@@ -25,13 +26,28 @@ const screens = Object.entries({ ...openRoutes, ...caregiverRoutes }).map(([name
   <Stack.Screen key={name} name={name as RouteName} component={screen as ComponentType} />
 ));
 
+interface Place {
+  current: Destination | undefined;
+  emergencyOnly: boolean;
+  isPractising: boolean;
+}
+
+/** All that the frame shows of the stack, so that it stays as it is among a caregiver's screens. */
+function placeOf(stack: readonly string[]): Place {
+  const top = stack.at(-1) ?? '';
+  return {
+    current: top in caregiverRoutes ? 'Caregiver' : destinations.find(name => name === top),
+    emergencyOnly: stack[0] !== 'Board',
+    isPractising: top === 'HandsFreePractice',
+  };
+}
+
 export function Navigator({ first }: { first: RouteName }): ReactNode {
   const host = useHost();
   const { theme, direction } = useAppearance();
   const navigation = useNavigationContainerRef<RouteParams>();
-  const [stack, setStack] = useState<readonly string[]>([first]);
-  const top = stack.at(-1) ?? first;
-  const isCaregiving = top in caregiverRoutes;
+  const [{ current, emergencyOnly, isPractising }, setPlace] = useState(placeOf([first]));
+  const isCaregiving = current === 'Caregiver';
 
   /** The Board stays mounted underneath. Emergency goes on top, so that it closes nothing. */
   function go(name: Destination): void {
@@ -49,8 +65,9 @@ export function Navigator({ first }: { first: RouteName }): ReactNode {
   }
 
   function follow(names: string[]): void {
-    if (!((names.at(-1) ?? '') in caregiverRoutes)) pinOf(host).lock();
-    setStack(names);
+    const place = placeOf(names);
+    if (place.current !== 'Caregiver') pinOf(host).lock();
+    setPlace(before => (shallow(before, place) ? before : place));
   }
 
   const colours = useMemo(
@@ -60,13 +77,13 @@ export function Navigator({ first }: { first: RouteName }): ReactNode {
 
   return (
     <Frame
-      current={isCaregiving ? 'Caregiver' : destinations.find(name => name === top)}
-      emergencyOnly={stack[0] !== 'Board'}
+      current={current}
+      emergencyOnly={emergencyOnly}
       onGo={go}
       extra={usePauseControl()}
       overlay={
         <HandsFreeLayer
-          caregiving={isCaregiving && top !== 'HandsFreePractice'}
+          caregiving={isCaregiving && !isPractising}
           onGoToBoard={() => go('Board')}
         />
       }
