@@ -1,1 +1,3 @@
-export {};
+import type { LoadLexicon } from '../../types';
+
+export const load: LoadLexicon = () => import('./lexicon');
