@@ -84,6 +84,9 @@ export const joins: Join[] = [
   [/^(?!encore)([^ ']+(?:er|ir|re))_(me|te|lui)$/, '$2 $1'],
   [/besoin_(?=(?:[mts]e |[mts]')?(?!pour$|encore$|sur$)[^ ']+(?:er|ir|re)$|faire )/, 'besoin de_'],
   [/besoin_(?=(?:une?|l[ea]s?|[mts](?:on|a|es)|ça|ce|cette|ces|maman|papa)(?: |$))/, 'besoin de_'],
+  [/((?:ai|as?|fait) mal)_(?:mon|le)$/, '$1_au'],
+  [/((?:ai|as?|fait) mal)_[ml]a$/, '$1_à la'],
+  [/((?:ai|as?|fait) mal)_[ml]es$/, '$1_aux'],
   [/besoin_te$/, 'besoin de_toi'],
   [
     /(^|^n(?:e |')(?!est ).* | n'ai | a )pas_(?:du |de la |de l'|des |une? (?!peu|jour))/,

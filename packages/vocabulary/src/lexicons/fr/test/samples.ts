@@ -5,6 +5,8 @@ export const sentences = [
   ['i like not soup cold', "je n'aime pas la soupe froide"],
   ['i need go toilet', "j'ai besoin d'aller aux toilettes"],
   ['i hurt stomach', "j'ai mal au ventre"],
+  ['hurt my head', "j'ai mal à la tête"],
+  ['my head hurt', 'ma tête me fait mal'],
   ['i am hungry', "j'ai faim"],
   ['i am very tired [fatiguée]', 'je suis très fatiguée'],
   ['where is my mom', 'où est ma maman'],

@@ -4,6 +4,8 @@ export const sentences = [
   ['need go toilet', 'ho bisogno di andare in bagno'],
   ['not like soup cold', 'non mi piace la minestra fredda'],
   ['i like music', 'a me piace la musica'],
+  ['hurt my head', 'mi fa male la testa'],
+  ['want my [i miei] book', 'voglio i miei libri'],
   ['hurt teeth', 'mi fanno male i denti'],
   ['i am hungry', 'io ho fame'],
   ['am very tired [stanca]', 'sono molto stanca'],
