@@ -121,6 +121,8 @@ export const patterns = {
 export const far = ['self', 'm', 'f', 'n', 'many', 'past', 'mid', 'whole', 'SE', 'SI', 'AUX'];
 
 export const joins: Join[] = [
+  // Said in this order, the words would mean being free not to.
+  [/^(můž\S+)_ne-?$/, 'ne$1'],
   [/^ne-_je( |$)/, 'není$1'],
   [/^ne-_(se|si) /, '$1 ne_'],
   // A feeling that is a verb (BARE) leaves no text of být or cítit se, and takes over their ne.

@@ -34,8 +34,8 @@ export const patterns = {
   be: `inf:* | 1s:jestem >subj.self | 2s:jesteś >subj | 3s:jest | 1p:jesteśmy >vir.many
     | 2p:jesteście >vir.many | 3p:są >many | DAT:(jest) | BARE:() ; through >nom`,
   // A refusal takes the imperfective.
-  refuse: `* | not.1s:$1 >ipf | not.2s:$2 >ipf | not.3s:$3 >ipf | not.1p:$4 >ipf | not.2p:$5 >ipf
-    | not.3p:$6 >ipf`,
+  refuse: `* | not.neg.1s:$1 >ipf | not.neg.2s:$2 >ipf | not.neg.3s:$3 >ipf | not.neg.1p:$4 >ipf | not.neg.2p:$5 >ipf
+    | not.neg.3p:$6 >ipf`,
   did: `1s.m:*łem | 1s.f:$1łam | 2s.ask.m:*łeś | 2s.ask.f:$1łaś | 3s.m:*ł | 3s.f:$1ła | 3s.n:$1ło
     | 1p:$2liśmy | 3p:$1ły | 3p.vir:$2li ; self`,
   mam: '1s:mam * | 2s:masz * | 3s:ma * | 1p:mamy * | 3p:mają *',
@@ -105,6 +105,9 @@ export const patterns = {
 export const far = ['self', 'm', 'f', 'n', 'many', 'past', 'neg'];
 
 export const joins: Join[] = [
+  // Said in this order, the words would mean being free not to.
+  [/^(mogę|możesz|możemy)_nie$/, 'nie $1'],
+  [/^nie_dobrze$/, 'niedobrze'],
   // A place brings its own preposition.
   [/^(?:do|w|na)_((?:do|we?|nad?|pod) .+)$/i, '$1'],
   [/^(w|z|przed|nad|pod|od|bez|przez)_(?=mn)/i, '$1e_'],

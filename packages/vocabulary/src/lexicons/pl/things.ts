@@ -1,6 +1,6 @@
 export const things = `
 # food
-water = woda | part:wody >list ; @f(wodzie)
+water = woda | part:wody >list.gen.F ; @f(wodzie)
 milk = mleko ; @ko
 juice = sok ; @k-u
 coffee = kawa ; @a

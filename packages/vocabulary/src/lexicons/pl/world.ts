@@ -192,7 +192,7 @@ november = listopad ; @m(listopada,listopadem,listopadzie)
 december = grudzień ; @soft-a(grudni)
 
 # numbers-colours
-one = jeden | nom.n.N:jedno | acc.obj.N:jedno ; @adj(jedn,jedn,jedny)
+one = jeden | nom.n.N:jedno | acc.obj.N.after-n:jedno ; @adj(jedn,jedn,jedny)
 two = dwa | F:dwie ; @few(dwaj,dwóch)
 three = trzy ; @few(trzej,trzech)
 four = cztery ; @few(czterej,czterech)

@@ -102,6 +102,10 @@ export const patterns = {
 export const far = ['self', 'm', 'f', 'n', 'many', 'past'];
 
 export const joins: Join[] = [
+  // Said in this order, the words would mean being free not to.
+  [/^(могу|можешь|можем)_не$/, 'не $1'],
+  [/^не_хорошо$/, 'нехорошо'],
+  [/^нравится_ты$/, 'нравишься_ты'],
   // A place brings its own preposition.
   [/^(?:в|на|к)_((?:во?|на|ко?) .+|домой|дома)$/i, '$1'],
   [/^(в|с|к|над|под|перед)_(?=мн(?:е|ой)$)/i, '$1о_'],

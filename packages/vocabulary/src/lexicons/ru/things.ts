@@ -1,6 +1,6 @@
 export const things = `
 # food
-water = вода | part:воды >list ; @ы
+water = вода | part:воды >list.gen.F ; @ы
 milk = молоко ; @о
 juice = сок ; @m
 coffee = кофе ; @masc

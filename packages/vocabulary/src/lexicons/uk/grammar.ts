@@ -97,6 +97,10 @@ export const patterns = {
 export const far = ['self', 'm', 'f', 'n', 'many', 'past'];
 
 export const joins: Join[] = [
+  // Said in this order, the words would mean being free not to.
+  [/^(можу|можеш|можемо)_не$/, 'не $1'],
+  [/^не_добре$/, 'недобре'],
+  [/^подобається_ти$/, 'подобаєшся_ти'],
   // A place brings its own preposition.
   [/^(?:в|на|до)_((?:[ву]|на|до) .+|додому|вдома|надвір|надворі)$/i, '$1'],
   [/^не_немає$/, 'немає'],

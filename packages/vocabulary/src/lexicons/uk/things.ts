@@ -1,6 +1,6 @@
 export const things = `
 # food
-water = вода | part:води >list ; @а
+water = вода | part:води >list.gen.F ; @а
 milk = молоко | loc:молоці ; @ко
 juice = сік ; @к-у(сок)
 coffee = кава ; @а

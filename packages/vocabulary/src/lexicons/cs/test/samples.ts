@@ -19,6 +19,7 @@ export const sentences = [
   ['she like music', 'ona má ráda hudbu'],
   ['like swim', 'rád plavu'],
   ['i was in school', 'já jsem byl ve škole'],
+  ['i can not breathe', 'já nemůžu dýchat'],
 ];
 
 export const loanwords = `bar baseball deodorant hotel internet park partner penis pizza podcast

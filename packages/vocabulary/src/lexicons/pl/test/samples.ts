@@ -15,8 +15,12 @@ export const sentences = [
   ['want go to my room', 'chcę iść do mojego pokoju'],
   ['want that', 'chcę tamto'],
   ['am scared', 'boję się'],
+  ['no want take medicine', 'nie chcę brać lekarstwa'],
+  ['need doctor', 'potrzebuję lekarza'],
   ['need help', 'potrzebuję pomocy'],
   ['yesterday she eat pizza', 'wczoraj ona jadła pizzę'],
+  ['i can no breathe', 'ja nie mogę oddychać'],
+  ['want one apple', 'chcę jedno jabłko'],
 ];
 
 export const loanwords = `pizza burger hot-dog popcorn tablet park bank zoo hotel bar problem plan

@@ -19,6 +19,7 @@ export const sentences = [
   ['give me red ball', 'дай мне красный мяч'],
   ['she want play with me', 'она хочет играть со мной'],
   ['want go in my room', 'хочу пойти в мою комнату'],
+  ['i can not breathe', 'я не могу дышать'],
 ];
 
 export const loanwords = '';

@@ -15,6 +15,7 @@ export const sentences = [
   ['want two apple and pizza', 'хочу два яблука і піцу'],
   ['give me red cup', 'дай мені червону чашку'],
   ['she want play with me', 'вона хоче гратися зі мною'],
+  ['i can not breathe', 'я не можу дихати'],
 ];
 
 export const loanwords = '';
