@@ -7,35 +7,35 @@ import { useService, useServiceState } from '../host';
 import { useLanguage } from '../settings';
 import { capitalOf, isShifted, writingOf } from './editing';
 import { Key } from './Key';
+import { KeyFace } from './KeyFace';
 import { keyboardFor } from './languages';
+import type { Layer } from './scripts';
 import { typingOf } from './typing';
-
-/** A mark that sits on a letter is shown on a dotted circle. */
-const standAlone = (character: string): string => character.replace(/^\p{M}/u, '◌$&');
 
 interface Props extends Size {
   character: string;
-  /** What Shift makes of it, if not its capital. */
-  shifted?: string;
+  layer?: Layer;
 }
 
 /** Only the shift key changes its face. A sentence's own capital does not, so the keys stay still. */
-export function CharacterKey({ character, shifted, ...size }: Props): ReactNode {
+export function CharacterKey({ character, layer, ...size }: Props): ReactNode {
   const { press } = useService(typingOf);
   const language = useLanguage();
   const isUp = useServiceState(typingOf, state => isShifted(state.shift));
+  const shifted = layer?.[character];
   const typed = isUp ? (shifted ?? character) : character;
   const label = isUp ? capitalOf(typed, writingOf(language)) : typed;
   const sign = keyboardFor(language.code).signs?.[typed];
+  // Nobody needs telling that Shift gives a capital.
+  const showsLayer = layer && !/\p{Lu}/u.test(Object.values(layer).join());
+  const other = shifted ? (isUp ? character : shifted) : '';
+  const hint = showsLayer ? other : sign?.name;
   return (
     <Key
       {...size}
       tone="plain"
       label={sign?.name ?? label}
-      face={sign?.face ?? standAlone(label)}
-      hint={
-        shifted && !/\p{Lu}/u.test(shifted) ? standAlone(isUp ? character : shifted) : undefined
-      }
+      renderFace={inside => <KeyFace {...inside} character={sign?.face ?? label} hint={hint} />}
       onSelect={() => press(typed)}
     />
   );

@@ -12,9 +12,8 @@ interface Props extends Size, Omit<SelectableProps, 'style' | 'children'> {
   tone?: Tone;
   /** Shown in place of the label. */
   icon?: LucideIcon;
-  face?: string;
-  /** Small, in a corner: what Shift turns the key into. */
-  hint?: string;
+  /** Draws a character in place of the label, given the room inside the key. */
+  renderFace?(size: Size): ReactNode;
 }
 
 /** A key's size includes its share of the gaps, so a finger between two keys still hits one. */
@@ -23,26 +22,31 @@ export function Key({
   height,
   tone = 'quiet',
   icon,
-  face,
-  hint,
+  renderFace,
   ...control
 }: Props): ReactNode {
-  const { tones, mutedText } = useTheme();
+  const { tones } = useTheme();
   const { textScale } = useAppearance();
   const layout = useLayout();
   const gap = keyGap(layout);
   const { fill, ink } = tones[tone];
-  const side = Math.min(width - gap, height - gap);
   const isLarge = layout.device === 'tablet';
-  const wanted = (isLarge ? 42 : 25) * (tone === 'plain' ? 1 : 0.6);
-  const shown = face ?? control.label;
-  const hintSize = Math.min(isLarge ? 20 : 13, height * 0.27);
-  const fit = fitText(shown, {
-    width: width - gap - 4,
-    height: height - gap - 4,
-    minSize: 8,
-    maxSize: Math.min(wanted * textScale, (side - 4) / 0.95),
-  });
+  const inside = { width: width - gap - 4, height: height - gap - 4 };
+
+  function face(): ReactNode {
+    if (renderFace) return renderFace(inside);
+    if (icon) return <Icon icon={icon} size={isLarge ? 30 : 22} color={ink} />;
+    const maxSize = Math.min((isLarge ? 25 : 15) * textScale, inside.width);
+    return (
+      <FittedText
+        fit={fitText(control.label, { ...inside, minSize: 8, maxSize })}
+        color={ink}
+        weight="medium"
+      >
+        {control.label}
+      </FittedText>
+    );
+  }
 
   return (
     <Selectable
@@ -56,24 +60,10 @@ export function Key({
         style={[
           styles.cap,
           isLarge && styles.large,
-          hint !== undefined && { paddingTop: hintSize },
           { backgroundColor: fill, borderColor: tones[tone === 'quiet' ? 'plain' : tone].edge },
         ]}
       >
-        {icon ? (
-          <Icon icon={icon} size={isLarge ? 30 : 22} color={ink} />
-        ) : (
-          <FittedText fit={fit} color={ink} weight="medium">
-            {shown}
-          </FittedText>
-        )}
-        {hint && (
-          <View style={styles.hint}>
-            <FittedText fit={{ fontSize: hintSize, lines: 1 }} color={mutedText} weight="medium">
-              {hint}
-            </FittedText>
-          </View>
-        )}
+        {face()}
       </View>
     </Selectable>
   );
@@ -87,6 +77,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.sm,
   },
-  hint: { position: 'absolute', top: 2, end: 3 },
   large: { borderWidth: 2, borderRadius: radius.lg },
 });

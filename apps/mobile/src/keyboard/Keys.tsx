@@ -78,6 +78,9 @@ function SpaceRow({ page, width, height }: Size & { page: number | null }): Reac
   );
 }
 
+/** A short row has room for wider keys. */
+const WIDENED = 1.5;
+
 interface Props extends Size {
   letters: Letters;
 }
@@ -91,7 +94,11 @@ export const Keys = memo(function Keys({ letters, ...size }: Props): ReactNode {
   const rows = shown.rows.map(row => row.split(' '));
   const width = size.width + gap;
   const height = (size.height + gap) / (rows.length + 1);
-  const key = { width: width / Math.max(...rows.map(row => row.length)), height };
+  const columns = Math.max(...rows.map(row => row.length));
+  const keyIn = ({ length }: readonly string[]): Size => ({
+    width: (width / columns) * (length * WIDENED <= columns ? WIDENED : 1),
+    height,
+  });
 
   return (
     // Every script's rows are written as they are seen, so they are never mirrored.
@@ -100,13 +107,13 @@ export const Keys = memo(function Keys({ letters, ...size }: Props): ReactNode {
         <View key={line} style={styles.row}>
           {row.map((character, column) =>
             character === SHIFT ? (
-              <ShiftKey key={column} {...key} />
+              <ShiftKey key={column} {...keyIn(row)} />
             ) : (
               <CharacterKey
                 key={column}
-                {...key}
+                {...keyIn(row)}
                 character={character}
-                shifted={shown.shifted?.[character]}
+                layer={shown.shifted}
               />
             )
           )}

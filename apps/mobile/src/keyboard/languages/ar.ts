@@ -7,12 +7,6 @@ export const ar: KeyboardLanguage = {
   letters: ordersOf({
     standard: {
       rows: [
-        'ض ص ث ق ف غ ع ه خ ح ج د',
-        'ش س ي ب ل ا ت ن م ك ط ذ',
-        'ئ ء ؤ ر ى ة و ز ظ',
-        'أ إ آ ، .',
-      ],
-      upright: [
         'ض ص ث ق ف غ ع ه خ ح ج',
         'ش س ي ب ل ا ت ن م ك ط',
         'ذ ء ؤ ر ى ة و ز ظ د',

@@ -30,8 +30,8 @@ export const ja: KeyboardLanguage = {
     others: '',
   }),
   signs: {
-    [VOICED]: { face: '◌゛', name: '濁点' },
-    [HALF_VOICED]: { face: '◌゜', name: '半濁点' },
+    [VOICED]: { face: '゛', name: '濁点' },
+    [HALF_VOICED]: { face: '゜', name: '半濁点' },
     [SMALL]: { face: '小' },
   },
   rules: { ...script.rules, compose: addKana, respell: toKatakana },

@@ -2,11 +2,11 @@ import type { Sign } from './types';
 
 /** Vietnamese's five tone marks. */
 export const toneSigns: Readonly<Record<string, Sign>> = {
-  '\u0301': { name: 'dấu sắc' },
-  '\u0300': { name: 'dấu huyền' },
-  '\u0309': { name: 'dấu hỏi' },
-  '\u0303': { name: 'dấu ngã' },
-  '\u0323': { name: 'dấu nặng' },
+  '\u0301': { name: 'sắc' },
+  '\u0300': { name: 'huyền' },
+  '\u0309': { name: 'hỏi' },
+  '\u0303': { name: 'ngã' },
+  '\u0323': { name: 'nặng' },
 };
 
 const TONE = new RegExp(Object.keys(toneSigns).join('|'));

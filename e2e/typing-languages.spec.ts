@@ -1,0 +1,65 @@
+import { languages } from '../apps/mobile/src/i18n/languages';
+import { keyboards } from '../apps/mobile/src/keyboard/languages';
+import { SHIFT } from '../apps/mobile/src/keyboard/scripts';
+import { keysOf, keystrokes } from '../apps/mobile/src/keyboard/test/keystrokes';
+import { samplesOf } from '../packages/vocabulary/src/lexicons/test/samples';
+import { expect, SMALL_PHONE, test, type App } from './support';
+
+const voices = languages.map(({ code, voiceTags }) => ({ name: code, lang: voiceTags[0] }));
+test.use({ voice: { voices }, serviceWorkers: 'block' });
+
+/** The bottom row's keys, counted from its end. */
+const BOTTOM_ROW = { '←': -5, ' ': -4, '→': -3 };
+
+/** Opens the Keyboard, and returns a typist who finds each key by its place. `[word]` is a chip. */
+async function openKeyboard(app: App, code: string) {
+  await app.firstRun();
+  await app.page.getByRole('navigation').getByRole('button').nth(1).tap();
+  await expect(app.all('chip').first()).toBeVisible();
+  const { rows, shifted = {} } = keyboards[code].letters.standard;
+  const keys = keysOf(rows);
+  const tap = (key: string) =>
+    app
+      .all('key')
+      .nth(BOTTOM_ROW[key] ?? keys.indexOf(key))
+      .tap();
+
+  return async (text: string) => {
+    for (const [part, chip] of text.matchAll(/\[(.+?)\]|[^[]+/g)) {
+      if (chip) await app.named('chip')(chip).tap();
+      for (const key of chip ? [] : keystrokes(code, part)) {
+        const under = keys.find(each => shifted[each] === key);
+        for (const each of under ? [SHIFT, under] : [key]) await tap(each);
+      }
+    }
+  };
+}
+
+const READINGS = {
+  ja: ['みず[水]が ほしい ', '水がほしい'],
+  'zh-Hans': ['wo[我]yao shui[水]', '我要水'],
+  'zh-Hant': ['ㄨㄛˇ[我]ㄧㄠˋ ㄕㄨㄟˇ[水]', '我要水'],
+  'zh-HK': ['ngo[我]jiu seoi[水]', '我要水'],
+};
+
+async function wantWater(code: string) {
+  const [[, sentence]] = (await samplesOf(code)).sentences;
+  return READINGS[code] ?? [sentence, sentence[0].toLocaleUpperCase(code) + sentence.slice(1)];
+}
+
+for (const { code } of languages) {
+  test.describe(() => {
+    test.use({ locale: code });
+
+    test(`${code}: "I want water" is typed to its voice`, async ({ app }) => {
+      const [keys, text] = await wantWater(code);
+      const type = await openKeyboard(app, code);
+      await type(keys);
+      await expect(app.all('message')).toHaveValue(text);
+      await app.all('speak').tap();
+      await expect
+        .poll(async () => (await app.speech()).at(-1))
+        .toMatchObject({ text, voice: code });
+    });
+  });
+}
