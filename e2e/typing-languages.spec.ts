@@ -63,3 +63,37 @@ for (const { code } of languages) {
     });
   });
 }
+
+test.describe(() => {
+  test.use({ locale: 'he' });
+
+  test('right to left, the text, the chips and the caret turn, and the keys stay', async ({ app }) => {
+    const type = await openKeyboard(app, 'he');
+    await type('מם→י←');
+    await expect(app.all('message')).toHaveValue('מים');
+    await expect(app.all('message')).toHaveCSS('direction', 'rtl');
+    const x = async (testId: string, at: number) => (await app.all(testId).nth(at).boundingBox()).x;
+    expect(await x('chip', 0)).toBeGreaterThan(await x('chip', 1));
+    expect(await x('key', 0)).toBeLessThan(await x('key', 1));
+  });
+});
+
+test.describe(() => {
+  test.use({ locale: 'zh-Hans' });
+
+  test('a reading stays marked until a word is chosen for it, on any page', async ({ app, page }) => {
+    const type = await openKeyboard(app, 'zh-Hans');
+    await type('wo shi');
+    await page.setViewportSize(SMALL_PHONE);
+    await app.all('more-words').tap();
+    await expect(app.all('chip').first()).toHaveText('shi');
+    await app.all('next-page').tap();
+    await expect(app.all('chip').first()).toHaveText(/^[一-鿿]+$/);
+    await expect(app.all('reading')).toHaveText('shi');
+    const word = await app.all('chip').first().textContent();
+    await app.all('chip').first().tap();
+    await expect(app.all('message')).toHaveValue(`我${word}`);
+    await expect(app.all('reading')).toHaveCount(0);
+    await expect(app.all('key').first()).toBeVisible();
+  });
+});
