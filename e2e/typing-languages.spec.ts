@@ -67,7 +67,9 @@ for (const { code } of languages) {
 test.describe(() => {
   test.use({ locale: 'he' });
 
-  test('right to left, the text, the chips and the caret turn, and the keys stay', async ({ app }) => {
+  test('right to left, the text, the chips and the caret turn, and the keys stay', async ({
+    app,
+  }) => {
     const type = await openKeyboard(app, 'he');
     await type('מם→י←');
     await expect(app.all('message')).toHaveValue('מים');
@@ -81,7 +83,10 @@ test.describe(() => {
 test.describe(() => {
   test.use({ locale: 'zh-Hans' });
 
-  test('a reading stays marked until a word is chosen for it, on any page', async ({ app, page }) => {
+  test('a reading stays marked until a word is chosen for it, on any page', async ({
+    app,
+    page,
+  }) => {
     const type = await openKeyboard(app, 'zh-Hans');
     await type('wo shi');
     await page.setViewportSize(SMALL_PHONE);

@@ -12,6 +12,7 @@ import {
   settledIn,
   spellingsOf,
   stepCaret,
+  toneOfSpace,
   typeKey,
   writingOf,
   type Shift,
@@ -126,17 +127,20 @@ export const typingOf = defineService<Typing>(host => {
   function choose(chip: Suggestion): void {
     talkOf(host).echo(chip.spokenText);
     const draft = insertChip(current(), chip, writing());
-    if (commit(draft, draft.caret)) afterGivenSpace = draft.text.charAt(draft.caret - 1) === ' ';
+    const whole = chip.rest ? splice(draft, draft.caret, draft.caret, chip.rest) : draft;
+    if (commit(whole, draft.caret)) afterGivenSpace = draft.text.charAt(draft.caret - 1) === ' ';
     settle(true);
   }
 
   /** The space bar keeps kana as they are, and turns any other reading into its likeliest word. */
   function endReading(): boolean {
     const typed = state.getState().reading;
+    const tone = toneOfSpace(typed, writing());
+    if (tone) return commit(type(current(), tone, false), settled);
     if (!typed) return false;
     const before = current().text.slice(0, current().caret);
     const { suggester } = suggestionsOf(host).state.getState();
-    const likeliest = writing().respell ? null : suggester?.candidates(before, typed.length, 1)[0];
+    const likeliest = writing().transcribe ? null : suggester?.likeliest(before, typed.length);
     const word = likeliest ?? spellingsOf(before, typed, writing())[0];
     if (word) choose(word);
     return true;

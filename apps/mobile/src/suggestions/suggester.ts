@@ -8,19 +8,20 @@ import type { BoardWords } from './boardWords';
 export interface Suggestion extends MessageWord {
   /** The text that it follows. What lies between that and the caret is replaced. */
   follows: string;
+  /** The end of a reading whose start it converts, which goes on being a reading. */
+  rest?: string;
 }
 
 type TypingOptions = Pick<PredictOptions, 'count' | 'keyRows' | 'composing'>;
-
-/** Enough for every character of the most crowded syllable. */
-const MOST_CANDIDATES = 200;
 
 /** What is known at one moment. A new one takes its place whenever that changes. */
 export interface Suggester {
   /** One entry for each position, where null is an empty one. */
   forTyping(textBeforeCaret: string, options: TypingOptions): (Suggestion | null)[];
   /** What the last `composing` units of a text may stand for, likeliest first. */
-  candidates(textBeforeCaret: string, composing: number, count?: number): Suggestion[];
+  candidates(textBeforeCaret: string, composing: number): Suggestion[];
+  /** The best word for them, which is never a whole saved phrase. */
+  likeliest(textBeforeCaret: string, composing: number): Suggestion | null;
   /** The visible tiles most likely to follow a text whose last word is finished. */
   forBoard(text: string, count: number): Tile[];
 }
@@ -61,7 +62,7 @@ export function createSuggester(predictor: Predictor, sources: Sources): Suggest
     // A sentence may have been learned before a caregiver put one of its words in Safety.
     chip === null || (chip.kind === 'phrase' && isSensitive(chip.text))
       ? null
-      : { ...wordFor(chip, sources), follows: text.slice(0, chip.start) };
+      : { ...wordFor(chip, sources), follows: text.slice(0, chip.start), rest: chip.rest };
 
   return {
     forTyping(text, options) {
@@ -72,8 +73,10 @@ export function createSuggester(predictor: Predictor, sources: Sources): Suggest
       });
       return previous.map(chip => offer(chip, text));
     },
-    candidates: (text, composing, count = MOST_CANDIDATES) =>
-      predictor.predict(text, { count, composing }).flatMap(chip => offer(chip, text) ?? []),
+    candidates: (text, composing) =>
+      predictor.candidates(text, { composing }).flatMap(chip => offer(chip, text) ?? []),
+    likeliest: (text, composing) =>
+      offer(predictor.predict(text, { count: 1, composing })[0] ?? null, text),
     forBoard(text, count) {
       // Several of the likeliest words may be forms of one tile.
       const tiles = predictor

@@ -3,5 +3,5 @@ export { eraseCharacter, stepCaret } from './characters';
 export { insertChip } from './chips';
 export { difference } from './difference';
 export { typeKey } from './keys';
-export { readingIn, settledIn, spellingsOf } from './reading';
+export { readingIn, settledIn, spellingsOf, toneOfSpace } from './reading';
 export { writingOf, type Writing } from './writing';

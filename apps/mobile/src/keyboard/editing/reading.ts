@@ -14,13 +14,21 @@ export function readingIn(draft: Draft, settled: number, { reading }: Writing): 
 }
 
 /** How much of a text that our keys did not just type is settled. Kana are good text as they are. */
-export const settledIn = (draft: Draft, { respell }: Writing): number =>
-  respell ? draft.caret : 0;
+export const settledIn = (draft: Draft, { transcribe }: Writing): number =>
+  transcribe ? draft.caret : 0;
+
+/** As on every zhuyin keyboard, the space bar gives the first tone to a syllable that has none. */
+export const toneOfSpace = (reading: string, { tones }: Writing): string | undefined =>
+  reading && tones && !tones.includes(reading.slice(-1)) ? tones.charAt(0) : undefined;
 
 /** The ways to keep a reading unconverted: as it was typed, and in Japanese as katakana. */
-export function spellingsOf(before: string, reading: string, { respell }: Writing): Suggestion[] {
+export function spellingsOf(
+  before: string,
+  reading: string,
+  { transcribe }: Writing
+): Suggestion[] {
   if (!reading) return [];
-  return [...new Set([reading, respell?.(reading) ?? reading])].map(label => ({
+  return [...new Set([reading, ...(transcribe?.(reading) ?? [])])].map(label => ({
     label,
     spokenText: label,
     pictureId: null,

@@ -1,12 +1,4 @@
-import {
-  addKana,
-  HALF_VOICED,
-  han,
-  SMALL,
-  toKatakana,
-  VOICED,
-  type KeyboardLanguage,
-} from '../scripts';
+import { addKana, HALF_VOICED, han, SMALL, VOICED, type KeyboardLanguage } from '../scripts';
 import { ordersOf } from './orders';
 
 const script = han('「 」 『 』', '¥');
@@ -34,5 +26,5 @@ export const ja: KeyboardLanguage = {
     [HALF_VOICED]: { face: '゜', name: '半濁点' },
     [SMALL]: { face: '小' },
   },
-  rules: { ...script.rules, compose: addKana, respell: toKatakana },
+  rules: { ...script.rules, compose: addKana },
 };

@@ -19,5 +19,11 @@ export const zhHant: KeyboardLanguage = {
       'ˋ ㄧ ˇ ㄨ ˊ ㄜ ㄢ ㄉ ㄥ ㄕ ㄛ ㄚ ㄣ ㄏ ㄐ ㄠ ㄒ ㄌ ㄤ ㄇ ㄓ ㄞ ㄍ ㄡ ㄟ ㄊ ㄅ ㄩ ㄗ ㄋ ㄑ ㄝ ㄔ ㄈ ㄎ ㄖ ㄙ ㄘ ㄆ ㄦ ˙',
     others: '，',
   }),
-  signs: { ˊ: { name: '二聲' }, ˇ: { name: '三聲' }, ˋ: { name: '四聲' }, '˙': { name: '輕聲' } },
+  signs: {
+    ˉ: { name: '一聲' },
+    ˊ: { name: '二聲' },
+    ˇ: { name: '三聲' },
+    ˋ: { name: '四聲' },
+    '˙': { name: '輕聲' },
+  },
 };

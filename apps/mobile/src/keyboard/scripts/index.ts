@@ -3,7 +3,7 @@ export { cyrillic } from './cyrillic';
 export { addDevanagari, removeDevanagari, vowelLetters } from './devanagari';
 export { han } from './han';
 export { addJamo, removeJamo } from './hangul';
-export { addKana, HALF_VOICED, SMALL, toKatakana, VOICED } from './kana';
+export { addKana, HALF_VOICED, SMALL, VOICED } from './kana';
 export { DIGITS, hyphenating, latin, pagesWith } from './latin';
 export { layerOf } from './layer';
 export { addVietnamese, toneSigns } from './tones';

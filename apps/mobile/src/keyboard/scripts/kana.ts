@@ -21,8 +21,3 @@ export function addKana(text: string, key: string): string {
   if (![VOICED, HALF_VOICED, SMALL].includes(key)) return text + key;
   return text.replace(/[ぁ-ゖ]$/, kana => (key === SMALL ? resized(kana) : voiced(kana, key)));
 }
-
-const KATAKANA_OFFSET = 0x60;
-
-export const toKatakana = (reading: string): string =>
-  reading.replace(/[ぁ-ゖ]/g, kana => String.fromCharCode(kana.charCodeAt(0) + KATAKANA_OFFSET));

@@ -42,8 +42,6 @@ export interface TypingRules {
   compose?(word: string, key: string): string;
   /** For the same scripts: what Backspace leaves of a character. Otherwise it leaves nothing. */
   decompose?(character: string): string;
-  /** Only where a reading is good text as it stands, as kana are: its other spelling. */
-  respell?(reading: string): string;
 }
 
 /** A key that is drawn or named as something other than what it types. */
