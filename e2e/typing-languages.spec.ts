@@ -1,6 +1,6 @@
 import { languages } from '../apps/mobile/src/i18n/languages';
 import { keyboards } from '../apps/mobile/src/keyboard/languages';
-import { SHIFT } from '../apps/mobile/src/keyboard/scripts';
+import { SHIFT } from '../apps/mobile/src/keyboard/scripts/types';
 import { keysOf, keystrokes } from '../apps/mobile/src/keyboard/test/keystrokes';
 import { samplesOf } from '../packages/vocabulary/src/lexicons/test/samples';
 import { expect, SMALL_PHONE, test, type App } from './support';

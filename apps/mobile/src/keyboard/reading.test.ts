@@ -62,7 +62,7 @@ async function launchIn(code: string, device = deviceWithPack()) {
 
 it.each([
   ['zh-Hans', 'woyaoshui', '{woyaoshui}'],
-  ['zh-Hans', 'woyaoshui[我要水]。', '我要水。'],
+  ['zh-Hans', 'woyaoheshui[我要喝水]。', '我要喝水。'],
   ['zh-Hans', 'woyaoshui[我]', '我{yaoshui}'],
   ['zh-Hans', 'nihao ma⌫', '你好{m}'],
   ['zh-Hans', "lv[绿]xi'an[西安]", '绿西安'],

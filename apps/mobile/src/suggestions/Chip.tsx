@@ -5,6 +5,9 @@ import { StyleSheet } from 'react-native';
 import { Face, painted, Picture, useShownPicture, type Size } from '../controls';
 import { Selectable } from '../selection';
 
+/** Characters that sound alike may differ by one stroke, so they are set larger than letters. */
+const HAS_HAN = /[\u3400-\u9fff]/;
+
 interface Props extends Size {
   /** Undefined in a place that has no suggestion just now. */
   label: string | undefined;
@@ -20,6 +23,7 @@ export function Chip({ label, pictureId, pill, onSelect, width, height }: Props)
   const paint = useTheme().tones[pill ? 'plain' : 'current'];
   const picture = useShownPicture(pictureId);
   const inset = pill ? height / 12 : 0;
+  const fontSize = Math.max(16, Math.min(height * 0.35, width / 6.5));
   return (
     <Selectable
       kind={label ? 'chip' : 'gap'}
@@ -38,7 +42,7 @@ export function Chip({ label, pictureId, pill, onSelect, width, height }: Props)
         height={height}
         label={label ?? ''}
         color={paint.ink}
-        fontSize={Math.max(16, Math.min(height * 0.35, width / 6.5))}
+        fontSize={HAS_HAN.test(label ?? '') ? fontSize * 1.4 : fontSize}
         art={picture ? size => <Picture id={picture} size={size} /> : undefined}
         artSize={Math.min(height * 0.72, width * 0.29)}
         artPlace="beside"
