@@ -1,9 +1,13 @@
-import { languages } from '../apps/mobile/src/i18n/languages';
-import { keyboards } from '../apps/mobile/src/keyboard/languages';
-import { SHIFT } from '../apps/mobile/src/keyboard/scripts/types';
-import { keysOf, keystrokes } from '../apps/mobile/src/keyboard/test/keystrokes';
+import { createRequire } from 'node:module';
 import { samplesOf } from '../packages/vocabulary/src/lexicons/test/samples';
 import { expect, SMALL_PHONE, test, type App } from './support';
+
+// Playwright reads the app's files as CommonJS.
+const load = createRequire(import.meta.url);
+const { languages } = load('../apps/mobile/src/i18n/languages');
+const { keyboards } = load('../apps/mobile/src/keyboard/languages');
+const { SHIFT } = load('../apps/mobile/src/keyboard/scripts');
+const { keysOf, keystrokes } = load('../apps/mobile/src/keyboard/test/keystrokes');
 
 const voices = languages.map(({ code, voiceTags }) => ({ name: code, lang: voiceTags[0] }));
 test.use({ voice: { voices }, serviceWorkers: 'block' });
