@@ -20,6 +20,7 @@ async function openKeyboard(app: App, code: string) {
   await app.firstRun();
   await app.page.getByRole('navigation').getByRole('button').nth(1).tap();
   await expect(app.all('chip').first()).toBeVisible();
+  await expect(app.all('key').last()).toBeInViewport({ ratio: 0.9 });
   const { rows, shifted = {} } = keyboards[code].letters.standard;
   const keys = keysOf(rows);
   const tap = (key: string) =>

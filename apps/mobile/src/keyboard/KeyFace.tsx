@@ -26,7 +26,7 @@ export function KeyFace({ character, hint, width, height }: Props): ReactNode {
   const hintEms = (hint?.length ?? 0) * (/[a-z]/.test(hint ?? '') ? 0.62 : 1);
   const size = Math.min(
     (isLarge ? 42 : 25) * textScale,
-    width / (WIDE.test(character) ? 1.15 : 0.95),
+    width / (WIDE.test(character) ? 1.22 : 0.95),
     (height - hintRoom) / 1.2
   );
   return (

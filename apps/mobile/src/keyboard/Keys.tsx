@@ -51,7 +51,9 @@ export const Keys = memo(function Keys({ letters, ...size }: Props): ReactNode {
           )}
         </View>
       ))}
-      <SpaceRow page={page} width={width} height={height} />
+      <View style={styles.row}>
+        <SpaceRow page={page} width={width} height={height} />
+      </View>
     </View>
   );
 });

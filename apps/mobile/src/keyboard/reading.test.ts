@@ -5,7 +5,9 @@ import { messageOf } from '../message';
 import { localeOf } from '../settings';
 import { deviceWithPack, launchTalker, nextTask } from '../suggestions/test/talker';
 import { spellingsOf, writingOf } from './editing';
-import { keystrokes } from './test/keystrokes';
+import { keyboardFor } from './languages';
+import { keystrokes, reachOf } from './test/keystrokes';
+import { typed } from './test/typist';
 import { typingOf } from './typing';
 
 const { resolve } = createRequire(import.meta.url);
@@ -83,6 +85,31 @@ it.each([
   press(keys);
   expect(shown()).toBe(text);
 });
+
+it.each(['ja', 'zh-Hans', 'zh-Hant', 'zh-HK'])(
+  "%s: every board word's reading converts to it",
+  async code => {
+    const { host, suggestions } = await launchIn(code);
+    const { suggester } = suggestions.state.getState();
+    const keys = reachOf(keyboardFor(code).letters.standard);
+    const converts = (reading: string, wanted: string): boolean =>
+      reading === wanted ||
+      suggester
+        .candidates(reading, reading.length)
+        .some(({ label, rest }) =>
+          rest
+            ? wanted.startsWith(label) && converts(rest, wanted.slice(label.length))
+            : label === wanted
+        );
+    const missed = Object.values(localeOf(host).state.getState().lexicon.words)
+      .filter(({ label }) => /^[ぁ-鿿々]+$/.test(label))
+      .filter(({ label, reading = label }) => {
+        const pressed = keystrokes(code, reading).filter(key => keys.includes(key));
+        return !converts(typed(code, pressed), label);
+      });
+    expect(missed.map(({ label, reading }) => `${label} ${reading}`).join()).toBe('');
+  }
+);
 
 describe('a reading', () => {
   it('is still there to convert after a restart', async () => {
