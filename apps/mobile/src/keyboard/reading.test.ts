@@ -74,6 +74,7 @@ it.each([
   ['zh-Hant', 'ㄨㄛˇ ㄏㄜ ', '我{ㄏㄜˉ}'],
   ['zh-Hant', 'ㄨㄛˇ ㄏㄜ  ㄕㄨㄟ[水]', '我喝水'],
   ['zh-HK', 'mgoi ', '唔該'],
+  ['zh-HK', 'seoi ', '水'],
   ['ja', 'これは みず', 'これは{みず}'],
   ['ja', 'これ は⌫⌫み', 'こ{み}'],
   ['ja', 'みずを[水]', '水{を}'],
@@ -102,7 +103,7 @@ it.each(['ja', 'zh-Hans', 'zh-Hant', 'zh-HK'])(
             : label === wanted
         );
     const missed = Object.values(localeOf(host).state.getState().lexicon.words)
-      .filter(({ label }) => /^[ぁ-鿿々]+$/.test(label))
+      .filter(({ label }) => /^[ぁ-ヶー-鿿々]+$/.test(label))
       .filter(({ label, reading = label }) => {
         const pressed = keystrokes(code, reading).filter(key => keys.includes(key));
         return !converts(typed(code, pressed), label);

@@ -140,7 +140,7 @@ export const typingOf = defineService<Typing>(host => {
     if (!typed) return false;
     const before = current().text.slice(0, current().caret);
     const { suggester } = suggestionsOf(host).state.getState();
-    const likeliest = writing().transcribe ? null : suggester?.likeliest(before, typed.length);
+    const likeliest = writing().transcribe ? null : suggester?.candidates(before, typed.length)[0];
     const word = likeliest ?? spellingsOf(before, typed, writing())[0];
     if (word) choose(word);
     return true;

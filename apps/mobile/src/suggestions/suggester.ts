@@ -20,8 +20,6 @@ export interface Suggester {
   forTyping(textBeforeCaret: string, options: TypingOptions): (Suggestion | null)[];
   /** What the last `composing` units of a text may stand for, likeliest first. */
   candidates(textBeforeCaret: string, composing: number): Suggestion[];
-  /** The best word for them, which is never a whole saved phrase. */
-  likeliest(textBeforeCaret: string, composing: number): Suggestion | null;
   /** The visible tiles most likely to follow a text whose last word is finished. */
   forBoard(text: string, count: number): Tile[];
 }
@@ -66,17 +64,11 @@ export function createSuggester(predictor: Predictor, sources: Sources): Suggest
 
   return {
     forTyping(text, options) {
-      // A reading's likeliest word comes first, where the space bar takes it from.
-      previous = predictor.predict(text, {
-        ...options,
-        previous: options.composing ? [] : previous,
-      });
+      previous = predictor.predict(text, { ...options, previous });
       return previous.map(chip => offer(chip, text));
     },
     candidates: (text, composing) =>
       predictor.candidates(text, { composing }).flatMap(chip => offer(chip, text) ?? []),
-    likeliest: (text, composing) =>
-      offer(predictor.predict(text, { count: 1, composing })[0] ?? null, text),
     forBoard(text, count) {
       // Several of the likeliest words may be forms of one tile.
       const tiles = predictor
