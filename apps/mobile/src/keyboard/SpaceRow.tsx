@@ -29,7 +29,7 @@ function SpaceBar(size: Size): ReactNode {
 
 export function SpaceRow({ page, width, height }: Size & { page: number | null }): ReactNode {
   const { t } = useTranslation();
-  const { press, moveCaret, showPage } = useService(typingOf);
+  const { moveCaret, showPage } = useService(typingOf);
   const { update } = useService(keyboardSettingsOf);
   const { code, direction } = useLanguage();
   const { pages, endMarks } = keyboardFor(code);
