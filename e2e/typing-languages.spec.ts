@@ -30,8 +30,9 @@ async function openKeyboard(app: App, code: string) {
       .tap();
 
   return async (text: string) => {
-    for (const [part, chip] of text.matchAll(/\[(.+?)\]|[^[]+/g)) {
+    for (const [part, chip] of text.matchAll(/\[(.+?)\]|./gu)) {
       if (chip) await app.named('chip')(chip).tap();
+      else if (/\p{Lu}/u.test(part)) await tap(SHIFT);
       for (const key of chip ? [] : keystrokes(code, part)) {
         const under = keys.find(each => shifted[each] === key);
         for (const each of under ? [SHIFT, under] : [key]) await tap(each);
