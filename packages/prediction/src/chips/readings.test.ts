@@ -41,6 +41,7 @@ describe('a reading', () => {
     ['zh-Hans', 'nvedai', '虐待'],
     ['zh-Hans', 'Nihao', '你好'],
     ['zh-Hans', 'nihoa', '你好'],
+    ['zh-Hant', 'ㄇㄚˉ', '媽'],
     ['zh-Hant', 'ㄇㄞˇ', '買'],
     ['zh-Hant', 'ㄇㄞˋ', '賣'],
     ['zh-HK', 'ngodei', '我哋'],
@@ -61,6 +62,13 @@ describe('a reading', () => {
     const listed = texts((await inLanguage(language)).candidates(reading));
     expect(listed).toEqual(expect.arrayContaining([...wanted]));
     expect(new Set(listed).size).toBe(listed.length);
+  });
+
+  it('lists swearing only once it is spelled out, and never as a chip', async () => {
+    const predictor = await inLanguage('zh-HK');
+    expect(texts(predictor.candidates('diu'))).toContain('屌');
+    const unasked = ['', 'di'].flatMap(reading => texts(predictor.candidates(reading)));
+    expect([...unasked, ...offered(predictor, 'diu')]).not.toContain('屌');
   });
 
   it('is only what the keyboard says it is', async () => {

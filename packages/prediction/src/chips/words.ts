@@ -1,6 +1,7 @@
+import { wordsTypedBy } from '../model/candidates';
 import { forecastAfter, type Forecast } from '../model/forecast';
 import { displayText, type Knowledge } from '../model/knowledge';
-import { wordOf } from '../model/word';
+import { isListed, wordOf } from '../model/word';
 import { matchCase, type Caret } from '../text/caret';
 import { hasDigit } from '../text/sentences';
 import type { PredictOptions } from '../types';
@@ -92,14 +93,29 @@ export function wordSuggestions(
   return suggestionsFor(knowledge, caret, mostValuable(offers, wanted));
 }
 
-/** Every word that the reading or its start types, among the likelier completions, best first. */
+/** Swearing is never suggested, but someone who spells it out has no other way to write it. */
+function swearingTypedBy(knowledge: Knowledge, forecast: Forecast, key: string): Offer[] {
+  const { swearing, slurs } = knowledge.rules;
+  return wordsTypedBy(knowledge, forecast, key, EVERY_HOMOPHONE)
+    .filter(word => isListed(word, swearing) && !isListed(word, slurs))
+    .map(word => ({ kind: 'word', word, probability: 0, value: 0 }));
+}
+
+/**
+ * Every word that the reading or its start types, among the likelier completions. The first, which
+ * a space bar takes unseen, is the best that converts all of the reading and adds nothing to it.
+ */
 export function allSuggestions(knowledge: Knowledge, caret: Caret): Suggestion[] {
   const forecast = forecastAfter(knowledge, caret.context);
   const exact = completions(knowledge, forecast, caret, LISTED_COMPLETIONS, EVERY_HOMOPHONE);
   const converted = readingOffers(knowledge, forecast, caret, exact, EVERY_HOMOPHONE);
-  return suggestionsFor(
-    knowledge,
-    caret,
-    bestPermitted(knowledge, exact.concat(converted), Infinity)
+  const ranked = bestPermitted(knowledge, exact.concat(converted), Infinity);
+  const asTyped = ranked.find(
+    ({ word, later = [], rest }) =>
+      !rest && [word, ...later].map(({ key }) => key).join('').length <= caret.key.length
   );
+  return suggestionsFor(knowledge, caret, [
+    ...new Set(asTyped ? [asTyped, ...ranked] : ranked),
+    ...swearingTypedBy(knowledge, forecast, caret.key),
+  ]);
 }

@@ -3,6 +3,7 @@ import type { LanguageRules } from './types';
 
 export const nl: LanguageRules = {
   ...common,
+  digraph: 'ij',
   abbreviations: ['dhr', 'mevr', 'dr', 'bijv', 'nr'],
   numberWords: anyWord(`nul één twee drie vier vijf zes zeven acht negen elf twaalf .*tien
     .*(?:twin|der|veer|vijf|zes|zeven|negen)tig (?:.*n)?tachtig .*honderd .*duizend miljoen`),

@@ -21,6 +21,8 @@ export interface LanguageRules {
   endings?(spelling: string): readonly string[];
   /** Only where case differs from Unicode's default, as in Turkish. */
   caseLocale?: string;
+  /** Two letters that take a word's capital together, as Dutch "ij" does. */
+  digraph?: string;
   /** Turn a lower-case, decomposed (NFKD) word or reading into the keys that type it. */
   keyFolds: readonly Rewrite[];
   /** Turn a typing key into a key that words which sound alike share. */

@@ -38,7 +38,7 @@ export const zhHant: LanguageRules = {
   reading: /[ㄅ-ㄩ][ㄅ-ㄩˉˊˇˋ˙]*$/,
   marked: /[ㄅ-ㄩ]+[ˉˊˇˋ˙]/g,
   tones: 'ˉˊˇˋ˙',
-  keyFolds: [...chinese.keyFolds, [/[ˊˇˋ]/g, '']],
+  keyFolds: [...chinese.keyFolds, [/[ˉˊˇˋ]/g, '']],
 };
 
 export const zhHK: LanguageRules = {

@@ -62,8 +62,10 @@ export function matchCase(
   rules: LanguageRules
 ): string {
   if (rules.reading) return text;
-  if (isShouted(replaced)) return upperCase(text, rules);
+  if (isShouted(replaced) && replaced.toLowerCase() !== rules.digraph)
+    return upperCase(text, rules);
   // A word such as "iPad" is written one way wherever it stands.
   if (isCapitalised(text.slice(1)) || !(opensSentence || isCapitalised(replaced))) return text;
-  return upperCase(text.charAt(0), rules) + text.slice(1);
+  const first = rules.digraph && text.startsWith(rules.digraph) ? rules.digraph : text.charAt(0);
+  return upperCase(first, rules) + text.slice(first.length);
 }
