@@ -108,7 +108,7 @@ it('does what a control showed when it was touched', async () => {
 });
 
 it.each([
-  ['a tap has been drawn', 200, 260],
+  ['a tap has been drawn', 200, 350],
   ['a finger proves to be resting', 5000, 1000],
 ])('holds background work back until %s', async (_, liftedAt, resumedAt) => {
   const { host, down, up } = await start();

@@ -8,7 +8,7 @@ const SLIDE = 48;
 /** A touch that lasts longer than this while another begins is a resting hand. */
 const ROLLOVER_MS = 300;
 /** Loading waits while a finger is down, unless it is resting, and until its word is drawn. */
-const PAUSE_MS = { down: 1000, up: 60 };
+const PAUSE_MS = { down: 1000, up: 150 };
 
 type PointerId = string | number;
 
