@@ -51,3 +51,12 @@ it('reports what could not be saved, deleted or read', async () => {
   await open();
   expect(state.getState()).toMatchObject({ failed: false, notes: [{ body: 'Kept' }] });
 });
+
+it('keeps the date of an edited note that is not among those read', async () => {
+  const device = newDevice();
+  const { open, save, find } = notebookOf(await device.launch());
+  device.sqlite.exec("INSERT INTO note VALUES ('old', 'Before', 5, 5)");
+  await save('old', 'After');
+  await open();
+  expect(find('old')).toMatchObject({ body: 'After', createdAt: 5 });
+});

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import { createStore, type StoreApi } from 'zustand';
 import { defineService } from '../host';
-import { sql, storageOf, upsert } from '../storage';
+import { sql, storageOf } from '../storage';
 
 export const MAX_NOTE_LENGTH = 5000;
 const NOTES_A_PAGE = 40;
@@ -68,9 +68,14 @@ export const notebookOf = defineService<Notebook>(host => {
       const now = host.clock.now();
       const before = find(id);
       if (before?.body === body) return true;
-      const note = { id, body, createdAt: before?.createdAt ?? now, updatedAt: now };
-      if (!(await storage.write(upsert('note', [note])))) return false;
-      if (before) state.setState({ notes: shown().map(each => (each.id === id ? note : each)) });
+      const statement = sql`INSERT INTO note (id, body, createdAt, updatedAt)
+        VALUES (${id}, ${body}, ${now}, ${now})
+        ON CONFLICT DO UPDATE SET body = excluded.body, updatedAt = excluded.updatedAt`;
+      if (!(await storage.write([statement]))) return false;
+      if (before)
+        state.setState({
+          notes: shown().map(each => (each.id === id ? { ...each, body, updatedAt: now } : each)),
+        });
       else await open();
       return true;
     },
