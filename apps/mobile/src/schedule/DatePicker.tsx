@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Face, IconButton, painted, useLayout } from '../controls';
 import { Selectable } from '../selection';
-import { weekOf, weeksOfMonth } from './calendar';
+import { weekdaysIn, weeksOfMonth } from './calendar';
 import { isoDate } from './day';
 import { useConventions } from './useConventions';
 
@@ -21,7 +21,8 @@ interface Props {
 export function DatePicker({ value, today, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const theme = useTheme();
-  const { locale } = useConventions();
+  const conventions = useConventions();
+  const { locale } = conventions;
   // The grid is Gregorian, so its labels must be too, also where the locale's own calendar is not.
   const chosen = DateTime.fromISO(value, { locale, outputCalendar: 'gregory' });
   const [month, setMonth] = useState(chosen);
@@ -79,14 +80,14 @@ export function DatePicker({ value, today, onChange }: Props): ReactNode {
         />
       </View>
       <View aria-hidden style={styles.row}>
-        {weekOf(month).map(day => (
+        {weekdaysIn(conventions).map(day => (
           <Text key={day.weekday} variant="caption" centred style={{ width: cell.width }}>
             {day.toLocaleString({ weekday: 'narrow' })}
           </Text>
         ))}
       </View>
       <View role="radiogroup" aria-label={t('schedule.dated')}>
-        {weeksOfMonth(month).map((week, index) => (
+        {weeksOfMonth(month, conventions).map((week, index) => (
           <View key={index} style={styles.row}>
             {week.map(dayCell)}
           </View>

@@ -15,8 +15,9 @@ interface Props {
 
 export function ScheduleList({ schedules, onEdit }: Props): ReactNode {
   const { t } = useTranslation();
-  const { locale } = useConventions();
-  const weekdays = weekdaysIn(locale);
+  const conventions = useConventions();
+  const { locale } = conventions;
+  const weekdays = weekdaysIn(conventions);
 
   function whenOf({ date, repeatDays }: Schedule): string {
     if (date !== null)

@@ -14,12 +14,12 @@ import { useConventions } from './useConventions';
 
 function Weekdays({ control }: { control: ScheduleControl }): ReactNode {
   const { t } = useTranslation();
-  const { locale } = useConventions();
+  const conventions = useConventions();
   const { value, onChange } = useController({ control, name: 'repeatDays' }).field;
   return (
     <>
       <View style={styles.days}>
-        {weekdaysIn(locale).map(day => {
+        {weekdaysIn(conventions).map(day => {
           const checked = value.includes(day.weekday);
           const others = value.filter(weekday => weekday !== day.weekday);
           return (

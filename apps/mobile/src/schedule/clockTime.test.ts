@@ -42,6 +42,17 @@ it.each([
 });
 
 it.each([
+  ['3:30', 'en-US', '15:30'],
+  ['1', 'en-US', '13:00'],
+  ['6', 'en-US', '06:00'],
+  ['03:30', 'en-US', '03:30'],
+  ['3:30 am', 'en-US', '03:30'],
+  ['3:30', 'de', '03:30'],
+])('puts "%s" in the half of the day that it means in %s', (typed, locale, time) => {
+  expect(parseTime(typed, { locale })).toBe(time);
+});
+
+it.each([
   '',
   'soon',
   '25',

@@ -6,6 +6,8 @@ export interface Conventions {
   locale: string;
   /** The device's own choice of clock, where it has one. Otherwise the locale decides. */
   hourCycle?: 'h12' | 'h23';
+  /** The device's first day of the week, from 1 for Monday. Otherwise the locale decides. */
+  firstWeekday?: number;
 }
 
 /** An hour and perhaps its minutes, with any words before or after them. */
@@ -46,17 +48,23 @@ function dayHalfWords(time: string, locale: string): string[] {
 const isoTime = (hour: number, minute: number): string | null =>
   DateTime.utc(2000, 1, 1, hour, minute).toISOTime({ suppressSeconds: true, includeOffset: false });
 
+/** On a 12-hour clock, a bare "3:30" in a day's plan is not in the night. "03:30" still is. */
+const meansAfternoon = (hours: string, conventions: Conventions): boolean =>
+  /^[1-5]$/.test(hours) && !plainDigits(formatTime('13:00', conventions)).includes('13');
+
 /** Reads a time as people type it. Gives `HH:mm`, or null for anything that would be a guess. */
-export function parseTime(typed: string, { locale }: Conventions): string | null {
+export function parseTime(typed: string, conventions: Conventions): string | null {
   const match = WRITTEN_TIME.exec(plainDigits(typed).toLowerCase());
   if (!match) return null;
-  const [, before = '', hours, minutes = '0', after = ''] = match;
+  const [, before = '', hours = '', minutes = '0', after = ''] = match;
   const [hour, minute] = [Number(hours), Number(minutes)];
   const word = wordIn(before + after);
-  if (word === '') return isoTime(hour, minute);
+  if (word === '') return isoTime(meansAfternoon(hours, conventions) ? hour + 12 : hour, minute);
 
   const readings = (hour > 12 ? [hour] : [hour % 12, (hour % 12) + 12]).map(each =>
     isoTime(each, minute)
   );
-  return readings.find(time => time && dayHalfWords(time, locale).includes(word)) ?? null;
+  return (
+    readings.find(time => time && dayHalfWords(time, conventions.locale).includes(word)) ?? null
+  );
 }
