@@ -5,6 +5,11 @@ import { whileClosed } from './support/database';
 
 const field = (app: App, name: string) => app.page.getByRole('textbox', { name, exact: true });
 const editorTile = (app: App, label: string) => app.named('editor-tile')(label);
+const typeSize = (app: App, label: string) =>
+  app
+    .tile(label)
+    .getByText(label)
+    .evaluate(text => parseFloat(getComputedStyle(text).fontSize));
 
 async function openEditor(app: App) {
   await app.firstRun();
@@ -35,11 +40,7 @@ test('check 3: a tile added with no picture shows its label in large type', asyn
   await expect(editorTile(app, 'Niamh')).toBeVisible();
 
   await app.press('Board', 'Back a page');
-  const size = await app
-    .tile('Niamh')
-    .getByText('Niamh')
-    .evaluate(label => parseFloat(getComputedStyle(label).fontSize));
-  expect(size).toBeGreaterThanOrEqual(24);
+  expect(await typeSize(app, 'Niamh')).toBeGreaterThanOrEqual(24);
   await expect(app.tile('Niamh').locator('svg, img')).toHaveCount(0);
   await app.tap('Niamh');
   await expect.poll(app.heard).toContain('Neev');
@@ -69,6 +70,29 @@ test('a photo is resized, loses its location, and shows offline once the origina
   expect((await sharp(stored).metadata()).exif).toBeUndefined();
   await app.installAndGoOffline();
   await expect(app.tile('want').locator('img')).toHaveJSProperty('naturalWidth', 640);
+});
+
+test('a photo whose file is missing or damaged gives way to large type', async ({
+  app,
+  page,
+}, info) => {
+  const photo = info.outputPath('gran.jpg');
+  await sharp({ create: { width: 8, height: 8, channels: 3, background: 'teal' } }).toFile(photo);
+  await openEditor(app);
+  for (const label of ['want', 'more']) {
+    await editorTile(app, label).tap();
+    await choosePhoto(app, photo);
+    await expect(app.all('preview').locator('img')).toBeVisible();
+    await app.press('Save');
+    await expect(editorTile(app, label).locator('img')).toBeVisible();
+  }
+  await whileClosed(page, async ({ listFiles, writeFile, query }) => {
+    const [damaged, missing] = await listFiles();
+    await writeFile(damaged, new Uint8Array(9));
+    await query("UPDATE picture SET localPath = 'pictures/gone.jpg' WHERE localPath = ?", missing);
+  });
+  for (const label of ['want', 'more'])
+    await expect.poll(() => typeSize(app, label)).toBeGreaterThanOrEqual(35);
 });
 
 test('tiles are swapped, deleted and brought back, and no other moves', async ({ app, page }) => {

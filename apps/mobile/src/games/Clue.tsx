@@ -2,12 +2,32 @@ import { FittedText, fitText, radius, space, useTheme } from '@vireo/design';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tile } from '../catalog';
-import { painted, Picture, share, type Size } from '../controls';
+import { painted, Picture, share, useShownPicture, type Size } from '../controls';
 import type { Question } from './questions';
 
 interface Props extends Size {
   question: Question;
   found: readonly Tile[];
+}
+
+function Written({ tile, ...box }: Size & { tile: Tile }): ReactNode {
+  return (
+    <FittedText
+      fit={fitText(tile.label, { ...box, minSize: 12, maxSize: 72 })}
+      color={useTheme().text}
+    >
+      {tile.label}
+    </FittedText>
+  );
+}
+
+function Drawn({ tile, size }: { tile: Tile; size: number }): ReactNode {
+  const id = useShownPicture(tile.pictureId);
+  return id === null ? (
+    <Written tile={tile} width={size} height={size} />
+  ) : (
+    <Picture id={id} size={size} />
+  );
 }
 
 /** The picture to match, the word to find (written, so no voice is needed), or the order so far. */
@@ -16,14 +36,7 @@ export function Clue({ question: { ask, answers }, found, width, height }: Props
   const side = Math.min(height, share(width, answers.length, space.xs));
 
   function draw(tile: Tile, place: number): ReactNode {
-    if (ask === 'find') {
-      const fit = fitText(tile.label, { width, height, minSize: 12, maxSize: 72 });
-      return (
-        <FittedText key={place} fit={fit} color={theme.text}>
-          {tile.label}
-        </FittedText>
-      );
-    }
+    if (ask === 'find') return <Written key={place} {...{ tile, width, height }} />;
     const isShown = ask === 'match' || found.includes(tile);
     return (
       <View
@@ -36,7 +49,7 @@ export function Clue({ question: { ask, answers }, found, width, height }: Props
           !isShown && styles.empty,
         ]}
       >
-        {isShown && tile.pictureId !== null && <Picture id={tile.pictureId} size={side * 0.82} />}
+        {isShown && <Drawn tile={tile} size={side * 0.82} />}
       </View>
     );
   }
