@@ -38,11 +38,7 @@ export function MessageForm({ messageId }: { messageId?: string }): ReactNode {
     >
       {id === CALL_CAREGIVER && <Callout>{t('emergency.offersToDial')}</Callout>}
       <TextField control={form.control} name="text" label={t('emergency.message')} />
-      <PictureField
-        value={form.watch('pictureId')}
-        searchHint={form.watch('text')}
-        onChange={picture => form.setValue('pictureId', picture, { shouldDirty: true })}
-      />
+      <PictureField control={form.control} name="pictureId" searchHint={form.watch('text')} />
     </FormPage>
   );
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
@@ -8,8 +9,17 @@ import { Button } from '../controls';
 import { useHost } from '../host';
 import { noticesOf } from '../notices';
 import { storageOf } from '../storage';
+import { useLeaveGuard } from './leaving';
 import { Page } from './Page';
-import { useConfirmDelete, useLeaveGuard } from './questions';
+import { useConfirmDelete } from './questions';
+
+/** A way to end a form other than saving it. */
+export interface FormAction {
+  icon: LucideIcon;
+  label: string;
+  /** Resolves to whether its change was stored, or to null if the user thought better of it. */
+  run(): Promise<boolean | null>;
+}
 
 /** `onSave` and `onDelete` resolve to whether the change was stored. */
 interface Props<Values extends FieldValues, Saved> {
@@ -18,6 +28,7 @@ interface Props<Values extends FieldValues, Saved> {
   onSave(values: Saved): Promise<boolean>;
   onInvalid?(errors: FieldErrors<Values>): void;
   deletion?: { question: string; body?: string; onDelete(): Promise<boolean> };
+  actions?: (FormAction | undefined)[];
   children: ReactNode;
 }
 
@@ -25,15 +36,16 @@ interface Props<Values extends FieldValues, Saved> {
 export function FormPage<Values extends FieldValues, Saved>(
   props: Props<Values, Saved>
 ): ReactNode {
-  const { title, form, onSave, onInvalid, deletion, children } = props;
+  const { title, form, onSave, onInvalid, deletion, actions = [], children } = props;
   const { t } = useTranslation();
   const host = useHost();
   const navigation = useNavigation();
-  const { isDirty, isSubmitting } = form.formState;
-  const leave = useLeaveGuard(isDirty);
+  const { isSubmitting } = form.formState;
+  const leave = useLeaveGuard(form);
   const confirmDelete = useConfirmDelete();
 
-  function finish(stored: boolean): void {
+  function finish(stored: boolean | null): void {
+    if (stored === null) return;
     if (stored) return leave();
     const { usable } = storageOf(host).state.getState();
     noticesOf(host).show(usable ? 'storage.writeFailed' : 'storage.unusable');
@@ -41,10 +53,12 @@ export function FormPage<Values extends FieldValues, Saved>(
 
   const save = form.handleSubmit(async values => finish(await onSave(values)), onInvalid);
 
-  async function remove(): Promise<void> {
-    if (deletion && (await confirmDelete(deletion.question, deletion.body)))
-      finish(await deletion.onDelete());
-  }
+  const removal: FormAction | undefined = deletion && {
+    icon: Trash,
+    label: t('common.delete'),
+    run: async () =>
+      (await confirmDelete(deletion.question, deletion.body)) ? deletion.onDelete() : null,
+  };
 
   return (
     <Page
@@ -62,9 +76,11 @@ export function FormPage<Values extends FieldValues, Saved>(
       }
     >
       {children}
-      {deletion && (
-        <Button icon={Trash} label={t('common.delete')} onSelect={() => void remove()} />
-      )}
+      {[...actions, removal]
+        .filter(action => action !== undefined)
+        .map(({ run, ...button }) => (
+          <Button key={button.label} {...button} onSelect={() => void run().then(finish)} />
+        ))}
     </Page>
   );
 }

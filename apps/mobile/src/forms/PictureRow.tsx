@@ -9,10 +9,10 @@ import { rowStyle } from './RowText';
 
 const PICTURE_SIZE = 44;
 
-interface Props extends Omit<SelectableProps, 'children'> {
+export interface PictureRowProps extends Omit<SelectableProps, 'children'> {
   pictureId: string | null;
   hint?: string;
-  icon?: LucideIcon;
+  icon?: LucideIcon | null;
 }
 
 /** Opens something that the user made. A long label is cut short, since the row only stands for it. */
@@ -22,7 +22,7 @@ export function PictureRow({
   icon = ChevronRight,
   style,
   ...control
-}: Props): ReactNode {
+}: PictureRowProps): ReactNode {
   const theme = useTheme();
   const picture = useShownPicture(pictureId);
   return (
@@ -36,7 +36,7 @@ export function PictureRow({
         </Text>
         {hint !== undefined && <Text variant="caption">{hint}</Text>}
       </View>
-      <Icon icon={icon} directional size={22} color={theme.mutedText} />
+      {icon && <Icon icon={icon} directional size={22} color={theme.mutedText} />}
     </Selectable>
   );
 }

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { radius, space, Text, useTheme } from '@vireo/design';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -6,6 +5,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, EmptyState, Loading } from '../controls';
+import { LongList } from '../forms';
 import { useService, useServiceState } from '../host';
 import { tidy } from '../i18n';
 import { Selectable } from '../selection';
@@ -40,14 +40,12 @@ export function NoteList({ onOpen }: { onOpen(id: string): void }): ReactNode {
     return <EmptyState icon={NotebookPen} title={t('notes.none')} advice={t('notes.noneAdvice')} />;
   }
   return (
-    <FlashList
+    <LongList
       // A new note takes the list back to its top, where that note is.
       key={newest.id}
       data={notes}
-      keyExtractor={note => note.id}
       onEndReached={readOlder}
       onEndReachedThreshold={2}
-      maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item: { id, body, createdAt } }) => {
         const date = dates.format(createdAt);
         const preview = tidy(body.slice(0, PREVIEW_LENGTH));

@@ -31,14 +31,12 @@ export function PhraseForm({ phraseId, folderId = SAVED_FOLDER, watchStatus }: P
   const { state, add, edit, remove } = useService(phrasebookOf);
   const folders = useFolders() ?? [];
   const [stored] = useState(() => state.getState().phrases?.find(({ id }) => id === phraseId));
-  /** Null while a new folder is being named. */
-  const [chosenId, setChosenId] = useState(
-    folders.some(({ id }) => id === folderId) ? folderId : null
-  );
 
   const rules = z.object({
     text: textRule(t, { max: MAX_PHRASE_LENGTH }),
     pictureId: z.nullable(z.string()),
+    /** Null while a new folder is being named. */
+    folder: z.nullable(z.string()),
     folderName: folderNameRule(t),
     onWatch: z.boolean(),
   });
@@ -47,20 +45,22 @@ export function PhraseForm({ phraseId, folderId = SAVED_FOLDER, watchStatus }: P
     defaultValues: {
       text: stored?.text ?? '',
       pictureId: stored?.pictureId ?? null,
+      folder: folders.some(({ id }) => id === folderId) ? folderId : null,
       folderName: folderName(folderId, t),
       onWatch: stored?.onWatch ?? false,
     },
   });
   const { control, setValue, watch } = form;
+  const chosenId = watch('folder');
 
   function choose(id: string | null, name: string): void {
     if (id === chosenId) return;
-    setChosenId(id);
+    setValue('folder', id, AS_EDIT);
     setValue('folderName', name, AS_EDIT);
   }
 
   function save({ folderName: name, ...values }: z.infer<typeof rules>): Promise<boolean> {
-    const fields = { ...values, folder: chosenId ?? folderIdFor(name, folders) };
+    const fields = { ...values, folder: values.folder ?? folderIdFor(name, folders) };
     return stored ? edit(stored.id, fields) : add(fields);
   }
 
@@ -78,11 +78,7 @@ export function PhraseForm({ phraseId, folderId = SAVED_FOLDER, watchStatus }: P
       }
     >
       <TextField control={control} name="text" label={t('phrases.text')} multiline />
-      <PictureField
-        value={watch('pictureId')}
-        searchHint={watch('text')}
-        onChange={id => setValue('pictureId', id, AS_EDIT)}
-      />
+      <PictureField control={control} name="pictureId" searchHint={watch('text')} />
       <Section>
         <SwitchRow
           label={t('watch.onWatch')}

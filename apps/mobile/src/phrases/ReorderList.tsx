@@ -1,17 +1,15 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { MIN_TARGET, radius, space, Text, useTextStyle, useTheme } from '@vireo/design';
 import { useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 import { painted } from '../controls';
+import { CARD_GAP, ListCard, LongList } from '../forms';
 import { useService } from '../host';
 import { phrasebookOf, type Phrase } from '../phrasebook';
 import { createDrag, type Drag } from './drag';
-import { CARD_GAP, ListCard } from './ListCard';
 import { ReorderRow } from './ReorderRow';
-
-const STILL = { disabled: true };
 
 interface Props {
   phrases: readonly Phrase[];
@@ -79,11 +77,9 @@ export function ReorderList({ phrases }: Props): ReactNode {
 
   return (
     <GestureHandlerRootView style={styles.list}>
-      <FlashList
+      <LongList
         ref={list}
         data={phrases}
-        keyExtractor={phrase => phrase.id}
-        maintainVisibleContentPosition={STILL}
         renderItem={({ item, index }) => (
           <ReorderRow
             {...{ index, rowHeight, drag }}

@@ -1,17 +1,15 @@
-import { MIN_TARGET, space, Text, useTheme } from '@vireo/design';
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import { MIN_TARGET, Text, useTheme } from '@vireo/design';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
-import { Icon, IconButton } from '../controls';
+import { Icon } from '../controls';
+import { CARD_GAP, ListCard, MoveButtons } from '../forms';
 import { useService } from '../host';
 import { phrasebookOf, type Phrase } from '../phrasebook';
 import type { Drag } from './drag';
-import { CARD_GAP, ListCard } from './ListCard';
 
 interface Props {
   phrase: Phrase;
@@ -47,7 +45,7 @@ export function ReorderRow({
   return (
     <ListCard
       testID="phrase-row"
-      style={[styles.row, { height: rowHeight - CARD_GAP }, isLifted && styles.lifted]}
+      style={[{ height: rowHeight - CARD_GAP }, isLifted && styles.lifted]}
     >
       <GestureDetector gesture={pan}>
         <View testID="drag-handle" collapsable={false} style={styles.handle}>
@@ -57,26 +55,16 @@ export function ReorderRow({
       <Text variant="label" numberOfLines={2} style={styles.text}>
         {text}
       </Text>
-      <IconButton
-        icon={ArrowUp}
-        tone="quiet"
-        label={t('phrases.moveUp', { text })}
-        disabled={index === 0}
-        onSelect={() => void move(id, -1)}
-      />
-      <IconButton
-        icon={ArrowDown}
-        tone="quiet"
-        label={t('phrases.moveDown', { text })}
-        disabled={isLast}
-        onSelect={() => void move(id, 1)}
+      <MoveButtons
+        labels={[t('phrases.moveUp', { text }), t('phrases.moveDown', { text })]}
+        canMove={step => (step < 0 ? index > 0 : !isLast)}
+        onMove={step => void move(id, step)}
       />
     </ListCard>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { gap: space.xs, paddingEnd: space.sm },
   lifted: { opacity: 0.35 },
   handle: {
     width: MIN_TARGET,

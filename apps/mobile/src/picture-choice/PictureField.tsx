@@ -3,6 +3,12 @@ import Camera from 'lucide-react-native/icons/camera';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import Images from 'lucide-react-native/icons/images';
 import { useMemo, useState, type ReactNode } from 'react';
+import {
+  useController,
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+} from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, painted, Picture, useShownPicture } from '../controls';
@@ -15,17 +21,21 @@ import { bundledPictures } from './search';
 
 type Problem = `${PhotoSource}Denied` | 'unreadable' | 'notStored';
 
-interface Props {
-  value: string | null;
-  onChange(id: string | null): void;
+interface Props<Values extends FieldValues, Saved> {
+  control: Control<Values, unknown, Saved>;
+  name: FieldPathByValue<Values, string | null>;
   /** The words that the picture is for. Matching pictures are offered before any search. */
   searchHint: string;
 }
 
 /** A form's picture: one of Vireo's own, a photo, or none. */
-export function PictureField({ value, onChange, searchHint }: Props): ReactNode {
+export function PictureField<Values extends FieldValues, Saved>({
+  searchHint,
+  ...field
+}: Props<Values, Saved>): ReactNode {
   const { t } = useTranslation();
   const host = useHost();
+  const { value, onChange } = useController(field).field;
   const { tones } = useTheme();
   const lexicon = useServiceState(localeOf, locale => locale.lexicon);
   const pictures = useMemo(() => bundledPictures(lexicon, host.drawings), [lexicon, host]);
@@ -59,6 +69,7 @@ export function PictureField({ value, onChange, searchHint }: Props): ReactNode 
         </View>
       )}
       <PictureSearch pictures={pictures} hint={searchHint} chosenId={value} onChoose={choose} />
+      {problem && <Callout warning>{t(`pictures.${problem}`)}</Callout>}
       <View style={styles.sources}>
         <Button
           grows
@@ -73,7 +84,6 @@ export function PictureField({ value, onChange, searchHint }: Props): ReactNode 
           onSelect={() => void addPhoto('library')}
         />
       </View>
-      {problem && <Callout warning>{t(`pictures.${problem}`)}</Callout>}
     </View>
   );
 }

@@ -2,7 +2,8 @@ import { space, Text, useAppearance } from '@vireo/design';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, PictureTile, share, TextBox } from '../controls';
+import { Button, PictureTile, share } from '../controls';
+import { SearchBox } from '../forms';
 import { createPictureSearch, type BundledPicture } from './search';
 
 const LEAST_SIDE = 80;
@@ -34,11 +35,8 @@ export function PictureSearch({ pictures, hint, chosenId, onChoose }: Props): Re
 
   return (
     <View style={styles.search} onLayout={event => setWidth(event.nativeEvent.layout.width)}>
-      <TextBox
-        aria-label={t('pictures.search')}
-        placeholder={t('pictures.search')}
-        inputMode="search"
-        autoCapitalize="none"
+      <SearchBox
+        label={t('pictures.search')}
         value={typed}
         onChangeText={text => {
           setTyped(text);

@@ -3,7 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../controls';
@@ -29,7 +29,7 @@ export function StepFields({ control, index, isOpen, onToggle, onDelete }: Props
   const confirmDelete = useConfirmDelete();
   const label = useWatch({ control, name: `steps.${index}.label` });
   const typedTime = useWatch({ control, name: `steps.${index}.time` });
-  const picture = useController({ control, name: `steps.${index}.pictureId` }).field;
+  const pictureId = useWatch({ control, name: `steps.${index}.pictureId` });
 
   const parsed = parseTime(typedTime, conventions);
   const time = parsed === null ? undefined : formatTime(parsed, conventions);
@@ -39,7 +39,7 @@ export function StepFields({ control, index, isOpen, onToggle, onDelete }: Props
   };
 
   async function remove(): Promise<void> {
-    const isBlank = !label && !typedTime && !picture.value;
+    const isBlank = !label && !typedTime && !pictureId;
     if (isBlank || (await confirmDelete(t('schedule.deleteStepQuestion'), label))) onDelete?.();
   }
 
@@ -48,7 +48,7 @@ export function StepFields({ control, index, isOpen, onToggle, onDelete }: Props
       <PictureRow
         label={label.trim() || t('schedule.newStep')}
         hint={time}
-        pictureId={picture.value}
+        pictureId={pictureId}
         icon={isOpen ? ChevronUp : ChevronDown}
         onSelect={onToggle}
       />
@@ -68,7 +68,7 @@ export function StepFields({ control, index, isOpen, onToggle, onDelete }: Props
             autoCapitalize="none"
             autoCorrect={false}
           />
-          <PictureField value={picture.value} onChange={picture.onChange} searchHint={label} />
+          <PictureField control={control} name={`steps.${index}.pictureId`} searchHint={label} />
           {onDelete && (
             <Button
               icon={Trash}

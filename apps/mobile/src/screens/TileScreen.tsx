@@ -6,8 +6,8 @@ import { TileForm } from '../editor';
 import { useServiceState } from '../host';
 import type { ScreenProps } from './routeParams';
 
-export default function TileScreen({ navigation, route }: ScreenProps<'Tile'>): ReactNode {
+export default function TileScreen({ route }: ScreenProps<'Tile'>): ReactNode {
   const grid = useServiceState(catalogOf, state => state.grid);
   const { gridArea } = boardLayout(useLayout(), grid);
-  return <TileForm place={route.params} boardArea={gridArea} onBack={navigation.goBack} />;
+  return <TileForm place={route.params} boardArea={gridArea} />;
 }

@@ -1,17 +1,16 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { CORE_ID } from '@vireo/vocabulary';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod/mini';
 import { colourOfWord, type Category } from '../../catalog';
 import { Cover } from '../../controls';
-import { Callout, Page, Section, SwitchRow, TextField, textRule } from '../../forms';
+import { Page, TextField } from '../../forms';
 import { useHost } from '../../host';
 import { noticesOf } from '../../notices';
 import { newId } from '../../storage';
 import { editorOf } from '../state';
 import {
+  applyEditOf,
   currentBoards,
   deleteCategory,
   findCategory,
@@ -19,67 +18,45 @@ import {
   resetCategory,
   saveCategory,
   uneditedCategory,
-  type CategoryValues,
+  type TileValues,
 } from '../edits';
 import { CategoryRows } from '../lists/CategoryRows';
 import { askHowToDelete } from './askHowToDelete';
-import { DetailsPage, MAX_LABEL_LENGTH } from './DetailsPage';
-import { AS_CHANGE, useFinish } from './useFinish';
+import { DetailsPage } from './DetailsPage';
 
-interface Props {
-  /** Absent for a new category. */
-  categoryId?: string;
-  onBack(): void;
-}
-
-export function CategoryForm({ categoryId, onBack }: Props): ReactNode {
+/** Edits a category, or without an id adds one. */
+export function CategoryForm({ categoryId }: { categoryId?: string }): ReactNode {
   const { t } = useTranslation();
   const host = useHost();
   const [boards] = useState(() => currentBoards(host));
   const [id] = useState(() => categoryId ?? newId());
-  const [choosingHeir, setChoosingHeir] = useState(false);
+  const [heirQuestion, setHeirQuestion] = useState<{ answer(heir: Category | null): void }>();
   const category = findCategory(boards, id);
+  const apply = applyEditOf(host);
 
-  const { control, formState, handleSubmit, setValue } = useForm<CategoryValues>({
-    resolver: zodResolver(
-      z.object({
-        name: textRule(t, { max: MAX_LABEL_LENGTH }),
-        pictureId: z.nullable(z.string()),
-        colour: z.string(),
-        hidden: z.boolean(),
-      })
-    ),
-    defaultValues: {
-      name: category?.name ?? '',
-      pictureId: category?.pictureId ?? null,
-      colour: category?.colour ?? colourOfWord(null),
-      hidden: category?.hidden ?? false,
-    },
-  });
-  const [label, pictureId, colour, hidden] = useWatch({
-    control,
-    name: ['name', 'pictureId', 'colour', 'hidden'],
-  });
-  const finish = useFinish(formState.isDirty);
-
-  async function save(values: CategoryValues): Promise<void> {
-    if ((await finish(saveCategory(id, values))) && !category) editorOf(host).open(id);
+  async function save({ label, pictureId, colour, hidden }: TileValues): Promise<boolean> {
+    const isStored = await apply(saveCategory(id, { name: label, pictureId, colour, hidden }));
+    if (isStored && !category) editorOf(host).open(id);
+    return isStored;
   }
 
-  async function remove(doomed: Category): Promise<void> {
+  async function handOnTiles(): Promise<boolean | null> {
+    const heir = await new Promise<Category | null>(answer => setHeirQuestion({ answer }));
+    const isStored = heir && (await apply(deleteCategory(id, heir.id)));
+    if (heir && isStored) noticesOf(host).show('editor.tilesMoved', { name: heir.name });
+    else setHeirQuestion(undefined);
+    return isStored;
+  }
+
+  async function remove(doomed: Category): Promise<boolean | null> {
     const answer = await askHowToDelete(host, t, doomed);
-    if (answer === 'move') setChoosingHeir(true);
-    if (answer === 'delete') await finish(deleteCategory(id, null));
+    if (answer === null) return null;
+    return answer === 'move' ? handOnTiles() : apply(deleteCategory(id, null));
   }
 
-  async function moveTilesTo(heir: Category): Promise<void> {
-    if (await finish(deleteCategory(id, heir.id)))
-      noticesOf(host).show('editor.tilesMoved', { name: heir.name });
-  }
-
-  const heirs = choosingHeir && (
-    <Page title={t('editor.moveTilesTo')} scrolls={false} onBack={() => setChoosingHeir(false)}>
-      <CategoryRows withoutId={id} onSelect={heir => void moveTilesTo(heir)} />
+  const heirs = heirQuestion && (
+    <Page title={t('editor.moveTilesTo')} scrolls={false} onBack={() => heirQuestion.answer(null)}>
+      <CategoryRows withoutId={id} onSelect={heirQuestion.answer} />
     </Page>
   );
 
@@ -87,37 +64,27 @@ export function CategoryForm({ categoryId, onBack }: Props): ReactNode {
     <Cover by={heirs}>
       <DetailsPage
         title={t(category ? 'editor.editCategory' : 'editor.newCategory')}
-        look={{ label, pictureId, colour }}
-        textFields={<TextField control={control} name="name" label={t('editor.name')} />}
-        onPicture={value => setValue('pictureId', value, AS_CHANGE)}
-        onColour={value => setValue('colour', value, AS_CHANGE)}
+        defaultValues={{
+          label: category?.name ?? '',
+          spokenText: '',
+          pictureId: category?.pictureId ?? null,
+          colour: category?.colour ?? colourOfWord(null),
+          hidden: category?.hidden ?? false,
+        }}
+        whyAlwaysShown={id === CORE_ID ? t('editor.coreStays') : undefined}
         reset={
           category && isEditedCategory(category.row)
-            ? {
-                builtInName: uneditedCategory(category.row, boards).name,
-                run: () => void finish(resetCategory(id)),
-              }
+            ? { builtInName: uneditedCategory(category.row, boards).name, edit: resetCategory(id) }
             : undefined
         }
-        remove={
+        removal={
           category && id !== CORE_ID
-            ? { label: t('editor.deleteCategory'), run: () => void remove(category) }
+            ? { icon: Trash, label: t('editor.deleteCategory'), run: () => remove(category) }
             : undefined
         }
-        onSave={() => void handleSubmit(save)()}
-        onBack={onBack}
+        onSave={save}
       >
-        {id === CORE_ID ? (
-          <Callout>{t('editor.coreStays')}</Callout>
-        ) : (
-          <Section>
-            <SwitchRow
-              label={t('editor.shown')}
-              value={!hidden}
-              onChange={shown => setValue('hidden', !shown, AS_CHANGE)}
-            />
-          </Section>
-        )}
+        {control => <TextField control={control} name="label" label={t('editor.name')} />}
       </DetailsPage>
     </Cover>
   );

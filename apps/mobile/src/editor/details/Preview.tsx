@@ -8,7 +8,7 @@ import { speechOf } from '../../speech';
 
 const LARGEST: Size = { width: 200, height: 120 };
 
-export interface PreviewProps {
+interface Props {
   label: string;
   spokenText?: string;
   pictureId: string | null;
@@ -17,12 +17,7 @@ export interface PreviewProps {
   size?: Size;
 }
 
-export function Preview({
-  label,
-  spokenText = '',
-  size = LARGEST,
-  ...look
-}: PreviewProps): ReactNode {
+export function Preview({ label, spokenText = '', size = LARGEST, ...look }: Props): ReactNode {
   const { t } = useTranslation();
   const speech = useService(speechOf);
   const scale = Math.min(1, LARGEST.width / size.width, LARGEST.height / size.height);

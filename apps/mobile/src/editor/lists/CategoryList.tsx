@@ -1,20 +1,13 @@
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { catalogOf, type Category } from '../../catalog';
-import { Button, IconButton } from '../../controls';
-import { Page } from '../../forms';
+import { IconButton } from '../../controls';
+import { ListFooter, MoveButtons, Page } from '../../forms';
 import { useService, useServiceState } from '../../host';
 import { editorOf } from '../state';
 import { applyEditOf, moveCategory, neighbourOf } from '../edits';
 import { CategoryRows } from './CategoryRows';
-
-const MOVES = [
-  { step: -1, icon: ArrowUp, text: 'editor.earlier' },
-  { step: 1, icon: ArrowDown, text: 'editor.later' },
-] as const;
 
 interface Props {
   onEdit(id: string): void;
@@ -42,24 +35,23 @@ export function CategoryList({ onEdit, onAdd, onBack }: Props): ReactNode {
         />
       );
     }
-    return MOVES.map(({ step, icon, text }) => (
-      <IconButton
-        key={step}
-        icon={icon}
-        label={t(text, { name })}
-        disabled={!neighbourOf(categories, id, step)}
-        onSelect={() => void apply(moveCategory(id, step))}
+    return (
+      <MoveButtons
+        labels={[t('editor.earlier', { name }), t('editor.later', { name })]}
+        canMove={step => Boolean(neighbourOf(categories, id, step))}
+        onMove={step => void apply(moveCategory(id, step))}
       />
-    ));
+    );
   }
 
-  const footer = reordering ? (
-    <Button grows tone="primary" label={t('editor.done')} onSelect={() => setReordering(false)} />
-  ) : (
-    <>
-      <Button grows label={t('editor.reorder')} onSelect={() => setReordering(true)} />
-      <Button grows tone="primary" label={t('editor.add')} onSelect={onAdd} />
-    </>
+  const footer = (
+    <ListFooter
+      labels={{ add: t('editor.add'), reorder: t('editor.reorder'), done: t('editor.done') }}
+      count={categories.length}
+      reordering={reordering}
+      onReordering={setReordering}
+      onAdd={onAdd}
+    />
   );
 
   return (

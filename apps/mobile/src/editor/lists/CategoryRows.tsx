@@ -1,11 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { catalogOf, type Category } from '../../catalog';
+import { LongList, PictureCard } from '../../forms';
 import { useServiceState } from '../../host';
-import { PictureRow } from './PictureRow';
-
-const STILL = { disabled: true };
 
 interface Props {
   currentId?: string;
@@ -27,15 +24,13 @@ export function CategoryRows({ currentId, withoutId, onSelect, renderButtons }: 
   }
 
   return (
-    <FlashList
+    <LongList
       data={[
         ...listed.filter(({ parentId }) => parentId === null),
         ...listed.filter(({ parentId }) => parentId !== null),
       ]}
-      keyExtractor={({ id }) => id}
-      maintainVisibleContentPosition={STILL}
       renderItem={({ item }) => (
-        <PictureRow
+        <PictureCard
           label={item.name}
           hint={hintFor(item)}
           pictureId={item.pictureId}
@@ -43,7 +38,7 @@ export function CategoryRows({ currentId, withoutId, onSelect, renderButtons }: 
           onSelect={() => onSelect(item)}
         >
           {renderButtons?.(item)}
-        </PictureRow>
+        </PictureCard>
       )}
     />
   );

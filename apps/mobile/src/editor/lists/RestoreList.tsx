@@ -1,20 +1,17 @@
-import { FlashList } from '@shopify/flash-list';
-import { useTheme } from '@vireo/design';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Icon, Loading } from '../../controls';
+import { EmptyState, Loading } from '../../controls';
+import { LongList, PictureCard } from '../../forms';
 import { useHost } from '../../host';
 import { noticesOf } from '../../notices';
 import { applyEditOf, restorables, restore, type Restorable } from '../edits';
 import { useBoards } from '../useBoards';
-import { PictureRow } from './PictureRow';
 
 /** The deleted built-in categories and words. A tap brings one back. */
 export function RestoreList(): ReactNode {
   const { t } = useTranslation();
   const host = useHost();
-  const { accentText } = useTheme();
   const boards = useBoards();
 
   async function bringBack({ id, name, placeIsTaken }: Restorable): Promise<void> {
@@ -34,16 +31,15 @@ export function RestoreList(): ReactNode {
     );
   }
   return (
-    <FlashList
+    <LongList
       data={deleted}
-      keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
-        <PictureRow
+        <PictureCard
           label={item.name}
           accessibleName={t('editor.restoreNamed', { name: item.name })}
           hint={item.home?.name ?? t('editor.wholeCategory')}
           pictureId={item.pictureId}
-          mark={<Icon icon={ArchiveRestore} size={24} color={accentText} />}
+          icon={ArchiveRestore}
           onSelect={() => void bringBack(item)}
         />
       )}

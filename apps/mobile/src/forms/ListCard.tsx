@@ -19,6 +19,8 @@ const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
+    gap: space.xs,
+    paddingEnd: space.sm,
     marginBottom: CARD_GAP,
     borderWidth: 1,
     borderRadius: radius.lg,
