@@ -52,6 +52,29 @@ test('caregiver mode ends on leaving it, on leaving the app, and when idle', asy
   }
 });
 
+test('a form that locks gives way to the Board, and is back after the PIN', async ({
+  app,
+  page,
+}) => {
+  const field = (name: string) => page.getByRole('textbox', { name, exact: true });
+  await app.firstRun({ pin: PIN });
+  await app.press('Caregiver', ...PIN, 'Unlock', 'Schedules', 'Add schedule');
+  await field('Name').fill('My day');
+  await field('What happens').fill('Bus');
+  await field('Time').fill('8');
+  await app.press('Add step');
+  await field('What happens').fill('Lunch');
+  await field('Time').fill('12');
+
+  await app.press('Emergency', 'Close', 'Board');
+  await app.tap('want');
+  await expect.poll(app.heard).toEqual(['want']);
+  await app.press('Caregiver', ...PIN, 'Unlock');
+  await expect(field('Name')).toHaveValue('My day');
+  await app.press('Emergency', 'Caregiver', ...PIN, 'Unlock', 'Back', 'Keep editing', 'Save');
+  await expect(app.button('My day')).toContainText('2 steps');
+});
+
 test('a new PIN must match, and its recovery code removes it', async ({ app, page }) => {
   await app.firstRun();
   await app.press('Caregiver', 'Settings', 'Caregiver PIN', ...PIN, 'Next', ...'1357', 'Next');

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Cover } from '../controls';
+import { LockedContext, useReturnToForm } from '../forms';
 import { useService, useServiceState } from '../host';
 import { DigitsPage } from './DigitsPage';
 import { PIN_LENGTH, pinOf, pinRecordOf } from './pin';
@@ -36,9 +37,12 @@ export function PinGate({
   const isOpen = useServiceState(pinOf, state => state.unlocked) || !hasPin;
   const [hasOpened, setHasOpened] = useState(isOpen);
   if (isOpen && !hasOpened) setHasOpened(true);
+  useReturnToForm(focused && isOpen);
   return (
     <View style={styles.fill} {...useAutoLock(focused && hasPin && isOpen)}>
-      <Cover by={!isOpen && <PinEntry />}>{hasOpened && children}</Cover>
+      <Cover by={!isOpen && <PinEntry />}>
+        <LockedContext value={!isOpen}>{hasOpened && children}</LockedContext>
+      </Cover>
     </View>
   );
 }
