@@ -22,3 +22,14 @@ test('a note is written, kept, edited and deleted, and its text is never lost', 
   await app.press('Delete');
   await expect(page.getByText('No notes yet')).toBeVisible();
 });
+
+test('the browser asks before it closes on an unsaved note', async ({ app, page }) => {
+  await app.firstRun();
+  await app.press('Caregiver', 'Notes', 'New note');
+  await page.getByRole('textbox').fill('Said "more" twice');
+  const asked = page.waitForEvent('dialog');
+  await page.close({ runBeforeUnload: true });
+  await (await asked).dismiss();
+  await app.press('Save');
+  await expect(app.all('note')).toContainText('Said "more" twice');
+});
