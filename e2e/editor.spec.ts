@@ -151,3 +151,14 @@ test('a category is made, takes a moved tile, and hands it on when deleted', asy
   await app.press('Back a page');
   await expect(app.all('tile').last()).toHaveText('more');
 });
+
+test('the open category can be read in high contrast', async ({ app, page }) => {
+  await app.firstRun();
+  await app.inSettings(() => page.getByRole('radio', { name: /contrast/i }).tap());
+  await app.press('Caregiver', 'Vocabulary', /change category$/);
+  const ink = await app
+    .button('Core')
+    .getByText('Core')
+    .evaluate(text => getComputedStyle(text).color);
+  await expect(app.button('Core').locator('..')).not.toHaveCSS('background-color', ink);
+});

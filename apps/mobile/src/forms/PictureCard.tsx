@@ -11,9 +11,9 @@ interface Props extends PictureRowProps {
 
 /** A `PictureRow` as one card of a long list. */
 export function PictureCard({ children, ...row }: Props): ReactNode {
-  const { tones, accentText } = useTheme();
+  const { fill, edge } = useTheme().tones.current;
   return (
-    <ListCard style={row.current && { backgroundColor: tones.soft.fill, borderColor: accentText }}>
+    <ListCard style={row.current && { backgroundColor: fill, borderColor: edge }}>
       <PictureRow {...row} icon={children ? null : row.icon} style={styles.row} />
       {children}
     </ListCard>
