@@ -1,4 +1,5 @@
 import { systemClock, type Host } from '@vireo/mobile/host';
+import { askBeforeClosing } from './adapters/askBeforeClosing';
 import { createAudioPlayer } from './adapters/audioPlayer';
 import { documents } from './adapters/documents';
 import { drawings } from './adapters/drawings';
@@ -35,6 +36,7 @@ export function createBrowserHost(database: DatabaseAccess): Host {
     randomBytes: count => crypto.getRandomValues(new Uint8Array(count)),
     hapticTap: () => navigator.vibrate?.(10),
     keepAwake,
+    askBeforeClosing,
     revealCaret,
     serverUrl: import.meta.env.VIREO_SERVER_URL || undefined,
     network: { isOnline: () => navigator.onLine },

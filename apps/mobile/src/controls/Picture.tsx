@@ -1,7 +1,8 @@
 import { useTheme } from '@vireo/design';
 import { lazy, Suspense, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useHost, type DrawingProps } from '../host';
+import { useHost, useServiceState, type DrawingProps } from '../host';
+import { userPicturesOf } from './userPictures';
 
 const UserPicture = lazy(() => import('./UserPicture'));
 
@@ -11,6 +12,8 @@ export const USER_PICTURE_PREFIX = 'user-';
 /** The id if there is a picture to show for it, or else null. */
 export function useShownPicture(id: string | null | undefined): string | null {
   const { drawings } = useHost();
+  const isLost = useServiceState(userPicturesOf, uris => uris[id ?? ''] === null);
+  if (isLost) return null;
   return id && (drawings.has(id) || id.startsWith(USER_PICTURE_PREFIX)) ? id : null;
 }
 

@@ -35,12 +35,16 @@ export interface Host {
   languageTags: readonly string[];
   /** The system's choice of a 12- or 24-hour clock, where it can be read. */
   hourCycle?: 'h12' | 'h23';
+  /** The system's first day of the week, from 1 for Monday, where `Intl` cannot tell. */
+  firstWeekday?: number;
   /** The system's text size, on a host that does not report it through `fontScale`. */
   textScale?: number;
   randomBytes(count: number): Uint8Array;
   hapticTap(): void;
   /** Keeps the screen on while the app is in front. */
   keepAwake(): void;
+  /** Makes a window ask before it closes or reloads, until the function returned is called. */
+  askBeforeClosing?(): () => void;
   /** Scrolls a text field to a caret that the app has moved, where fields do not do so themselves. */
   revealCaret?(field: unknown): void;
 

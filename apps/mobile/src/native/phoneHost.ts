@@ -79,6 +79,8 @@ export function createPhoneHost(): Host {
     ownerCheck: createOwnerCheck(LocalAuthentication),
     languageTags: getLocales().map(locale => locale.languageTag),
     hourCycle: getCalendars()[0].uses24hourClock ? 'h23' : 'h12',
+    // Expo counts from Sunday.
+    firstWeekday: (getCalendars()[0].firstWeekday ?? 2) - 1 || 7,
     randomBytes: count => getRandomValues(new Uint8Array(count)),
     hapticTap: () => Haptics.trigger('impactLight'),
     // A refusal only means that the screen sleeps as usual.

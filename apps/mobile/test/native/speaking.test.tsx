@@ -20,7 +20,7 @@ const button = async (name: string) =>
 
 const next = async () => userEvent.press(await screen.findByTestId('next'));
 
-function newPhone() {
+function newPhone(parts = {}) {
   const engine = fakeTts(Platform.OS);
   const fs = fakeFs().library;
   const sqlite = fakeNitroSqlite(globalThis.newSqlite()).library;
@@ -31,6 +31,7 @@ function newPhone() {
       openDatabase: () => openDatabase(sqlite, fs),
       files: createFiles(fs),
       voices: createVoices(engine.library, AppState, Platform.OS),
+      ...parts,
     };
     render(<App host={host} />);
     const insets = { top: 47, bottom: 34, left: 0, right: 0 };
@@ -67,4 +68,17 @@ test('after first run, tapping "I want water" speaks it, and it survives a resta
   await tap('Speak');
   expect(engine.spoken.slice(4)).toMatchObject([{ text: 'I want water' }]);
   expect(complaints.flatMap(spy => spy.mock.calls)).toEqual([]);
+});
+
+test('a refused camera gives a notice, and leaves the words without a picture', async () => {
+  const { launch, tap } = newPhone({ photos: { pick: async () => ({ outcome: 'denied' }) } });
+  await launch();
+  for (let step = 0; step < 4; step++) await next();
+  await tap('Caregiver');
+  for (const name of ['Emergency setup', 'I need help']) await userEvent.press(await button(name));
+  expect(await screen.findByRole('img', { name: /^Chosen picture/ })).toBeVisible();
+
+  await userEvent.press(await button('Take a photo'));
+  expect(await screen.findByText(/^Vireo may not use the camera/)).toBeVisible();
+  expect(screen.queryByRole('img', { name: /^Chosen picture/ })).toBeNull();
 });
