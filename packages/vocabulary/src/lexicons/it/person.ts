@@ -70,19 +70,19 @@ i-have-something-to-say = ho qualcosa da dire
 
 # safety
 dont-touch-me = non toccarmi | non mi tocchi
-someone-hurt-me = qualcuno mi ha fatto male
+someone-hurt-me = qualcuno mi ha fatto male | qualcuno mi ha fatto del male
 i-dont-feel-safe = non mi sento al sicuro
 i-need-to-tell-you-something = devo dirti una cosa
 talk-to-me-alone = parliamo in privato
 i-am-lost = non trovo la strada | mi sono perso | mi sono persa
 call-the-police = chiama la polizia | chiamate la polizia
 i-do-not-consent = non do il mio consenso
-touched = mi ha toccato | mi hanno toccato | mi ha toccata ; >def
+touched = mi ha toccato | mi hanno toccato | mi ha toccata | mi ha palpeggiato | mi ha palpeggiata ; >def
 secret = segreto ; @mo
 safe = al sicuro
 danger = pericolo | pericoloso | pericolosa ; @mo
 hit = picchiare | mi ha picchiato | mi ha picchiata | botte ; @iare
-kick = calcio | mi ha dato un calcio ; @mio
+kick = mi ha dato un calcio | mi ha preso a calci | un calcio | calci
 bully = bullizzare | bullismo | bullo | bulla | bullizzata ; @are
 abuse = abuso | def.pl:gli abusi | abusato | abusata | maltrattato | maltrattata | maltrattamenti ; @mo @l
 rape = stupro | def.pl:gli stupri | stuprato | stuprata | violentato | violentata | violenza sessuale ; @mo @lo
