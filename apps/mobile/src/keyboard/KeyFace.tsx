@@ -10,6 +10,7 @@ const standAlone = (character: string): string => character.replace(/^\p{M}/u, '
 const WIDE = /[\u0621-\u064a\p{Mc}\p{Extended_Pictographic}]/u;
 /** Tall enough for marks above and below, which a phone clips to the line. */
 const LINE = 1.5;
+const HEIGHT_FOR_HINT = 36;
 
 const sized = (fontSize: number): TextStyle => ({ fontSize, lineHeight: fontSize * LINE });
 
@@ -19,7 +20,8 @@ interface Props extends Size {
   hint?: string;
 }
 
-export function KeyFace({ character, hint, width, height }: Props): ReactNode {
+export function KeyFace({ character, width, height, ...props }: Props): ReactNode {
+  const hint = height >= HEIGHT_FOR_HINT ? props.hint : undefined;
   const { theme, textScale } = useAppearance();
   const isLarge = useLayout().device === 'tablet';
   const hintRoom = hint === undefined ? 0 : Math.min((isLarge ? 22 : 14) * textScale, height * 0.3);
@@ -27,7 +29,7 @@ export function KeyFace({ character, hint, width, height }: Props): ReactNode {
   const size = Math.min(
     (isLarge ? 42 : 25) * textScale,
     width / (WIDE.test(character) ? 1.22 : 0.95),
-    (height - hintRoom) / 1.2
+    (height - hintRoom) / (hintRoom ? 1.4 : 1.2)
   );
   return (
     <>
