@@ -43,7 +43,10 @@ export const messageOf = defineService<Message>(host => {
   const stored = storedDraftOf(host);
   const state = createStore<MessageState>(() => ({ ...stored.state.getState(), cleared: null }));
   let clearedAt = -Infinity;
+  let undoneAt = -Infinity;
   let undoTimer: ReturnType<typeof setTimeout> | undefined;
+
+  const isJustAfter = (time: number): boolean => host.clock.elapsed() - time < DOUBLE_TAP_MS;
 
   function set(draft: Draft, cleared: Draft | null): void {
     state.setState({ draft, cleared });
@@ -59,13 +62,14 @@ export const messageOf = defineService<Message>(host => {
         noticesOf(host).show('message.full', { limit: MAX_MESSAGE_LENGTH });
         return false;
       }
+      undoneAt = -Infinity;
       if (draft !== before) set(draft, draft.text ? null : cleared);
       return true;
     },
     clear() {
       speechOf(host).stop();
       const { draft } = state.getState();
-      if (!draft.text) return;
+      if (!draft.text || isJustAfter(undoneAt)) return;
       clearedAt = host.clock.elapsed();
       set(EMPTY_DRAFT, draft);
       if (undoTimer !== undefined) clearTimeout(undoTimer);
@@ -73,7 +77,9 @@ export const messageOf = defineService<Message>(host => {
     },
     undoClear() {
       const { cleared } = state.getState();
-      if (cleared && host.clock.elapsed() - clearedAt >= DOUBLE_TAP_MS) set(cleared, null);
+      if (!cleared || isJustAfter(clearedAt)) return;
+      undoneAt = host.clock.elapsed();
+      set(cleared, null);
     },
   };
 });

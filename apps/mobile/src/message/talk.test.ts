@@ -52,6 +52,29 @@ it('undoes Clear, but not on a shaky double tap', async () => {
   expect(text()).toBe('I want');
 });
 
+it('keeps what Undo brought back through a shaky double tap', async () => {
+  const { message, tap, text } = await start();
+  tap('I', 'want');
+  message.clear();
+  await vi.advanceTimersByTimeAsync(2000);
+  message.undoClear();
+  await vi.advanceTimersByTimeAsync(200);
+  message.clear();
+  expect(text()).toBe('I want');
+  await vi.advanceTimersByTimeAsync(600);
+  message.clear();
+  expect(text()).toBe('');
+});
+
+it('shows Niamh, and says Neev for the tap and for Speak', async () => {
+  const { device, host, talk, text } = await start();
+  const [tile] = catalogOf(host).state.getState().tiles.food;
+  talk.addTile({ ...tile, label: 'Niamh', spokenText: 'Neev' });
+  talk.speakOrStop();
+  expect(text()).toBe('Niamh');
+  expect(device.voices.log).toMatchObject([{ text: 'Neev' }, { text: 'Neev' }]);
+});
+
 it('stops on a second Speak, but not on a shaky double tap, and keeps the message', async () => {
   const { device, host, talk, type, text } = await start();
   type('word '.repeat(80));
