@@ -16,7 +16,7 @@ import { boardLayout } from './boardLayout';
 import { CategoriesPanel } from './CategoriesPanel';
 import { FindPanel } from './FindPanel';
 import { FormsPanel } from './FormsPanel';
-import { boardView, stepToward } from './view';
+import { boardView, litStep } from './view';
 
 const BoardTile = memo(function BoardTile({
   tile,
@@ -68,12 +68,12 @@ function OpenPanel({ panel, litId }: { panel: Panel; litId: string | undefined }
 export function Board({ Suggestions }: { Suggestions?: ComponentType<Size> }): ReactNode {
   const layout = useLayout();
   const spacing = useSetting('tileSpacing');
-  const { categoryId, page, panel, sought } = useServiceState(boardOf, state => state);
+  const { categoryId, page, panel, soughtId } = useServiceState(boardOf, state => state);
   // Only what this page shows: reading other categories in the background must not redraw it.
   const tiles = useServiceState(
     catalogOf,
     useShallow(({ tiles: all }) =>
-      sought
+      soughtId
         ? all
         : Object.fromEntries(
             Object.entries(all).filter(([id]) => id === CORE_ID || id === categoryId)
@@ -85,7 +85,7 @@ export function Board({ Suggestions }: { Suggestions?: ComponentType<Size> }): R
 
   const catalog = { categories, tiles, grid };
   const view = boardView(catalog, categoryId, page);
-  const step = sought ? stepToward(sought, view, catalog) : {};
+  const step = litStep(soughtId, view, catalog);
   const { gridArea, ...rows } = boardLayout(layout, grid);
 
   return (

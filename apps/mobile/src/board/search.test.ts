@@ -1,8 +1,8 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { newDevice } from '../../test/device';
 import { catalogOf, visibleWords } from '../catalog';
 import { createTileSearch } from './search';
-import { boardView, stepToward } from './view';
+import { boardView, litStep, stepToward } from './view';
 
 const catalog = catalogOf(await newDevice().launch()).state.getState();
 const search = createTileSearch(visibleWords(catalog));
@@ -41,4 +41,29 @@ it('leads to every word by its lit steps', () => {
     }
     expect(stepToward(tile, view, catalog)).toEqual({ tileId: tile.id });
   }
+});
+
+describe('while the way to a tile is lit, and a caregiver then', () => {
+  async function stepAfter(edit: string, from: string) {
+    const device = newDevice();
+    const edited = catalogOf(await device.launch());
+    const [water] = edited.state.getState().tiles.food;
+    device.sqlite.exec(edit);
+    await edited.refresh(['food']);
+    const now = edited.state.getState();
+    return litStep(water.id, boardView(now, from, 0), now);
+  }
+
+  it.each([
+    ['hides it', `UPDATE tile SET hidden = 1 WHERE id = 'food/water'`],
+    ['deletes it', `DELETE FROM tile WHERE id = 'food/water'`],
+    ['hides its category', `UPDATE category SET hidden = 1 WHERE id = 'food'`],
+  ])('%s, the light goes out', async (_, edit) => {
+    expect([await stepAfter(edit, 'time'), await stepAfter(edit, 'food')]).toEqual([{}, {}]);
+  });
+
+  it('moves it, the light follows', async () => {
+    const move = `UPDATE tile SET position = 500 WHERE id = 'food/water'`;
+    expect(await stepAfter(move, 'food')).toEqual({ turn: 'previous' });
+  });
 });

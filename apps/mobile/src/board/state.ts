@@ -20,7 +20,7 @@ interface BoardState extends Place {
   /** What stands in place of the tabs and the grid. */
   panel: Panel | null;
   /** The tile that Find is lighting the way to. */
-  sought: Tile | null;
+  soughtId: string | null;
 }
 
 export interface Board {
@@ -45,7 +45,7 @@ export const boardOf = defineService<Board>(host => {
     trail: NO_TRAIL,
     recentId: 'food',
     panel: null,
-    sought: null,
+    soughtId: null,
   }));
   let wantedId = CORE_ID;
 
@@ -96,13 +96,13 @@ export const boardOf = defineService<Board>(host => {
     },
     turnTo: page => state.setState({ page }),
     showPanel: panel => state.setState({ panel }),
-    seek: sought => state.setState({ sought, panel: null }),
+    seek: tile => state.setState({ soughtId: tile.id, panel: null }),
     choose(tile) {
       if (isWord(tile)) {
         talk.addTile(tile);
-        const { sought } = state.getState();
-        const isOnTheWay = tile.opensCategoryId !== null && tile.id !== sought?.id;
-        if (sought && !isOnTheWay) state.setState({ sought: null });
+        const { soughtId } = state.getState();
+        const isOnTheWay = tile.opensCategoryId !== null && tile.id !== soughtId;
+        if (soughtId && !isOnTheWay) state.setState({ soughtId: null });
       }
       if (tile.opensCategoryId !== null) follow(tile.opensCategoryId);
       else if (settingsOf(host).state.getState().returnToCore) returnToCore();

@@ -6,6 +6,7 @@ import {
   pagingOf,
   shown,
   shownTiles,
+  visibleWords,
   waysIn,
   type CatalogState,
   type Paging,
@@ -60,4 +61,10 @@ export function stepToward(sought: Tile, view: BoardView, catalog: CatalogState)
     if (!link) return { tabId: categoryId };
     goal = link;
   }
+}
+
+/** Looks the tile up afresh, since it may have been moved, hidden or deleted on the way. */
+export function litStep(soughtId: string | null, view: BoardView, catalog: CatalogState): Step {
+  const sought = soughtId && visibleWords(catalog).find(({ id }) => id === soughtId);
+  return sought ? stepToward(sought, view, catalog) : {};
 }
