@@ -1,7 +1,7 @@
 import WholeWord from 'lucide-react-native/icons/whole-word';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { colourOfWord } from '../catalog';
+import { catalogOf, colourOfWord, visibleWords } from '../catalog';
 import { EmptyState, PictureTile, TilePages, type Size } from '../controls';
 import { useHost, useServiceState } from '../host';
 import { messageOf, talkOf } from '../message';
@@ -14,6 +14,7 @@ export function FormsPanel(size: Size): ReactNode {
   const host = useHost();
   const draft = useServiceState(messageOf, state => state.draft);
   const locale = useServiceState(localeOf, state => state);
+  const catalog = useServiceState(catalogOf, state => state);
   const close = (): void => boardOf(host).showPanel(null);
 
   function choose({ word, apply }: Form): void {
@@ -26,7 +27,7 @@ export function FormsPanel(size: Size): ReactNode {
     <TilePages
       {...size}
       title={t('board.forms')}
-      items={formsOfLastWord(draft, locale)}
+      items={formsOfLastWord(draft, locale, visibleWords(catalog))}
       minTile={{ width: 96, height: 64 }}
       enlarge
       onClose={close}
