@@ -133,5 +133,5 @@ it.each([
   ['want = a \n want = b', 'defined twice'],
 ])('refuses the line "%s"', (line, reason) => {
   const source = { categories: {}, words: [line], patterns: { ar: '*ar' } };
-  expect(() => defineLexicon(source)).toThrow(reason);
+  expect(() => defineLexicon(source).words.want).toThrow(reason);
 });
