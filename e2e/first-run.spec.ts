@@ -1,4 +1,5 @@
 import { expect, PHONE, test } from './support';
+import { doubleTap } from './support/fingers';
 
 test('check 1: first run works offline, and a tile speaks with the device voice', async ({
   app,
@@ -50,4 +51,16 @@ test.describe('on a phone', () => {
       { text: 'I need help', voice: 'Bo' },
     ]);
   });
+});
+
+test('a double tap on Next does not skip the PIN', async ({ app, page }) => {
+  await page.clock.install();
+  await page.goto('/');
+  await app.press('Next', 'Next');
+  await doubleTap(app.button('Next'));
+  await app.press(...'2580');
+  await doubleTap(app.button('Next'));
+  await app.press(...'2580');
+  await doubleTap(app.button('Next'));
+  await expect(app.all('recovery-code')).toBeVisible();
 });

@@ -1,5 +1,5 @@
-import { expect, test } from './support';
-import { fingersOn } from './support/fingers';
+import { expect, PHONE, test } from './support';
+import { doubleTap, fingersOn } from './support/fingers';
 
 test.beforeEach(({ app }) => app.firstRun());
 
@@ -39,4 +39,34 @@ test('hold to select ignores a brush, and fills a ring under a hold', async ({ a
   await held.lift();
   await expect(page.getByTestId('progress-ring')).toBeHidden();
   await expect(app.words).toHaveText(['yes']);
+});
+
+test('the second touch of a double tap selects nothing that the first one brought up', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize(PHONE);
+  await page.clock.install();
+  await page.reload();
+  await app.tap('I', 'go');
+  await doubleTap(app.button('Forms'));
+  await doubleTap(app.tile('went'));
+  await doubleTap(app.button('All 22'));
+  await doubleTap(app.tab('Nature'));
+  await app.press('Tools');
+  await doubleTap(app.button('Yes'));
+  await app.tap('I');
+  await expect(app.words).toHaveText(['I', 'went', 'I']);
+});
+
+test('a mouse released outside the window lets go of its tile', async ({ app, page }) => {
+  const tile = app.all('tile').first();
+  const { x, y } = await tile.evaluate(element => element.getBoundingClientRect().toJSON());
+  await page.mouse.move(x + 4, y + 40);
+  await page.mouse.down();
+  await expect(tile).toHaveCSS('opacity', '0.6');
+  await page.mouse.move(-200, y + 40);
+  await page.mouse.up();
+  await expect(tile).toHaveCSS('opacity', '1');
+  await expect(app.words).toHaveCount(0);
 });

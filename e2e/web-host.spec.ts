@@ -1,6 +1,7 @@
 import { categories, words } from '@vireo/vocabulary';
 import { appendFileSync, cpSync, readdirSync, readFileSync } from 'node:fs';
 import { driveApp, expect, test } from './support';
+import { whileClosed } from './support/database';
 import { serve } from './support/serveRelease';
 
 test('the app contacts no other host on any screen', async ({ app, page, context, baseURL }) => {
@@ -76,6 +77,25 @@ test('a second tab says so, still has Emergency, and can take over', async ({
   await expect(app.words).toHaveText(['more', 'help']);
 });
 
+test('killed in mid-save, it has the sentence back and the boards whole', async ({ app, page }) => {
+  await app.firstRun();
+  await app.tap('I', 'want');
+  await app.press('Save');
+  await expect(app.notice).toHaveText('Saved to Phrases');
+  const tiles = await app.all('tile').allTextContents();
+  await whileClosed(page, async ({ query }) => {
+    // With so small a cache, the unfinished change reaches the file itself.
+    await query('PRAGMA cache_size = 1');
+    await query('BEGIN');
+    await query('UPDATE tile SET label = ?', 'half saved '.repeat(100));
+  });
+  await expect(app.words).toHaveText(['I', 'want']);
+  await expect(app.all('tile')).toHaveText(tiles);
+  await app.tap('more');
+  await app.press('Save');
+  await expect(app.notice).toHaveText('Saved to Phrases');
+});
+
 test('an update waits, and never reloads the page', async ({ app, page }, testInfo) => {
   const folder = testInfo.outputPath('site');
   cpSync('apps/web/dist', folder, { recursive: true });
@@ -105,5 +125,22 @@ test.describe('when the database cannot load', () => {
     await app.tap('want');
     await app.press('Emergency', 'I am in pain');
     await expect.poll(app.heard).toEqual(['want', 'I am in pain']);
+  });
+});
+
+test.describe('when a screen cannot load', () => {
+  test.use({ serviceWorkers: 'block' });
+
+  test('the user can still speak, and Try again fetches it', async ({ app, context }) => {
+    await context.route('**/assets/GamesScreen-*.js', route => route.abort());
+    await app.firstRun();
+    await app.tap('more');
+    await app.press('Games', 'I need help');
+    await expect.poll(app.heard).toEqual(['more', 'I need help']);
+    await context.unrouteAll();
+    await app.press('Try again');
+    await expect(app.button(/Find the word/)).toBeVisible();
+    await app.press('Board');
+    await expect(app.words).toHaveText(['more']);
   });
 });

@@ -27,3 +27,16 @@ export async function fingersOn(page: Page) {
     };
   };
 }
+
+/** Two touches on one spot, 150 ms apart by the page's clock, which must be installed. */
+export async function doubleTap(target: Locator) {
+  const page = target.page();
+  await target.tap({ trial: true });
+  const box = await target.evaluate(element => element.getBoundingClientRect().toJSON());
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 60_000);
+  for (let touches = 0; touches < 2; touches++) {
+    await page.touchscreen.tap(box.x + box.width / 2, box.y + box.height / 2);
+    await page.clock.runFor(150);
+  }
+  await page.clock.resume();
+}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SelectionScope } from '../selection';
+import { TouchShield } from './TouchShield';
 
 interface Props {
   /** Laid over the children, which keep their state but can no longer be reached. */
@@ -26,6 +27,7 @@ export function Cover({ by, seeThrough, children }: Props): ReactNode {
           {by}
         </View>
       )}
+      <TouchShield after={covered} />
     </View>
   );
 }

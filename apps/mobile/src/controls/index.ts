@@ -20,3 +20,4 @@ export { TileBadge } from './TileBadge';
 export { TileGrid } from './TileGrid';
 export { TilePages } from './TilePages';
 export { TextBox, type TextBoxProps } from './TextBox';
+export { TouchShield } from './TouchShield';

@@ -29,9 +29,18 @@ function Crashed({ resetErrorBoundary }: FallbackProps): ReactNode {
   );
 }
 
+interface Props {
+  onRetry(): void;
+  children: ReactNode;
+}
+
 /** Keeps a crash to its own screen, and leaves the user able to speak. */
-export function CrashGuard({ children }: { children: ReactNode }): ReactNode {
-  return <ErrorBoundary FallbackComponent={Crashed}>{children}</ErrorBoundary>;
+export function CrashGuard({ onRetry, children }: Props): ReactNode {
+  return (
+    <ErrorBoundary FallbackComponent={Crashed} onReset={onRetry}>
+      {children}
+    </ErrorBoundary>
+  );
 }
 
 const styles = StyleSheet.create({

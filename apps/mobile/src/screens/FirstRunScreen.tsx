@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { boardLayout } from '../board';
-import { Button, Picture, useLayout, type Grid } from '../controls';
+import { Button, Picture, TouchShield, useLayout, type Grid } from '../controls';
 import { Page } from '../forms';
 import { useHost } from '../host';
 import { pinOf, useNewPin } from '../pin';
@@ -19,10 +19,12 @@ export default function FirstRunScreen({ navigation }: ScreenProps<'FirstRun'>):
   const layout = useLayout();
   const newPin = useNewPin();
   const [index, setIndex] = useState(0);
+  const [presses, setPresses] = useState(0);
   const [grid, setGrid] = useState<Grid>({ rows: 4, cols: layout.device === 'tablet' ? 5 : 4 });
   const step = STEPS[index] ?? 'pin';
 
   async function next(): Promise<void> {
+    setPresses(presses + 1);
     if (step !== 'pin') return setIndex(index + 1);
     const pin = newPin.untouched ? null : await newPin.submit();
     if (pin === undefined) return;
@@ -43,6 +45,7 @@ export default function FirstRunScreen({ navigation }: ScreenProps<'FirstRun'>):
         label={t(step === 'pin' && newPin.untouched ? 'firstRun.skip' : 'common.next')}
         onSelect={next}
       />
+      <TouchShield after={presses} />
     </>
   );
 

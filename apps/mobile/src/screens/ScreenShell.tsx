@@ -4,6 +4,7 @@ import { Loading } from '../controls';
 import { CrashGuard } from '../frame';
 import { PinGate } from '../pin';
 import { SelectionScope } from '../selection';
+import { forgetFailedLoads } from './lazyScreen';
 
 /** What every screen gets: a crash guard, a loading state, and the PIN gate if it is a caregiver's. */
 export function ScreenShell({
@@ -17,7 +18,9 @@ export function ScreenShell({
   const screen = <Suspense fallback={<Loading />}>{children}</Suspense>;
   return (
     <SelectionScope active={focused}>
-      <CrashGuard>{guarded ? <PinGate focused={focused}>{screen}</PinGate> : screen}</CrashGuard>
+      <CrashGuard onRetry={forgetFailedLoads}>
+        {guarded ? <PinGate focused={focused}>{screen}</PinGate> : screen}
+      </CrashGuard>
     </SelectionScope>
   );
 }

@@ -2,6 +2,12 @@ import { createElement, use, type ComponentType, type ReactNode } from 'react';
 import { lullOf, type Host } from '../host';
 
 const loaders: (() => Promise<unknown>)[] = [];
+const failedLoads: { forget(): void }[] = [];
+
+/** Lets each screen that could not be fetched be asked for again. */
+export function forgetFailedLoads(): void {
+  failedLoads.splice(0).forEach(load => load.forget());
+}
 
 /** Like `React.lazy`, except that a screen which has been preloaded never shows a spinner. */
 export function lazyScreen<Props extends object>(
@@ -10,7 +16,13 @@ export function lazyScreen<Props extends object>(
   let screen: ComponentType<Props> | undefined;
   let loading: Promise<ComponentType<Props>> | undefined;
   const load = (): Promise<ComponentType<Props>> =>
-    (loading ??= importScreen().then(module => (screen = module.default)));
+    (loading ??= importScreen().then(
+      module => (screen = module.default),
+      (error: unknown) => {
+        failedLoads.push({ forget: () => (loading = undefined) });
+        throw error;
+      }
+    ));
   loaders.push(load);
   return function LazyScreen(props: Props): ReactNode {
     return createElement(screen ?? use(load()), props);
@@ -21,6 +33,6 @@ export function lazyScreen<Props extends object>(
 export async function preloadScreens(host: Host): Promise<void> {
   for (const load of loaders) {
     await lullOf(host).wait();
-    await Promise.allSettled([load()]);
+    await load().catch(forgetFailedLoads);
   }
 }

@@ -69,7 +69,10 @@ export const pointerEventsOf = defineService<PointerEvents>(host => {
         onMouse?.(pointOf(event.nativeEvent));
       },
       onPointerLeave(event) {
-        if (isMouse(event)) onMouse?.(null);
+        if (!isMouse(event)) return;
+        // A release outside the window is never reported here.
+        presses.cancel(MOUSE);
+        onMouse?.(null);
       },
       onPointerUp(event) {
         if (!isMouse(event)) return;
