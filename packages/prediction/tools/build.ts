@@ -48,7 +48,7 @@ export async function buildPack(
   rules: LanguageRules = rulesFor(language)
 ): Promise<Uint8Array> {
   const { text, words } = await prepareText(corpus, lexicon, recipe, rules);
-  const trie = buildTrie(text, FIRST_WORD + words.length);
+  const trie = { ...buildTrie(text, FIRST_WORD + words.length), repeats: recipe.repeats };
   const { model, ranked } = trainNgrams(trie, recipe.targetSource);
   const wordProbabilities = model[0]?.probabilities ?? new Float32Array();
   words.forEach(({ required }, index) => {

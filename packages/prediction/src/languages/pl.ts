@@ -26,5 +26,5 @@ export const pl: LanguageRules = {
     *krzywd*, dręcz*, nęka*, dokucz*, zamknął mnie, zamyka mnie, samobój*, zabić się, się zabić, seks*, nagi, naga, nago, nagie*,
     porno*, kazirod*, penis*, siusiak*, pochwa, pochwy, pochwie, pochwę, wagin*, srom*, genital*, jądra, łechtacz*, sutk*, piersi*,
     pupa, pupę, pupie, pupy, pośladk*, odbyt, odbytu, odbycie, masturb*, ciąża, ciąży, sekret, tajemnic*`,
-  harmless: 'być był[aoy]?',
+  harmless: 'pochwa[lł]\\S* być był[aoy]?',
 };

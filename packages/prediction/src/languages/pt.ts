@@ -27,4 +27,5 @@ export const pt: LanguageRules = {
     pontapé*, estrangul*, me toc*, tocou me, tocou em mim, me toque, me machuc*, me mago*, magoou me, me tranc*,
     bullying, suicid*, me matar, sexo, sexua*, nu, nua, pelad*, porno*, incest*, pênis, pinto, vagin*, vulva*,
     genita*, testícul*, clitóris, mamilo*, seio, seios, bunda, bumbum, masturb*, grávida, gravidez, segredo`,
+  harmless: 'pint(?:a|e|ou)\\S* graves?',
 };

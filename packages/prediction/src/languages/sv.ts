@@ -21,5 +21,5 @@ export const sv: LanguageRules = {
     rörde mig, rör mig, rörde vid, tog på mig, gjorde mig illa, gör mig illa, skada mig, skadade mig, hot, hota*, mobb*, inlåst*, låste in, självmord*,
     ta mitt liv, sex, sexuell*, naken*, nakna, porr*, incest*, penis*, snopp*, snipp*, vagin*, slida*, vulva*, könsorgan*, underliv*, testik*, pung, pungen, klitoris,
     bröst*, rumpa*, stjärt*, onan*, gravid*, hemlig*`,
-  harmless: 'vald valde valda',
+  harmless: 'slags vald valde valda',
 };

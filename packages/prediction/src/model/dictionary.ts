@@ -21,6 +21,8 @@ export interface Dictionary {
 const MOST_CACHED_IDS = 50_000;
 const OWN_WORD_COST = 110;
 const UNKNOWN_COST = 255;
+/** A word with a Chinese character does not give its own key, as one in kana or letters does. */
+const HAN = /[々〇\u3400-\u{3ffff}]/u;
 
 export function idsIn(table: Pick<KeyTable, 'words'>, { from, to }: Range): number[] {
   return Array.from(table.words.subarray(from, to));
@@ -44,9 +46,11 @@ export function createDictionary(pack: Pack, rules: LanguageRules): Dictionary {
   }
 
   function search(spelling: string): number {
+    if (rules.reading && HAN.test(spelling))
+      return idsIn(pack.written, equalTo(pack.written.keys, spelling))[0] ?? UNKNOWN;
     const { from, to } = equalTo(pack.keys, keyOf(spelling, rules));
     for (let id = from; id < to; id++) if (wordAt(id).spelling === spelling) return id;
-    return idsIn(pack.written, equalTo(pack.written.keys, spelling))[0] ?? UNKNOWN;
+    return UNKNOWN;
   }
 
   function idOf(spelling: string): number {

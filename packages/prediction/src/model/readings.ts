@@ -30,9 +30,8 @@ function readingKeys({ rules, dictionary }: Knowledge, { text, reading }: TileWo
   if (!dictionary) return [];
   return dictionary.split(text).reduce(
     (heads, part) => {
-      const word = wordOf(part, rules);
-      const id = dictionary.idOf(word.spelling);
-      const tails = id === UNKNOWN ? [word.key] : dictionary.readingsAt(id);
+      const id = dictionary.idOf(part);
+      const tails = id === UNKNOWN ? [wordOf(part, rules).key] : dictionary.readingsAt(id);
       return heads.flatMap(head => tails.map(tail => head + tail)).slice(0, MOST_READINGS);
     },
     ['']

@@ -44,7 +44,7 @@ function discount(layer: Layer, kept: Float32Array): Counts {
 
 /** Kneser-Ney's counts: a shorter n-gram counts once for each different word that precedes it. */
 export function tallySentences(
-  { text, layers }: Trie,
+  { text, layers, repeats = 1 }: Trie,
   sentences: readonly number[]
 ): { layer: Layer; counts: Float32Array }[] {
   const tallies = layers.map(layer => ({ layer, counts: new Float32Array(layer.size) }));
@@ -55,7 +55,7 @@ export function tallySentences(
       if (gram < 0) continue;
       const before = counts[gram] ?? 0;
       counts[gram] = before + 1;
-      if (before > 0) break;
+      if (before >= repeats) break;
     }
   });
   return tallies;

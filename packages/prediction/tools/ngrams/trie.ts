@@ -20,6 +20,8 @@ export interface Layer {
 export interface Trie {
   text: Text;
   layers: Layer[];
+  /** How many of an n-gram's occurrences count for its shorter form too. Kneser-Ney has one. */
+  repeats?: number;
 }
 
 function sortedBy(positions: Uint32Array, keys: Uint32Array, keyCount: number): Uint32Array {

@@ -11,20 +11,26 @@ const names = (own = '', endings = ''): WordTest =>
   anyWord(`${NAMES} ${own}`, endings, "(?:[dl]|qu|\\w+ll)'");
 
 /** Where words have many forms, more of them are worth their room. */
-const inflected = { maxWords: 45_000 };
+const inflected = { maxWords: 40_000 };
+
+/** For a text of millions of words, nearly all from one source, of which few n-grams fit. */
+const large = { maxWords: 26_000, repeats: 3, targetSource: undefined };
 
 export const alphabetic: Readonly<Record<string, Recipe>> = {
-  es: smallPack(names('María Tomás Australia')),
-  fr: smallPack(names('Marie Thomas Marika Australie')),
-  de: smallPack(names('Maria Johannes Australien', 's'), { capitalisesNouns: true }),
-  it: smallPack(names('Marie Australia')),
-  pt: smallPack(names('Maria Austrália')),
+  es: smallPack(names('María Tomás Australia'), large),
+  fr: smallPack(names('Marie Thomas Marika Australie'), large),
+  de: smallPack(names('Maria Johannes Australien', 's'), { ...large, capitalisesNouns: true }),
+  it: smallPack(names('Marie Australia'), { ...large, maxWords: 22_000 }),
+  pt: smallPack(names('Maria Austrália'), large),
   nl: smallPack(names('Maria Australië', "'?s")),
   pl: smallPack(names('Mari[aię] Australi[aię]', 'a|u|em|ie|owi'), inflected),
   ro: smallPack(names('Maria Mariei Ricardo Australia')),
-  ru: smallPack(anyWord('Том Мэри Джон Бостон Австрали[яиюей]+', 'а|у|е|ом')),
+  ru: smallPack(anyWord('Том Мэри Джон Бостон Австрали[яиюей]+', 'а|у|е|ом'), {
+    ...large,
+    maxWords: 32_000,
+  }),
   uk: smallPack(anyWord('Том Мері Джон Джексон Бостон Австралі[яїює]+', 'а|у|е|і|ом|ові')),
-  tr: smallPack(names('Leyla Fadıl Avustralya', "'.*"), inflected),
+  tr: smallPack(names('Leyla Fadıl Avustralya', "'.*"), { ...large, maxWords: 32_000 }),
   ar: smallPack(anyWord('توم ماري سامي ليلى فاضل دانية جون بوسطن تتويبا', '', '[ولب]'), {
     // One mark tells words apart (أنتِ) or is usual (شكراً). Only textbooks and verse have more.
     lineFolds: [

@@ -5,7 +5,7 @@ import type { Recipe } from './types';
 
 const chinese = smallPack(
   anyWord('[汤湯]姆 [玛瑪][丽麗莉] 波士[顿頓] [约約]翰 [萨薩]米 [莱萊]拉'),
-  { maxWords: 20_000, network: { rows: [2_500, 1_500, 800, 200, 1_000], textShare: 1, passes: 2 } }
+  { maxWords: 18_000, network: { rows: [2_000, 1_200, 600, 100, 800], textShare: 1, passes: 4 } }
 );
 
 export const eastAsian: Readonly<Record<string, Recipe>> = {

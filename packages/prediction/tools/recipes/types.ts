@@ -36,6 +36,8 @@ export interface Recipe {
   editedSources?: readonly string[];
   /** The source most like what users say. Sentences that resemble it get more weight. */
   targetSource?: string;
+  /** Above 1, short n-grams count repeats, so as to stand in for long ones that are pruned. */
+  repeats?: number;
   /** Without this, the pack holds n-grams alone. */
   network?: NetworkRecipe;
   /** Applied to each line, to settle spelling variants. */
