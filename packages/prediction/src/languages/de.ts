@@ -27,5 +27,5 @@ export const de: LanguageRules = {
     weh getan, selbstmord*, suizid*, umbringen, sex*, nackt*, *porno*, inzest*, penis*, pimmel*, vagin*, vulva*,
     scheide, *genital*, geschlechtsteil*, intim*, hoden*, klitoris, brustwarze*, brüste*, busen, po, popo, masturb*,
     schwanger*, geheimnis*`,
-  harmless: '(?:vor|fehl|nach)geschlagen entscheide\\S* versicher\\S*',
+  harmless: 'gefahren (?:vor|fehl|nach)geschlagen entscheide\\S* versicher\\S*',
 };

@@ -25,5 +25,5 @@ export const nl: LanguageRules = {
     *dreig*, gepest, pest*, opgesloten, pijn gedaan, doet me pijn, deed me pijn, zelfmoord*, zelfdoding, suïcid*, seks*,
     sex, naakt*, bloot, blote, *porno*, incest*, penis*, piemel*, vagin*, vulva*, geslachtsde*, testikel*, clitoris,
     tepel*, borsten, billen, kont, masturb*, zwanger*, geheim*`,
-  harmless: 'bill pesto',
+  harmless: '(?:ge)?stel(?:t|d|de|den)? vrije? scheen bill pesto',
 };

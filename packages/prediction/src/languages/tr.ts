@@ -25,5 +25,5 @@ export const tr: LanguageRules = {
     dokunma*, vurdu*, vuruyor*, vurma*, dövdü*, dövüyor*, dövül*, dayak*, tokat*, tekme*, boğazımı sık*, tehdi*, zorba*, canımı yak*, canımı acıt*,
     zarar ver*, kilitle*, intihar*, kendimi öldür*, seks, seksi, cinsel*, çıplak*, porno*, ensest*, penis*, pipi*, vajina*, vulva*, genital*,
     testis*, klitoris*, meme*, göğüsler*, popo*, makat*, anüs*, mastürb*, hamile*, özel bölge*, sır, sırr*`,
-  harmless: 'sıra\\S*',
+  harmless: 'adeta sıra\\S*',
 };

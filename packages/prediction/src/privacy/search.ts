@@ -31,6 +31,8 @@ export function createSearch(
       roots.add(opening + keys.join(' ') + (entry.endsWith('*') ? '' : ' '));
     } else {
       stems.add(`${stemmed.join(` ${prefix}`)} `);
+      // What looks like an ending may belong to the stem: подвал, подвале.
+      stems.add(`${keys.join(` ${prefix}`)} `);
       // A short word keeps an ending that the same word with a prefix loses.
       roots.add(`${keys.join(' ')} `);
       const part = [...keys.slice(0, -1), ...stemmed.slice(-1)].join('');
