@@ -1,6 +1,6 @@
 import Eraser from 'lucide-react-native/icons/eraser';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, Loading } from '../controls';
 import { Callout, useConfirmDelete } from '../forms';
@@ -20,12 +20,13 @@ export function Insights(): ReactNode {
   const { code } = useLanguage();
   const isCounting = useSetting('remember');
   const confirmDelete = useConfirmDelete();
-  const formats = useMemo(() => formatsFor(code), [code]);
   const [period, setPeriod] = useState({ days: 7 });
   const [report, setReport] = useState<Report | 'failed' | null>(null);
   const readAgain = (): void => setPeriod(same => ({ ...same }));
 
-  useEffect(() => {
+  // The read starts before the first paint, and the slow formats are made while it runs.
+  useEffect(() => void formatsFor(code), [code]);
+  useLayoutEffect(() => {
     let isWanted = true;
     void readReport(host, period.days)
       .catch(() => 'failed' as const)
@@ -52,6 +53,7 @@ export function Insights(): ReactNode {
       </EmptyState>
     );
   }
+  const formats = formatsFor(code);
   return (
     <>
       <PeriodPicker days={period.days} onChange={days => setPeriod({ days })} />
