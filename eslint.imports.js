@@ -1,3 +1,24 @@
+const forCommunicators = [
+  'board',
+  'keyboard',
+  'phrases',
+  'schedule',
+  'games',
+  'emergency',
+  'hands-free',
+  'cloud-ai',
+];
+const forCaregivers = [
+  'pin',
+  'preferences',
+  'editor',
+  'notes',
+  'insights',
+  'backup',
+  'credits',
+  'legacy',
+];
+
 /** Folders of apps/mobile/src, lowest first. A folder may import only from rows above its own. */
 const layers = [
   ['host', 'i18n'],
@@ -11,17 +32,7 @@ const layers = [
   ['speech'],
   ['message'],
   ['suggestions'],
-  ['board', 'keyboard', 'phrases', 'emergency', 'schedule', 'games', 'hands-free'].concat([
-    'pin',
-    'preferences',
-    'editor',
-    'legacy',
-    'notes',
-    'insights',
-    'backup',
-    'cloud-ai',
-    'credits',
-  ]),
+  [...forCommunicators, ...forCaregivers],
   ['frame', 'watch'],
   ['screens'],
 ];

@@ -2,7 +2,7 @@ import { systemClock, type Files, type Host } from '../src/host';
 import { fakeHandsFree } from './fakeHandsFree';
 import { fakeVoices } from './fakeVoices';
 
-export function memoryFiles(stored = new Map<string, Uint8Array<ArrayBuffer>>()) {
+function memoryFiles(stored = new Map<string, Uint8Array<ArrayBuffer>>()) {
   const read = async (path: string) =>
     stored.get(path) ?? Promise.reject(new Error('No such file'));
   const files: Files = {

@@ -2,7 +2,7 @@ import { BORDER, fitHeight, fitText, type Fit } from '@vireo/design';
 import type { Size } from './layout';
 
 /** A word with no picture is never set smaller than this. */
-export const MIN_LARGE_TYPE = 24;
+const MIN_LARGE_TYPE = 24;
 const MAX_LARGE_TYPE = 96;
 const MIN_LABEL = 8;
 /** A tile this many times wider than it is tall puts its picture beside its label. */

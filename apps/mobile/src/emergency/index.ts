@@ -2,4 +2,4 @@ export { EmergencyBoard } from './EmergencyBoard';
 export { EmergencySetup } from './EmergencySetup';
 export { InfoCardForm } from './InfoCardForm';
 export { MessageForm } from './MessageForm';
-export { emergencyMessagesOf, useEmergencyMessages, type EmergencyMessage } from './messages';
+export { emergencyMessagesOf, useEmergencyMessages } from './messages';

@@ -1,2 +1,2 @@
 export { localeOf, useLanguage, type LocaleState } from './locale';
-export { numberIn, ranges, settingsOf, useSetting, type Range, type Settings } from './settings';
+export { numberIn, ranges, settingsOf, useSetting, type Range } from './settings';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 /** Every whole hour from UTC−12 to UTC+14 (Etc names have the opposite sign), and some odd ones. */
-export const ZONES = [
+const ZONES = [
   ...Array.from({ length: 27 }, (_, index) => `Etc/GMT${index > 12 ? '' : '+'}${12 - index}`),
   'Asia/Kathmandu',
   'America/St_Johns',
