@@ -1,1 +1,3 @@
-export {};
+import type { LoadText } from '../types';
+
+export const load: LoadText = () => import('./text.json');
