@@ -70,14 +70,14 @@ i-have-something-to-say = jeg vil gerne sige noget
 
 # safety
 dont-touch-me = rør mig ikke
-someone-hurt-me = nogen har gjort mig fortræd
+someone-hurt-me = nogen har gjort mig fortræd | nogen har gjort mig noget
 i-dont-feel-safe = jeg føler mig ikke tryg
 i-need-to-tell-you-something = jeg skal fortælle dig noget
 talk-to-me-alone = tal med mig alene
 i-am-lost = jeg er faret vild
 call-the-police = ring til politiet
-i-do-not-consent = jeg giver ikke lov
-touched = rørte ved | rørte ved mig | part:rørt ved | befamlede | befamlet ; >obj
+i-do-not-consent = det giver jeg ikke lov til | jeg giver ikke samtykke
+touched = rørte ved | rørte ved mig | part:rørt ved | rører ved | befamlede | befamlet ; >obj
 secret = hemmelighed | hemmelig | hemmeligt ; @cer
 safe = tryg | utryg ; @a(,trygg)
 danger = fare | farlig | farligt ; @cr
