@@ -45,13 +45,40 @@ function checkPermissions(library: Library): void {
     );
 }
 
+function oldestAndroidFor(folder: string): number {
+  const properties = path.join(folder, 'android/gradle.properties');
+  if (!existsSync(properties)) return 0;
+  return Number(/minSdkVersion=(\d+)/.exec(readFileSync(properties, 'utf8'))?.[1] ?? 0);
+}
+
+function checkOldestAndroid(library: Library): void {
+  const needed = oldestAndroidFor(library.path);
+  assert.ok(
+    needed <= oldestAndroidFor(appFolder),
+    `${library.name} needs android.minSdkVersion=${needed} in gradle.properties`
+  );
+}
+
+/** iOS 27 stops an app at launch unless it names a scene delegate that exists. */
+function checkSceneDelegate(expo: Library): void {
+  const delegate = path.join(expo.path, 'ios/AppDelegates/ExpoAppSceneDelegate.swift');
+  const name = /@objc\((\w+)\)/.exec(readFileSync(delegate, 'utf8'))?.[1];
+  assert.match(
+    readFileSync(path.join(appFolder, 'ios/Vireo/Info.plist'), 'utf8'),
+    new RegExp(`UISceneDelegateClassName</key>\\s*<string>${name}<`)
+  );
+}
+
 for (const platform of PLATFORMS) {
   const libraries = nativeLibraries(platform);
   assert.ok(libraries.length > 0, `No native library was found for ${platform}`);
   const linked = linkedOn(platform);
   for (const { name } of libraries)
     assert.ok(linked.includes(name), `${name} is not linked on ${platform}`);
-  if (platform === 'android') libraries.forEach(checkPermissions);
+  if (platform === 'android') {
+    libraries.forEach(checkPermissions);
+    libraries.forEach(checkOldestAndroid);
+  } else libraries.filter(({ name }) => name === 'expo').forEach(checkSceneDelegate);
   const generated = libraries.filter(library => generate(library, platform));
   console.log(
     `${platform}: ${libraries.length} libraries linked, ${generated.length} with codegen`
