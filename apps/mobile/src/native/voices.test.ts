@@ -121,3 +121,32 @@ test('an Android engine fails at once until it has started, however late that is
   await play();
   expect(late).toEqual(['started', 'ended']);
 });
+
+test('the first word after Android drops its engine is spoken, in the chosen voice', async () => {
+  const { engine, say, play } = setUp('android');
+  say('more');
+  await play();
+  engine.loseEngine();
+  const progress = say('help');
+  await play();
+  expect(progress).toEqual(['started', 'ended']);
+  expect(engine.spoken[1]).toMatchObject({ text: 'help', voice: USUAL_VOICE.android, rate: 1 });
+});
+
+test("listing reconnects a dropped engine, which never speaks in the engine's own voice", async () => {
+  const { engine, voices, say, play } = setUp('android');
+  say('more');
+  await play();
+  engine.loseEngine();
+  expect(await voices.list()).toHaveLength(3);
+  say('secret');
+  await play();
+  expect(engine.spoken[1].voice).toBe(USUAL_VOICE.android);
+});
+
+test('an Android engine installed after launch is found without a restart', async () => {
+  const { engine, voices } = setUp('android', { hasEngine: false });
+  expect(await voices.list()).toEqual([]);
+  engine.installEngine();
+  expect(await voices.list()).toHaveLength(3);
+});

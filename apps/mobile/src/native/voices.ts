@@ -39,6 +39,7 @@ export function createVoices(
 ): DeviceVoices {
   let current: Turn | undefined;
   let engineVoice: { id: string; chosen: Promise<unknown> } | undefined;
+  let listing: Promise<EngineVoice[]> | undefined;
   const stoppedTexts = new Set<string>();
 
   function follow(turn: Turn, progress: Progress): void {
@@ -77,6 +78,26 @@ export function createVoices(
     await turn.id;
   }
 
+  /** Android drops an engine for good when it is updated or killed. It then lists no voices. */
+  async function listOrReconnect(): Promise<EngineVoice[]> {
+    const voices = await tts.voices().catch(() => []);
+    if (voices.length > 0) return voices;
+    const engine = (await tts.engines()).find(each => each.default);
+    if (!engine) return [];
+    engineVoice = undefined;
+    await tts.setDefaultEngine(engine.name);
+    return tts.voices();
+  }
+
+  const liveVoices = (): Promise<EngineVoice[]> =>
+    (listing ??= listOrReconnect().finally(() => (listing = undefined)));
+
+  async function beginAgain(turn: Turn): Promise<void> {
+    engineVoice = turn.id = undefined;
+    await liveVoices();
+    if (turn === current) await begin(turn);
+  }
+
   void tts.setIgnoreSilentSwitch('ignore');
   listen('tts-start');
   listen('tts-finish');
@@ -86,8 +107,8 @@ export function createVoices(
 
   return {
     async list() {
-      await tts.getInitStatus();
-      const voices = await tts.voices();
+      await Promise.allSettled([tts.getInitStatus()]);
+      const voices = await liveVoices();
       // Android lists them in no fixed order, and the first one is the default.
       return voices
         .sort((a, b) => b.quality - a.quality || (a.id < b.id ? -1 : 1))
@@ -98,11 +119,14 @@ export function createVoices(
       void appState.addEventListener('change', state => state === 'active' && listener()),
     speak: utterance =>
       new Promise((end, fail) => {
-        current = { utterance, end, fail, awaitsOwnStart: stoppedTexts.has(utterance.text) };
-        begin(current).catch((error: unknown) => {
-          engineVoice = undefined;
-          fail(error);
-        });
+        const turn = { utterance, end, fail, awaitsOwnStart: stoppedTexts.has(utterance.text) };
+        current = turn;
+        begin(turn)
+          .catch(() => beginAgain(turn))
+          .catch((error: unknown) => {
+            engineVoice = undefined;
+            fail(error);
+          });
       }),
     stop() {
       if (current?.id) stoppedTexts.add(current.utterance.text);

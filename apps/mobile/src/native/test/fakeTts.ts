@@ -26,7 +26,7 @@ const VOICES = {
 };
 
 /** react-native-tts, patched, as TextToSpeech.m and TextToSpeechModule.java behave. */
-export function fakeTts(system: System, { ready = true } = {}) {
+export function fakeTts(system: System, { ready = true, hasEngine = true } = {}) {
   const listeners = new Map<string, (event: object) => void>();
   const spoken: { text: string; voice: string; rate: number; audible: boolean }[] = [];
   const queue: (string | number)[] = [];
@@ -35,24 +35,42 @@ export function fakeTts(system: System, { ready = true } = {}) {
   const installed = [...VOICES[system]];
   const state = { ready, voice: "the engine's own", rate: 0, ignoresSwitch: false };
 
-  const call =
+  /** An engine that has gone is still `ready`. One that was missing at the start refuses calls. */
+  const link = { bound: hasEngine, refused: !hasEngine, hasEngine };
+
+  const whenStarted =
     (action: (...args: never[]) => unknown) =>
     async (...args: never[]) => {
       if (!state.ready) throw new Error('not_ready');
       return action(...args);
     };
 
+  const call = (action: (...args: never[]) => unknown) =>
+    whenStarted((...args) => {
+      if (link.refused) throw new Error('no_engine');
+      return action(...args);
+    });
+
   const library = {
     getInitStatus: async () =>
-      state.ready || new Promise<void>(resolve => awaitingEngine.push(resolve)),
+      state.ready ? call(() => true)() : new Promise<void>(resolve => awaitingEngine.push(resolve)),
     setIgnoreSilentSwitch: async (mode: string) => (state.ignoresSwitch = mode === 'ignore'),
     addEventListener(type: string, listener: (event: object) => void) {
       if (system === 'ios' && type === 'tts-error') throw new Error('Not a supported event type');
       listeners.set(type, listener);
     },
-    voices: call(() => [...installed]),
+    voices: call(() => (link.bound ? [...installed] : [])),
+    engines: whenStarted(() =>
+      system === 'android' && link.hasEngine
+        ? [{ name: 'com.google.android.tts', default: true }]
+        : []
+    ),
+    setDefaultEngine: whenStarted(() => {
+      Object.assign(link, { bound: true, refused: false });
+      Object.assign(state, { voice: "the engine's own", rate: 0 });
+    }),
     setDefaultVoice: call((id: string) => {
-      if (!installed.some(voice => voice.id === id)) throw new Error('not_found');
+      if (!link.bound || !installed.some(voice => voice.id === id)) throw new Error('not_found');
       state.voice = id;
     }),
     setDefaultRate: call((rate: number, skipTransform: boolean) => {
@@ -61,6 +79,7 @@ export function fakeTts(system: System, { ready = true } = {}) {
       state.rate = system === 'android' && !skipTransform ? transformed : rate;
     }),
     speak: call((text: string) => {
+      if (!link.bound) throw new Error('Unknown error code: -1');
       const audible = system === 'android' || state.ignoresSwitch;
       spoken.push({ text, voice: state.voice, rate: state.rate, audible });
       queue.push(system === 'android' ? `hash of ${text}` : spoken.length);
@@ -86,6 +105,8 @@ export function fakeTts(system: System, { ready = true } = {}) {
       for (const id of queue.splice(0)) events.forEach(type => unsent.push([type, id]));
       deliver();
     },
+    loseEngine: () => void (link.bound = false),
+    installEngine: () => void (link.hasEngine = true),
     finishStarting() {
       state.ready = true;
       awaitingEngine.forEach(resolve => resolve());
