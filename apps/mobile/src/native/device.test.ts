@@ -44,6 +44,16 @@ test.each([7, 15, 25, 30, 100, 150])(
   }
 );
 
+test('a level that iOS has not yet read is never put back as silence', async () => {
+  let level = 0.8;
+  const volume = createVolume(
+    { getVolume: async () => ({ volume: 0 }), setVolume: async next => (level = next) },
+    'ios'
+  );
+  await volume.set(await volume.get());
+  expect(level).toBeCloseTo(0.5);
+});
+
 test('the token is kept on this device only', async () => {
   const items = new Map();
   const tokens = createTokenStore({
