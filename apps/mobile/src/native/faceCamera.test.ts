@@ -12,14 +12,16 @@ function outputs(...faces: { anchor: number; width: number; shift?: number }[]) 
   return [regressors, scores] as const;
 }
 
-function phone({ granted = true, hasGpu = true } = {}) {
+function phone({ granted = true, hasGpu = true, status = 'not-determined' } = {}) {
+  const requestCameraPermission = vi.fn(async () => granted);
   const device = { running: false, held: 0, input: [], read: undefined, fail() {}, turn() {} };
   const output = { thread: {}, outputOrientation: 'up' };
   const buffer = (rest = {}) => ({ ...rest, held: ++device.held, dispose: () => device.held-- });
   const camera = createFaceCamera({
     camera: {
       createDeviceFactory: async () => ({ getDefaultCamera: position => ({ position }) }),
-      requestCameraPermission: async () => granted,
+      cameraPermissionStatus: status,
+      requestCameraPermission,
       createFrameOutput: () => output,
       createOrientationManager: () => ({
         startOrientationUpdates: listener => (device.turn = listener),
@@ -62,7 +64,8 @@ function phone({ granted = true, hasGpu = true } = {}) {
   const until = new Promise(resolve => (stop = resolve));
   const ended = camera.watch({ onFrame: face => faces.push(face), until });
   const started = () => vi.waitUntil(() => device.running);
-  return { device, output, faces, stop, ended, started, film: () => device.read(buffer()) };
+  const film = () => device.read(buffer());
+  return { device, output, faces, stop, ended, started, film, requestCameraPermission };
 }
 
 describe("BlazeFace's outputs", () => {
@@ -87,6 +90,13 @@ describe("BlazeFace's outputs", () => {
 });
 
 describe("the phone's face camera", () => {
+  it('does not ask again for a camera that it has', async () => {
+    const { started, stop, requestCameraPermission } = phone({ status: 'authorized' });
+    await started();
+    stop();
+    expect(requestCameraPermission).not.toHaveBeenCalled();
+  });
+
   it('reads each frame, lets its buffers go, turns with the screen and stops', async () => {
     const { device, output, faces, film, started, stop, ended } = phone();
     await started();

@@ -68,7 +68,9 @@ export function createFaceCamera(libraries: Libraries): FaceCamera {
     async watch({ onFrame, until }) {
       const input = (await camera.createDeviceFactory()).getDefaultCamera('front');
       if (!input || !resizing.isResizerAvailable()) return 'unsupported';
-      if (!(await camera.requestCameraPermission())) return 'denied';
+      // Android pauses the app for any request, even a granted one, and a pause locks the PIN.
+      const isAllowed = camera.cameraPermissionStatus === 'authorized';
+      if (!isAllowed && !(await camera.requestCameraPermission())) return 'denied';
 
       const read = await createReader(libraries, onFrame);
       const session = await camera.createCameraSession(false);

@@ -7,11 +7,15 @@ const TAGS = ['en-us', 'en'];
 /** As in the library's source: `abort` sends an error before its end, and iOS stays set to record. */
 function phone({ locales = ['de-DE', 'en-GB', 'en-US'], installed = true, granted = true } = {}) {
   const events = new EventEmitter();
-  const device = { category: 'playback', asked: false, usedNetwork: false };
+  const device = { category: 'playback', asked: false, allowed: false, usedNetwork: false };
   const library = {
     supportsOnDeviceRecognition: () => true,
     getSupportedLocales: async () => ({ locales, installedLocales: installed ? locales : [] }),
-    requestMicrophonePermissionsAsync: async () => ({ granted, asked: (device.asked = true) }),
+    getMicrophonePermissionsAsync: async () => ({ granted: device.allowed }),
+    async requestMicrophonePermissionsAsync() {
+      Object.assign(device, { asked: true, allowed: granted });
+      return { granted };
+    },
     addListener(name, listener) {
       events.on(name, listener);
       return { remove: () => events.off(name, listener) };
@@ -44,6 +48,12 @@ describe("the phone's recogniser", () => {
   ])('refuses %s', async (_, state, fault, asked) => {
     const { recogniser, device } = phone(state);
     expect([await recogniser.prepare(TAGS), device.asked]).toEqual([{ fault }, asked]);
+  });
+
+  it('does not ask again for a microphone that it has', async () => {
+    const { recogniser, device } = phone();
+    device.allowed = true;
+    expect([await recogniser.prepare(TAGS), device.asked]).toEqual([{ locale: 'en-US' }, false]);
   });
 
   it('listens on the device, then gives the audio back to speech', async () => {

@@ -21,6 +21,8 @@ export function createRecogniser(
       const { locales, installedLocales } = await recognition.getSupportedLocales({});
       const locale = localeFor(tags, installedLocales);
       if (!locale) return { fault: localeFor(tags, locales) ? 'notInstalled' : 'unsupported' };
+      // Android would pause the app for a request that it has already granted.
+      if ((await recognition.getMicrophonePermissionsAsync()).granted) return { locale };
       // The microphone alone: iOS's other permission is for recognition on Apple's servers.
       const { granted } = await recognition.requestMicrophonePermissionsAsync();
       return granted ? { locale } : { fault: 'denied' };
