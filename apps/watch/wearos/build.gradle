@@ -73,6 +73,7 @@ tasks.named('preBuild') {
 dependencies {
     implementation("androidx.activity:activity-compose:1.10.1")
     implementation("androidx.compose.foundation:foundation:1.8.3")
+    implementation("androidx.core:core-splashscreen:1.0.1")
     implementation("androidx.wear.compose:compose-foundation:1.5.0")
     implementation("androidx.wear.compose:compose-material:1.5.0")
     implementation("androidx.wear.compose:compose-navigation:1.5.0")

@@ -16,7 +16,11 @@
     <!-- Anything beyond the emergency card has to come from the phone app once. -->
     <meta-data android:name="com.google.android.wearable.standalone" android:value="false"/>
 
-    <activity android:name=".MainActivity" android:exported="true" android:taskAffinity="">
+    <activity
+      android:name=".MainActivity"
+      android:exported="true"
+      android:taskAffinity=""
+      android:theme="@style/Launch">
       <intent-filter>
         <action android:name="android.intent.action.MAIN"/>
         <category android:name="android.intent.category.LAUNCHER"/>

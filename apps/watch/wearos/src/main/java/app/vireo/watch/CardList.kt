@@ -64,15 +64,18 @@ fun CardList(
 
 @Composable
 fun LargeText(text: String, onClose: () -> Unit) {
-  Box(
-    modifier =
-      Modifier.fillMaxSize()
-        .clickable(onClick = onClose)
-        .verticalScroll(rememberScrollState())
-        .padding(horizontal = 24.dp, vertical = 40.dp),
-    contentAlignment = Alignment.Center,
-  ) {
-    Text(text, textAlign = TextAlign.Center, style = MaterialTheme.typography.display3)
+  val scroll = rememberScrollState()
+  Scaffold(positionIndicator = { PositionIndicator(scrollState = scroll) }) {
+    Box(
+      modifier =
+        Modifier.fillMaxSize()
+          .clickable(onClick = onClose)
+          .verticalScroll(scroll)
+          .padding(horizontal = 24.dp, vertical = 40.dp),
+      contentAlignment = Alignment.Center,
+    ) {
+      Text(text, textAlign = TextAlign.Center, style = MaterialTheme.typography.display3)
+    }
   }
 }
 

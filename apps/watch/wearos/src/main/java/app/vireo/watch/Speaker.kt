@@ -13,7 +13,7 @@ import java.util.UUID
 private const val MS_TO_START = 3000L
 
 /** Speaks with a voice on the watch, and hands `onUnspoken` the text when that fails. */
-class Speaker(context: Context, private val onUnspoken: (String) -> Unit) {
+class Speaker(private val context: Context, private val onUnspoken: (String) -> Unit) {
   private class Turn(val card: Card, val list: WatchList) {
     val id = UUID.randomUUID().toString()
     var started = false
@@ -24,39 +24,50 @@ class Speaker(context: Context, private val onUnspoken: (String) -> Unit) {
   private var turn: Turn? = null
   private var engineStatus: Int? = null
 
-  // An engine can take seconds to wake. A tap made meanwhile is spoken once it has.
-  private val engine: TextToSpeech =
-    TextToSpeech(context) { status ->
-      main.post {
-        engineStatus = status
-        turn?.let { start(it) }
-      }
+  private val progress =
+    object : UtteranceProgressListener() {
+      override fun onStart(id: String?) = ifCurrent(id) { it.started = true }
+
+      override fun onDone(id: String?) = ifCurrent(id) { finish() }
+
+      @Deprecated("Abstract in the platform, which calls it for every error")
+      override fun onError(id: String?) = ifCurrent(id) { fail(it) }
     }
 
-  init {
-    engine.setOnUtteranceProgressListener(
-      object : UtteranceProgressListener() {
-        override fun onStart(id: String?) = ifCurrent(id) { it.started = true }
-
-        override fun onDone(id: String?) = ifCurrent(id) { finish() }
-
-        @Deprecated("Abstract in the platform, which calls it for every error")
-        override fun onError(id: String?) = ifCurrent(id) { fail(it) }
-      }
-    )
-  }
+  private var engine: TextToSpeech = connect()
 
   fun say(card: Card, list: WatchList) {
     if (card.says == null) return
     val next = Turn(card, list)
     turn = next
     main.postDelayed({ if (turn === next && !next.started) onUnspoken(card.written) }, MS_TO_START)
-    if (engineStatus != null) start(next)
+    if (engineStatus == null) return
+    // The system drops an engine for good when it is updated or killed. It then lists no voices.
+    if (engine.voices.isNullOrEmpty()) reconnect() else start(next)
   }
 
   fun close() {
     finish()
     engine.shutdown()
+  }
+
+  /** An engine can take seconds to wake. A tap made meanwhile is spoken once it has. */
+  private fun connect(): TextToSpeech {
+    val waking =
+      TextToSpeech(context) { status ->
+        main.post {
+          engineStatus = status
+          turn?.let { start(it) }
+        }
+      }
+    waking.setOnUtteranceProgressListener(progress)
+    return waking
+  }
+
+  private fun reconnect() {
+    engine.shutdown()
+    engineStatus = null
+    engine = connect()
   }
 
   private fun start(next: Turn) {
