@@ -68,6 +68,7 @@ function OpenPanel({ panel, litId }: { panel: Panel; litId: string | undefined }
 export function Board({ Suggestions }: { Suggestions?: ComponentType<Size> }): ReactNode {
   const layout = useLayout();
   const spacing = useSetting('tileSpacing');
+  const { showPanel } = useService(boardOf);
   const { categoryId, page, panel, soughtId } = useServiceState(boardOf, state => state);
   // Only what this page shows: reading other categories in the background must not redraw it.
   const tiles = useServiceState(
@@ -89,7 +90,10 @@ export function Board({ Suggestions }: { Suggestions?: ComponentType<Size> }): R
   const { gridArea, ...rows } = boardLayout(layout, grid);
 
   return (
-    <Cover by={panel && <OpenPanel panel={panel} litId={step.tabId} />}>
+    <Cover
+      by={panel && <OpenPanel panel={panel} litId={step.tabId} />}
+      onBack={() => showPanel(null)}
+    >
       <View style={{ gap: layout.gap }}>
         <BoardControls {...rows} {...{ view, step, Suggestions }} />
         <TileGrid

@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SelectionScope } from '../selection';
+import { useHost } from '../host';
+import { SelectionScope, useScope } from '../selection';
 import { TouchShield } from './TouchShield';
 
 interface Props {
@@ -8,14 +9,33 @@ interface Props {
   by: ReactNode;
   /** Leaves the children showing through, as behind a dialog. */
   seeThrough?: boolean;
+  /** Closes it. Android's Back button then does this, instead of leaving the screen underneath. */
+  onBack?(): void;
   children: ReactNode;
 }
 
-export function Cover({ by, seeThrough, children }: Props): ReactNode {
+function BackListener({ onBack }: { onBack(): void }): null {
+  const host = useHost();
+  const scope = useScope();
+  const takeBack = useEffectEvent(() => {
+    if (!scope.isActive()) return false;
+    onBack();
+    return true;
+  });
+  useEffect(() => {
+    const listening = host.onBack?.(() => takeBack());
+    return () => listening?.remove();
+  }, [host]);
+  return null;
+}
+
+export function Cover({ by, seeThrough, onBack, children }: Props): ReactNode {
   const covered = Boolean(by);
   return (
     <View style={styles.fill}>
       <View
+        // Otherwise a phone makes this view only when covering, and moves every child into it.
+        collapsable={false}
         style={[styles.fill, covered && !seeThrough && styles.hidden]}
         aria-hidden={covered}
         inert={covered}
@@ -25,6 +45,7 @@ export function Cover({ by, seeThrough, children }: Props): ReactNode {
       {covered && (
         <View collapsable={false} style={StyleSheet.absoluteFill}>
           {by}
+          {onBack && <BackListener onBack={onBack} />}
         </View>
       )}
       <TouchShield after={covered} />

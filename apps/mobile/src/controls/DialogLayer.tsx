@@ -45,6 +45,7 @@ interface Props {
 
 /** Shows the open question over the screen, leaving the frame and Emergency within reach. */
 export function DialogLayer({ direct, children }: Props): ReactNode {
+  const { answer } = useService(dialogsOf);
   const question = useServiceState(dialogsOf, state => state.question);
   const dialog = question && (
     <SelectionScope direct={direct}>
@@ -52,7 +53,7 @@ export function DialogLayer({ direct, children }: Props): ReactNode {
     </SelectionScope>
   );
   return (
-    <Cover by={dialog} seeThrough>
+    <Cover by={dialog} seeThrough onBack={() => answer(null)}>
       {children}
     </Cover>
   );

@@ -43,6 +43,8 @@ export interface Host {
   hapticTap(): void;
   /** Keeps the screen on while the app is in front. */
   keepAwake(): void;
+  /** Hears the system's Back button, which a listener keeps by returning true. Newest goes first. */
+  onBack?(listener: () => boolean): { remove(): void };
   /** Makes a window ask before it closes or reloads, until the function returned is called. */
   askBeforeClosing?(): () => void;
   /** Scrolls a text field to a caret that the app has moved, where fields do not do so themselves. */

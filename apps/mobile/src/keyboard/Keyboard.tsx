@@ -63,7 +63,10 @@ export function Keyboard({ renderAfterChips, renderOverKeys }: Props): ReactNode
           toolsOpen={panel === 'tools'}
           onTools={() => showPanel(panel === 'tools' ? null : 'tools')}
         />
-        <Cover by={Panel && <Panel {...panelSize} onClose={() => showPanel(null)} />}>
+        <Cover
+          by={Panel && <Panel {...panelSize} onClose={() => showPanel(null)} />}
+          onBack={() => showPanel(null)}
+        >
           <View style={[styles.fill, { gap: layout.gap }]}>
             <ChipRow
               {...chips}

@@ -11,7 +11,7 @@ import * as Manipulator from 'expo-image-manipulator';
 import { activateKeepAwakeAsync } from 'expo-keep-awake';
 import * as LocalAuthentication from 'expo-local-authentication';
 import { getCalendars, getLocales } from 'expo-localization';
-import { AppState, Platform, Share } from 'react-native';
+import { AppState, BackHandler, Platform, Share } from 'react-native';
 import { AudioContext } from 'react-native-audio-api';
 import * as fs from 'react-native-fs';
 import Haptics from 'react-native-haptic-feedback';
@@ -85,6 +85,7 @@ export function createPhoneHost(): Host {
     hapticTap: () => Haptics.trigger('impactLight'),
     // A refusal only means that the screen sleeps as usual.
     keepAwake: () => void Promise.allSettled([activateKeepAwakeAsync()]),
+    onBack: listener => BackHandler.addEventListener('hardwareBackPress', listener),
     serverUrl: process.env.EXPO_PUBLIC_SERVER_URL || undefined,
     network: createNetwork(NetInfo),
     tokenStore: createTokenStore(Keychain),

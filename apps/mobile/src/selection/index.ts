@@ -1,4 +1,4 @@
-export { SelectionScope } from './scope';
+export { SelectionScope, useScope } from './scope';
 export { Selectable, type SelectableProps } from './Selectable';
 export { SelectionSurface } from './SelectionSurface';
 export { pointerEventsOf } from './pointerEvents';

@@ -96,8 +96,13 @@ function ShownText({ text, unheard }: { text: string; unheard: boolean }): React
 
 /** Fills the screen with a message that the user shows, or that could not be spoken. */
 export function ShownTextLayer({ children }: { children: ReactNode }): ReactNode {
+  const { show } = useService(speechOf);
   const shown = useServiceState(speechOf, state => state.shown);
-  return <Cover by={shown && <ShownText key={shown.text} {...shown} />}>{children}</Cover>;
+  return (
+    <Cover by={shown && <ShownText key={shown.text} {...shown} />} onBack={() => show(null)}>
+      {children}
+    </Cover>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -82,3 +82,18 @@ test('a refused camera gives a notice, and leaves the words without a picture', 
   expect(await screen.findByText(/^Vireo may not use the camera/)).toBeVisible();
   expect(screen.queryByRole('img', { name: /^Chosen picture/ })).toBeNull();
 });
+
+test('Back closes the panel in front, and passes over one on a hidden screen', async () => {
+  const listeners = new Set<() => boolean>();
+  const onBack = listener =>
+    listeners.add(listener) && { remove: () => listeners.delete(listener) };
+  const keepsBack = () => act(async () => [...listeners].reverse().some(listener => listener()));
+  const { launch, tap } = newPhone({ onBack });
+  await launch();
+  for (let step = 0; step < 4; step++) await next();
+  await tap('Tools');
+  expect([await keepsBack(), await keepsBack()]).toEqual([true, false]);
+
+  for (const name of ['Tools', 'Emergency']) await tap(name);
+  expect(await keepsBack()).toBe(false);
+});

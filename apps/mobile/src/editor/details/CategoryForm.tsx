@@ -61,7 +61,7 @@ export function CategoryForm({ categoryId }: { categoryId?: string }): ReactNode
   );
 
   return (
-    <Cover by={heirs}>
+    <Cover by={heirs} onBack={() => heirQuestion?.answer(null)}>
       <DetailsPage
         title={t(category ? 'editor.editCategory' : 'editor.newCategory')}
         defaultValues={{
