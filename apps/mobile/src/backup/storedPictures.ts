@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import type { Host } from '../host';
 import { sql, storageOf } from '../storage';
-import type { Bytes } from './files';
+import { pictureType, type Bytes, type PictureType } from './files';
 
 export interface MadeFile {
   bytes: Bytes;
@@ -9,15 +9,27 @@ export interface MadeFile {
   missingPictures: number;
 }
 
-/** Returns a reader of photos and imported pictures, which gives null for one that is lost. */
-export async function storedPictures(host: Host): Promise<(id: string) => Promise<Bytes | null>> {
+export interface Picture extends PictureType {
+  bytes: Bytes;
+  licence: string | null;
+}
+
+/** Null for a file that is lost, or that is no picture. */
+export function asPicture(bytes: Bytes | null, licence: string | null = null): Picture | null {
+  const type = bytes && pictureType(bytes);
+  return bytes && type ? { ...type, bytes, licence } : null;
+}
+
+/** Returns a reader of photos and imported pictures. */
+export async function storedPictures(host: Host): Promise<(id: string) => Promise<Picture | null>> {
   const rows = await storageOf(host).read(
-    z.object({ id: z.string(), localPath: z.string() }),
-    sql`SELECT id, localPath FROM picture`
+    z.object({ id: z.string(), localPath: z.string(), licence: z.nullable(z.string()) }),
+    sql`SELECT id, localPath, licence FROM picture`
   );
-  const paths = new Map(rows.map(({ id, localPath }) => [id, localPath]));
+  const byId = new Map(rows.map(row => [row.id, row]));
   return async id => {
-    const path = paths.get(id);
-    return path === undefined ? null : host.files.read(path).catch(() => null);
+    const row = byId.get(id);
+    if (!row) return null;
+    return asPicture(await host.files.read(row.localPath).catch(() => null), row.licence);
   };
 }

@@ -1,7 +1,7 @@
 import { strFromU8 } from 'fflate';
 import type { Size } from '../../controls';
 
-interface PictureType {
+export interface PictureType {
   extension: string;
   contentType: string;
   start: RegExp;

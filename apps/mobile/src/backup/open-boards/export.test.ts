@@ -5,7 +5,7 @@ import { deleteImport } from '../../editor';
 import { applyEditOf, toggleTile } from '../../editor/edits';
 import { settingsOf } from '../../settings';
 import { anySet } from '../test/anySet';
-import { board, json } from '../test/boards.mts';
+import { board, dataUri, json, svg } from '../test/boards.mts';
 import { startCaregiver } from '../test/caregiver';
 import { importsIn } from './importBoards';
 
@@ -76,4 +76,20 @@ test('an app that knows only the standard reaches every page and picture, and no
   expect(labels.slice(0, 19)).toEqual([...firstPage, 'Categories', 'Back', 'Next']);
   expect(labels).toContain('apple');
   expect(labels).not.toContain('banana');
+});
+
+test('an export passes on the licence notices of an import, even after a restore', async () => {
+  const [from, to] = [await startCaregiver(), await startCaregiver()];
+  const license = { type: 'CC BY', author_name: 'Ana' };
+  const drawnBy = { type: 'CC BY-SA', author_name: 'Ben', source_url: 'https://example.com/tea' };
+  const images = [{ id: 1, data: dataUri(svg('tea')), license: drawnBy }];
+  await from.importBoards(
+    json(board('Café', [[{ label: 'tea', image_id: 1 }]], { license, images }))
+  );
+  await to.restore(await from.backUp());
+  const licensed = Object.entries(unzipSync(await to.exportBoards()))
+    .filter(([path]) => path.endsWith('.obf'))
+    .map(([, bytes]) => JSON.parse(strFromU8(bytes)))
+    .filter(each => each.license);
+  expect(licensed).toMatchObject([{ name: 'Café', license, images: [{ license: drawnBy }] }]);
 });

@@ -1,4 +1,4 @@
-import { CORE_ID } from '@vireo/vocabulary';
+import { CORE_ID, type Lexicon } from '@vireo/vocabulary';
 import type { TFunction } from 'i18next';
 import {
   cellsOf,
@@ -11,6 +11,7 @@ import {
   type Category,
   type Tile,
 } from '../../catalog';
+import { calledWord, EMPTY_DRAFT } from '../../message';
 
 /** A button of an exported board. */
 export interface Cell {
@@ -41,7 +42,7 @@ const INDEX_ID = 'categories';
  * Each page that the user can reach, Core's first. The format has neither tabs nor pages, so a row
  * of links is added under each grid, where it moves no word.
  */
-export function exportPages(catalog: CatalogState, t: TFunction): ExportPage[] {
+export function exportPages(catalog: CatalogState, lexicon: Lexicon, t: TFunction): ExportPage[] {
   const reachable = waysIn(catalog);
   const categories = catalog.categories.filter(({ id }) => reachable.has(id));
   const numbers = new Map(categories.map(({ id }, index) => [id, index + 1]));
@@ -55,7 +56,8 @@ export function exportPages(catalog: CatalogState, t: TFunction): ExportPage[] {
   });
 
   function cellFor(tile: Tile): Cell {
-    const { label, colour, pictureId, sensitive, spokenText, opensCategoryId } = tile;
+    const { colour, pictureId, sensitive, opensCategoryId } = tile;
+    const { label, spokenText } = calledWord(tile, EMPTY_DRAFT, lexicon);
     const cell = { label, colour, pictureId, sensitive };
     return opensCategoryId === null
       ? { ...cell, spokenText: spokenText === label ? undefined : spokenText }

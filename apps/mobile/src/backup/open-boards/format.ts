@@ -17,6 +17,23 @@ const flag = maybe(z.union([z.boolean(), z.stringbool()]));
 const colourName = maybe(z.enum(tileColours));
 const paths = maybe(z.record(z.string(), maybe(z.string())));
 
+const licenceShape = z.object({
+  type: maybe(text),
+  copyright_notice_url: maybe(text),
+  source_url: maybe(text),
+  author_name: maybe(text),
+  author_url: maybe(text),
+  author_email: maybe(text),
+});
+
+type ObfLicence = z.infer<typeof licenceShape>;
+
+export const licenceToStore = (licence?: ObfLicence): string | null =>
+  licence ? JSON.stringify(licence) : null;
+
+export const licenceToWrite = (stored?: string | null): ObfLicence | undefined =>
+  stored ? licenceShape.parse(JSON.parse(stored)) : undefined;
+
 export const buttonShape = z.object({
   id: text,
   label: maybe(text),
@@ -48,6 +65,7 @@ const imageShape = z.object({
   path: maybe(z.string()),
   url: maybe(z.string()),
   symbol: z.optional(z.unknown()),
+  license: maybe(licenceShape),
   ext_vireo_drawing: maybe(z.string()),
 });
 
@@ -55,6 +73,7 @@ export const boardShape = z.object({
   id: maybe(text),
   name: maybe(text),
   locale: maybe(z.string()),
+  license: maybe(licenceShape),
   buttons: z.array(z.unknown()),
   images: maybe(z.array(maybe(imageShape))),
   grid: maybe(

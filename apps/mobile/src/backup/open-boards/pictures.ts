@@ -4,6 +4,7 @@ import type { Drawings } from '../../host';
 import type { PictureFile } from '../../picture-choice';
 import { nameKey, pictureType, type Bytes } from '../files';
 import type { Package } from './boardFiles';
+import { licenceToStore } from './format';
 import type { Reason } from './omissions';
 import type { Sheet } from './sheets';
 
@@ -52,7 +53,9 @@ export function pictureFinder({ files, manifest }: Package, drawings: Drawings):
     const drawing = image?.ext_vireo_drawing;
     if (drawing && drawings.has(drawing)) return { picture: drawing };
     const picture = inline(image?.data) ?? packed(image?.path) ?? packed(listed.get(imageId));
-    if (picture) return { picture };
-    return { lack: image?.url || image?.symbol ? 'pictureElsewhere' : 'pictureUnreadable' };
+    if (!picture)
+      return { lack: image?.url || image?.symbol ? 'pictureElsewhere' : 'pictureUnreadable' };
+    picture.licence ??= licenceToStore(image?.license);
+    return { picture };
   };
 }

@@ -4,15 +4,17 @@ import { localeOf } from '../../settings';
 import { newId } from '../../storage';
 import { part, Refusal, type Bytes, type Progress } from '../files';
 import { openPackage, readBoards } from './boardFiles';
+import { licenceToStore } from './format';
 import { parentsOf, targetFinder } from './links';
 import { newOmissions, type Omission } from './omissions';
 import { pictureFinder, type FoundPicture } from './pictures';
+import { privacyTest } from './privateWords';
 import { laySheets } from './sheets';
 import { tileFor } from './tiles';
 
 export interface ImportPlan {
   /** The root first, with positions counted from zero. */
-  categories: CategoryRow[];
+  categories: (CategoryRow & { licence: string | null })[];
   tiles: TileRow[];
   /** By the id of the tile or category that shows it. */
   pictures: Map<string, FoundPicture>;
@@ -28,11 +30,13 @@ export async function planImport(host: Host, file: Bytes, progress: Progress): P
   const sheets = laySheets(boards, locale.getState().language, omit);
   const findTarget = targetFinder(sheets, opened.manifest);
   const findPicture = pictureFinder(opened, host.drawings);
+  const privacyOn = privacyTest(locale.getState());
 
   const tiles: TileRow[] = [];
   const pictures = new Map<string, FoundPicture>();
   for (const [index, sheet] of sheets.entries()) {
     await progress(0.75 + (0.25 * index) / sheets.length);
+    const isPrivate = privacyOn(sheet);
     let firstPicture: FoundPicture | undefined;
     for (const { slot, button } of sheet.placed) {
       const tile = tileFor(button, findTarget(button), omit);
@@ -40,9 +44,10 @@ export async function planImport(host: Host, file: Bytes, progress: Progress): P
         omit('wordless', sheet.name);
         continue;
       }
-      tiles.push({ ...tile, categoryId: sheet.categoryId, position: slot, pictureId: null });
+      const id = `${isPrivate(button) ? 'safety/' : ''}${newId()}`;
+      tiles.push({ ...tile, id, categoryId: sheet.categoryId, position: slot, pictureId: null });
       const { picture, lack } = findPicture(sheet, button.image_id);
-      if (picture) pictures.set(tile.id, picture);
+      if (picture) pictures.set(id, picture);
       if (lack) omit(lack, tile.label ?? '');
       firstPicture ??= picture;
     }
@@ -75,6 +80,7 @@ export async function planImport(host: Host, file: Bytes, progress: Progress): P
     gridCols: grid.cols,
     importId,
     parentId: parents.get(categoryId) ?? null,
+    licence: licenceToStore(board.license),
   }));
   return { categories, tiles, pictures, omissions };
 }

@@ -1,7 +1,6 @@
 import { colord, extend } from 'colord';
 import names from 'colord/plugins/names';
 import type { TileRow } from '../../catalog';
-import { newId } from '../../storage';
 import type { ObfButton } from './format';
 import { actionsOf } from './links';
 import type { NoteOmission, Reason } from './omissions';
@@ -29,12 +28,12 @@ function lostAction(button: ObfButton): Reason | undefined {
   return actions.length > 0 ? 'customAction' : undefined;
 }
 
-/** The tile for a button, without its place or picture. Undefined if it has no words at all. */
+/** The tile for a button, without its id, place or picture. Undefined if it has no words at all. */
 export function tileFor(
   button: ObfButton,
   target: Sheet | undefined,
   omit: NoteOmission
-): Omit<TileRow, 'categoryId' | 'position' | 'pictureId'> | undefined {
+): Omit<TileRow, 'id' | 'categoryId' | 'position' | 'pictureId'> | undefined {
   const written = button.label || button.vocalization || target?.name;
   if (!written) return undefined;
   const spoken = button.vocalization || written;
@@ -50,7 +49,6 @@ export function tileFor(
       (button.ext_coughdrop_add_vocalization ?? button.ext_coughdrop_add_to_vocalization)
     : spoken !== label;
   return {
-    id: `${button.ext_vireo_private ? 'safety/' : ''}${newId()}`,
     wordId: null,
     label,
     spokenText: hasSpokenText ? cutTo(MAX_SPOKEN, spoken) : null,

@@ -29,6 +29,7 @@ export const KEPT_ROWS = {
     gridCols: side,
     importId: text,
     parentId: text,
+    licence: text,
   }),
   tile: z.object({
     id,
@@ -98,7 +99,7 @@ export const contentsShape = z.extend(headerShape, {
   tables: tablesShape,
   settings: z.array(z.object({ scope: z.string(), name: z.string(), value: z.json() })),
   pictures: z.array(
-    z.object({ id: id.check(z.startsWith(USER_PICTURE_PREFIX)), file: z.string() })
+    z.object({ id: id.check(z.startsWith(USER_PICTURE_PREFIX)), file: z.string(), licence: text })
   ),
 });
 

@@ -2,15 +2,7 @@ import * as z from 'zod/mini';
 import { USER_PICTURE_PREFIX } from '../../controls';
 import type { Host } from '../../host';
 import { sql, storageOf } from '../../storage';
-import {
-  jsonBytes,
-  pack,
-  part,
-  pictureType,
-  requireStorage,
-  type Bytes,
-  type Progress,
-} from '../files';
+import { jsonBytes, pack, part, requireStorage, type Bytes, type Progress } from '../files';
 import { storedPictures, type MadeFile } from '../storedPictures';
 import { CONTENTS_FILE, contentsShape, FORMAT, KEPT_ROWS, VERSION, type Contents } from './format';
 import { travels } from './scopes';
@@ -59,12 +51,11 @@ export async function makeBackup(host: Host, progress: Progress): Promise<MadeFi
 
   for (const [index, id] of ids.entries()) {
     await progress((0.6 * index) / ids.length);
-    const bytes = await readPicture(id);
-    const type = bytes && pictureType(bytes);
-    if (!bytes || !type) continue;
-    const file = `pictures/${index + 1}.${type.extension}`;
-    files.set(file, bytes);
-    contents.pictures.push({ id, file });
+    const picture = await readPicture(id);
+    if (!picture) continue;
+    const file = `pictures/${index + 1}.${picture.extension}`;
+    files.set(file, picture.bytes);
+    contents.pictures.push({ id, file, licence: picture.licence });
   }
 
   files.set(CONTENTS_FILE, jsonBytes(contents));

@@ -39,11 +39,11 @@ export async function readBackup(file: Bytes, progress: Progress): Promise<Backu
   if (contents.tables.tile.some(({ wordId, label }) => label === null && !words[wordId ?? '']))
     throw new Refusal('newer');
 
-  const pictures = contents.pictures.map(({ id, file: name }) => {
+  const pictures = contents.pictures.map(({ id, file: name, licence }) => {
     const bytes = archive.get(folder + nameKey(name));
     const type = bytes && pictureType(bytes);
     if (!bytes || !type) throw new Refusal('damaged');
-    return { id, bytes, extension: type.extension };
+    return { id, bytes, extension: type.extension, licence };
   });
   return { ...contents, pictures };
 }

@@ -2,6 +2,8 @@ import { newDevice } from '../../../test/device';
 import { boardView } from '../../board/view';
 import { catalogOf, isWord, waysIn } from '../../catalog';
 import type { Documents, Host } from '../../host';
+import { calledWord, EMPTY_DRAFT } from '../../message';
+import { localeOf } from '../../settings';
 import { finishStartup, startupOf } from '../../startup';
 import { storageOf } from '../../storage';
 import { jobsOf } from '../jobs';
@@ -66,20 +68,24 @@ export async function startCaregiver(device = newDevice(), changes: Partial<Host
     /** All that the user can see and hear on the boards that came from imports, or on the others. */
     seen(wanted: (importId: string | null) => boolean) {
       const state = catalog();
+      const { lexicon } = localeOf(host).state.getState();
+      const asShown = tile => tile && { ...tile, ...calledWord(tile, EMPTY_DRAFT, lexicon) };
       const ways = waysIn(state);
       const shown = state.categories.filter(({ id, row }) => ways.has(id) && wanted(row.importId));
       return shown.map(({ id, name, colour, pictureId, parentId }) => ({
         look: [name, colour, picture(pictureId), parentId === null],
         grid: boardView(state, id, 0).paging.grid,
         pages: Array.from({ length: boardView(state, id, 0).pageCount }, (_, page) =>
-          boardView(state, id, page).cells.map(
-            tile =>
-              tile && {
-                look: [tile.label, tile.colour, picture(tile.pictureId), tile.sensitive],
-                says: isWord(tile) && tile.spokenText,
-                opens: shown.findIndex(other => other.id === tile.opensCategoryId),
-              }
-          )
+          boardView(state, id, page)
+            .cells.map(asShown)
+            .map(
+              tile =>
+                tile && {
+                  look: [tile.label, tile.colour, picture(tile.pictureId), tile.sensitive],
+                  says: isWord(tile) && tile.spokenText,
+                  opens: shown.findIndex(other => other.id === tile.opensCategoryId),
+                }
+            )
         ),
       }));
     },
