@@ -8,7 +8,9 @@ test('check 10: after an upgrade the old pictures are gone, and a second launch 
   await app.firstRun();
   await whileClosed(page, async ({ query, writeFile }) => {
     await query(`DELETE FROM setting WHERE name = 'legacyPicsPurged'`);
-    await query(`INSERT INTO picture VALUES ('old', 'legacy', 'pictures/legacy/old.png', '')`);
+    await query(
+      `INSERT INTO picture (id, source, localPath, altText) VALUES ('old', 'legacy', 'pictures/legacy/old.png', '')`
+    );
     await query(`UPDATE tile SET label = 'BANANA', pictureId = 'old' WHERE id = 'core/want'`);
     await query(`UPDATE tile SET label = 'Zorblat', pictureId = 'old' WHERE id = 'core/more'`);
     await writeFile('pictures/legacy/old.png', new Uint8Array([1]));

@@ -10,7 +10,7 @@ async function oldDevice() {
   await device.launch();
   device.sqlite.exec(`
     DELETE FROM setting WHERE name = 'legacyPicsPurged';
-    INSERT INTO picture VALUES
+    INSERT INTO picture (id, source, localPath, altText) VALUES
       ('old-1', 'legacy', 'pictures/legacy/1.png', ''), ('old-2', 'symbols', 'pictures/legacy/a/2.png', ''),
       ('old-3', 'legacy', 'pictures/user-dog.jpg', ''),
       ('user-gran', 'user', 'pictures/legacy/gran.jpg', ''), ('user-dog', 'user', 'pictures/user-dog.jpg', '');

@@ -1,6 +1,13 @@
-export { useCalledLabel } from './calledWord';
+export { calledWord, useCalledLabel } from './calledWord';
 export { replaceLastWord } from './clause';
-export { MAX_MESSAGE_LENGTH, splice, spliceWord, type Draft, type MessageWord } from './draft';
+export {
+  EMPTY_DRAFT,
+  MAX_MESSAGE_LENGTH,
+  splice,
+  spliceWord,
+  type Draft,
+  type MessageWord,
+} from './draft';
 export { messageOf } from './message';
 export { MessageBar, messageBarHeight } from './MessageBar';
 export { piecesOf, removeLastPiece } from './pieces';

@@ -38,6 +38,8 @@ const BATCH = 32;
 export interface PictureFile {
   bytes: Uint8Array<ArrayBuffer>;
   extension: string;
+  /** The notice that an imported picture came with, which an export passes on. */
+  licence?: string | null;
 }
 
 type AddedPhoto =
@@ -60,9 +62,13 @@ interface StoredPhotos {
   removeUnused(): Promise<void>;
 }
 
-function newRow(extension: string): Record<'id' | 'source' | 'localPath' | 'altText', string> {
+interface PictureRow extends Record<'id' | 'source' | 'localPath' | 'altText', string> {
+  licence: string | null;
+}
+
+function newRow({ extension, licence = null }: Omit<PictureFile, 'bytes'>): PictureRow {
   const id = `${USER_PICTURE_PREFIX}${newId()}`;
-  return { id, source: 'user', localPath: `pictures/${id}.${extension}`, altText: '' };
+  return { id, source: 'user', localPath: `pictures/${id}.${extension}`, altText: '', licence };
 }
 
 export const photosOf = defineService<StoredPhotos>(host => {
@@ -71,13 +77,13 @@ export const photosOf = defineService<StoredPhotos>(host => {
   const addedSinceLaunch = new Set<string>();
 
   /** A row is written before its file and removed after it, so no file is ever left unlisted. */
-  function list(rows: readonly ReturnType<typeof newRow>[]): Promise<boolean> {
+  function list(rows: readonly PictureRow[]): Promise<boolean> {
     for (const { id } of rows) addedSinceLaunch.add(id);
     return storage.write(upsert('picture', rows));
   }
 
   async function store(jpeg: Uint8Array<ArrayBuffer>): Promise<AddedPhoto> {
-    const row = newRow('jpg');
+    const row = newRow({ extension: 'jpg' });
     if (!(await list([row]))) return { outcome: 'notStored' };
     return host.files.write(row.localPath, jpeg).then(
       () => ({ outcome: 'added', id: row.id }),
@@ -100,7 +106,7 @@ export const photosOf = defineService<StoredPhotos>(host => {
   const removeUnused = (): Promise<void> => sweep().catch(() => undefined);
 
   const addAll: StoredPhotos['addAll'] = async (files, onProgress, commit) => {
-    const added = files.map(({ bytes, extension }) => ({ bytes, row: newRow(extension) }));
+    const added = files.map(file => ({ bytes: file.bytes, row: newRow(file) }));
     const ids = added.map(({ row }) => row.id);
     let isWhole = await list(added.map(({ row }) => row));
     for (let first = 0; isWhole && first < added.length; first += BATCH) {

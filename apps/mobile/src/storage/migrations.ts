@@ -11,7 +11,7 @@ const initialSchema = [
   sql`CREATE TABLE category (
     id TEXT PRIMARY KEY, name TEXT, pictureId TEXT, colour TEXT, position INTEGER NOT NULL,
     builtIn INTEGER NOT NULL, hidden INTEGER NOT NULL DEFAULT 0,
-    gridRows INTEGER, gridCols INTEGER, importId TEXT, parentId TEXT
+    gridRows INTEGER, gridCols INTEGER, importId TEXT, parentId TEXT, licence TEXT
   )`,
   sql`CREATE TABLE tile (
     id TEXT PRIMARY KEY, categoryId TEXT NOT NULL REFERENCES category ON DELETE CASCADE,
@@ -21,7 +21,8 @@ const initialSchema = [
   sql`CREATE INDEX tileByCategory ON tile (categoryId)`,
   sql`CREATE TABLE removedBuiltIn (id TEXT PRIMARY KEY) WITHOUT ROWID`,
   sql`CREATE TABLE picture (
-    id TEXT PRIMARY KEY, source TEXT NOT NULL, localPath TEXT NOT NULL, altText TEXT NOT NULL
+    id TEXT PRIMARY KEY, source TEXT NOT NULL, localPath TEXT NOT NULL, altText TEXT NOT NULL,
+    licence TEXT
   )`,
 
   sql`CREATE TABLE phrase (
