@@ -40,6 +40,8 @@ test('check 6: a cached phrase spoken twice leaves the meter alone', async ({ us
   await user.page.reload();
   await expectPlayed(user, () => user.press('Speak'), [TWENTY]);
   await user.press('Tools');
+  // A new panel ignores touches for a moment, which must pass before time stops.
+  await user.button('Say it again').tap({ trial: true });
   await expectPlayed(user, () => user.press('Say it again'), [TWENTY, TWENTY]);
   await user.openAccount();
   await user.expectMeters('20 / 50,000', '0 / 100');
