@@ -31,10 +31,11 @@ const RECORDS = [
 const SETUP = [
   ['Settings', Settings, 'settings.title', 'caregiver.settingsHint'],
   ['Account', UserRound, 'account.title', 'account.hint'],
-  ['Credits', Heart, 'credits.title', 'credits.hint'],
 ] as const;
 
-type Link = (typeof EDITORS | typeof RECORDS | typeof SETUP)[number];
+const ABOUT = [['Credits', Heart, 'credits.title', 'credits.hint']] as const;
+
+type Link = (typeof EDITORS | typeof RECORDS | typeof SETUP | typeof ABOUT)[number];
 
 export default function CaregiverScreen({ navigation }: ScreenProps<'Caregiver'>): ReactNode {
   const { t } = useTranslation();
@@ -63,6 +64,7 @@ export default function CaregiverScreen({ navigation }: ScreenProps<'Caregiver'>
           onSelect={() => navigation.navigate('Backup')}
         />
       </Section>
+      <Section>{ABOUT.map(link)}</Section>
     </Page>
   );
 }
