@@ -38,6 +38,7 @@ test('a daily step speaks and is ticked, and the next morning it is not ticked',
 
   await app.press('Schedule', /^Breakfast, 8:30/);
   await expect(app.all('step')).toHaveText([/^Now · 8:30\sAMBreakfast/, /^7:30\sPMBath/]);
+  await expect(app.all('step').locator('.drawing')).toHaveCount(2);
   await expect.poll(app.heard).toEqual(['Breakfast']);
   const done = page.getByRole('checkbox', { name: 'Done: Breakfast' });
   await done.tap();

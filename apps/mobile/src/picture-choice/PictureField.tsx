@@ -2,7 +2,7 @@ import { radius, space, Text, useTheme } from '@vireo/design';
 import Camera from 'lucide-react-native/icons/camera';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import Images from 'lucide-react-native/icons/images';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import {
   useController,
   type Control,
@@ -14,6 +14,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, painted, Picture, useShownPicture } from '../controls';
 import { Callout } from '../forms';
 import { useHost, useServiceState, type PhotoSource } from '../host';
+import { sameTextKey } from '../i18n';
 import { localeOf } from '../settings';
 import { photosOf } from './photos';
 import { PictureSearch } from './PictureSearch';
@@ -26,11 +27,14 @@ interface Props<Values extends FieldValues, Saved> {
   name: FieldPathByValue<Values, string | null>;
   /** The words that the picture is for. Matching pictures are offered before any search. */
   searchHint: string;
+  /** A new entry takes the picture that its words name, until someone chooses otherwise. */
+  followsHint?: boolean;
 }
 
 /** A form's picture: one of Vireo's own, a photo, or none. */
 export function PictureField<Values extends FieldValues, Saved>({
   searchHint,
+  followsHint,
   ...field
 }: Props<Values, Saved>): ReactNode {
   const { t } = useTranslation();
@@ -43,7 +47,15 @@ export function PictureField<Values extends FieldValues, Saved>({
   const name = pictures.find(({ id }) => id === value)?.label ?? t('pictures.ownPhoto');
   const [problem, setProblem] = useState<Problem | null>(null);
 
+  const [follows, setFollows] = useState(followsHint && !searchHint && !value);
+  useEffect(() => {
+    if (!follows) return;
+    const key = sameTextKey(searchHint);
+    onChange(pictures.find(({ label }) => sameTextKey(label) === key)?.id ?? null);
+  }, [follows, searchHint, pictures, onChange]);
+
   function choose(id: string | null): void {
+    setFollows(false);
     setProblem(null);
     onChange(id);
   }
@@ -53,7 +65,7 @@ export function PictureField<Values extends FieldValues, Saved>({
     if (photo.outcome === 'cancelled') return;
     if (photo.outcome === 'added') return choose(photo.id);
     if (photo.outcome !== 'denied') return setProblem(photo.outcome);
-    onChange(null);
+    choose(null);
     setProblem(`${source}Denied`);
   }
 

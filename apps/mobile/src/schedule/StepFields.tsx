@@ -68,7 +68,12 @@ export function StepFields({ control, index, isOpen, onToggle, onDelete }: Props
             autoCapitalize="none"
             autoCorrect={false}
           />
-          <PictureField control={control} name={`steps.${index}.pictureId`} searchHint={label} />
+          <PictureField
+            control={control}
+            name={`steps.${index}.pictureId`}
+            searchHint={label}
+            followsHint
+          />
           {onDelete && (
             <Button
               icon={Trash}
