@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { messageOf, splice, talkOf } from '../../message';
 import { selectionOf } from '../../selection';
 import { settingsOf } from '../../settings';
+import { speechOf } from '../../speech';
 import { accessOf } from '../access';
 import { launchWithScreen, pass } from '../test/screen';
 import { startScanner } from './scanner';
@@ -81,6 +82,18 @@ describe('switch scanning', () => {
     expect([lit(), selected]).toEqual(['I more', ['Speak']]);
     await pass(10_000);
     expect(voices.log).toMatchObject([{ finished: false }]);
+  });
+
+  it('lets an emergency message finish, however often the switch is pressed', async () => {
+    const { host, actions, voices, press, choose, selected } = await scanning();
+    actions.stop = () =>
+      speechOf(host).say('I cannot breathe, please call an ambulance', 'emergency');
+    await choose('stop');
+    await pass(250);
+    press('space');
+    await pass(10_000);
+    expect(voices.log).toMatchObject([{ finished: true }]);
+    expect(selected).toEqual(['stop']);
   });
 
   it('begins again at the chips after a word, and at the tiles after anything else', async () => {

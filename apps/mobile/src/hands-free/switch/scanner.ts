@@ -117,6 +117,8 @@ export function startScanner(host: Host): Scanner {
       const quietMs = Math.max(BOUNCE_MS, settingsOf(host).state.getState().debounceMs);
       if (host.clock.elapsed() - pressedAt[job] < quietMs) return;
       pressedAt[job] = host.clock.elapsed();
+      // Someone in distress presses again and again, which must not cut off the call for help.
+      if (speech.state.getState().speaking === 'emergency') return;
       if (isSpeaking()) return speech.stop();
       if (!follow() || !scan) return;
       if (job === 'step') step();
