@@ -60,7 +60,9 @@ export function Frame({
 
   const inBar = destinations.filter(to => device !== 'phone' || !TOP_BAR.includes(to));
   const across = Math.max(MIN_TARGET, navigationSize - padding);
-  const along = share(hasRail ? height : width, inBar.length + (extra ? 1 : 0), BAR_GAP);
+  // A rail is short, so its buttons take all of it.
+  const [length, gap] = hasRail ? [height + 2 * padding, 0] : [width, BAR_GAP];
+  const along = share(length, inBar.length + (extra ? 1 : 0), gap);
   const barIcon = device === 'tablet' && along > 125 ? 'beside' : 'above';
   const barLink = hasRail ? { width: across, height: along } : { width: along, height: across };
   const topLink = { width: Math.min(148, width / 2), height: MIN_TARGET };
@@ -97,6 +99,7 @@ export function Frame({
             hasRail ? styles.rail : styles.bar,
             barSize,
             {
+              gap,
               paddingBottom: insets.bottom,
               backgroundColor: theme.surface,
               borderColor: theme.divider,
@@ -124,7 +127,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   railFirst: { flexDirection: 'row-reverse' },
   topBar: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'space-between' },
-  navigation: { alignItems: 'center', justifyContent: 'center', gap: BAR_GAP },
+  navigation: { alignItems: 'center', justifyContent: 'center' },
   bar: { flexDirection: 'row', borderTopWidth: 1 },
   rail: { borderEndWidth: 1 },
 });
