@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useHost } from '../host';
-import { SelectionScope, useScope } from '../selection';
+import { SelectionScope, useBorrowedFocus, useScope } from '../selection';
 import { TouchShield } from './TouchShield';
 
 interface Props {
@@ -31,6 +31,7 @@ function BackListener({ onBack }: { onBack(): void }): null {
 
 export function Cover({ by, seeThrough, onBack, children }: Props): ReactNode {
   const covered = Boolean(by);
+  const focus = useBorrowedFocus(covered);
   return (
     <View style={styles.fill}>
       <View
@@ -43,7 +44,7 @@ export function Cover({ by, seeThrough, onBack, children }: Props): ReactNode {
         <SelectionScope active={!covered}>{children}</SelectionScope>
       </View>
       {covered && (
-        <View collapsable={false} style={StyleSheet.absoluteFill}>
+        <View {...focus} collapsable={false} style={StyleSheet.absoluteFill}>
           {by}
           {onBack && <BackListener onBack={onBack} />}
         </View>

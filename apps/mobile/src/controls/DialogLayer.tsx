@@ -1,12 +1,13 @@
 import { radius, space, Text, useTheme } from '@vireo/design';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useService, useServiceState } from '../host';
 import { SelectionScope } from '../selection';
 import { Button } from './Button';
 import { Cover } from './Cover';
 import { dialogsOf, type Question } from './dialogs';
+import { KeptInView } from './KeptInView';
 import { painted } from './paint';
 
 function Dialog({ title, body, choices, cancelLabel }: Question): ReactNode {
@@ -14,7 +15,7 @@ function Dialog({ title, body, choices, cancelLabel }: Question): ReactNode {
   const theme = useTheme();
   const { answer } = useService(dialogsOf);
   return (
-    <ScrollView style={{ backgroundColor: theme.scrim }} contentContainerStyle={styles.scrim}>
+    <KeptInView style={{ backgroundColor: theme.scrim }} contentContainerStyle={styles.scrim}>
       <View
         role="alertdialog"
         aria-label={title}
@@ -33,7 +34,7 @@ function Dialog({ title, body, choices, cancelLabel }: Question): ReactNode {
           onSelect={() => answer(null)}
         />
       </View>
-    </ScrollView>
+    </KeptInView>
   );
 }
 

@@ -1,9 +1,12 @@
 import { space, Text, useTheme } from '@vireo/design';
 import type { LucideIcon } from 'lucide-react-native';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
+import { KeptInView } from './KeptInView';
+import { useMotionAllowed } from './useMotionAllowed';
 
 interface Props {
   icon: LucideIcon;
@@ -16,7 +19,7 @@ interface Props {
 export function EmptyState({ icon, title, advice, children }: Props): ReactNode {
   const theme = useTheme();
   return (
-    <ScrollView contentContainerStyle={styles.centre}>
+    <KeptInView contentContainerStyle={styles.centre}>
       <Icon icon={icon} size={44} color={theme.accentText} />
       <Text variant="heading" centred>
         {title}
@@ -25,19 +28,18 @@ export function EmptyState({ icon, title, advice, children }: Props): ReactNode 
         {advice}
       </Text>
       {children}
-    </ScrollView>
+    </KeptInView>
   );
 }
 
 export function Loading(): ReactNode {
   const { t } = useTranslation();
+  const color = useTheme().accentText;
+  const maySpin = useMotionAllowed();
   return (
-    <View style={styles.centre}>
-      <ActivityIndicator
-        size="large"
-        color={useTheme().accentText}
-        aria-label={t('common.loading')}
-      />
+    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.centre}>
+      {maySpin && <ActivityIndicator aria-hidden size="large" color={color} />}
+      {maySpin === false && <Icon icon={Hourglass} size={36} color={color} />}
     </View>
   );
 }

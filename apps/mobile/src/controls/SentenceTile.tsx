@@ -11,7 +11,7 @@ import {
 } from '@vireo/design';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Selectable, type SelectableProps } from '../selection';
+import { Selectable, useHint, type SelectableProps } from '../selection';
 import { directed } from './direction';
 import type { Size } from './layout';
 import { painted } from './paint';
@@ -51,6 +51,7 @@ export function SentenceTile({
   ...control
 }: Props): ReactNode {
   const { theme, textScale, direction } = useAppearance();
+  const described = useHint(caption);
   const paint = theme.tones[tone];
   const picture = useShownPicture(pictureId);
   const box = sentenceBox({ width, height }, picture !== null, textScale);
@@ -63,6 +64,7 @@ export function SentenceTile({
 
   const line = (text: string, { fontSize, lines }: Fit, variant: 'body' | 'label'): ReactNode => (
     <Text
+      id={variant === 'body' ? described.hintId : undefined}
       variant={variant}
       color={paint.ink}
       numberOfLines={lines}
@@ -73,7 +75,12 @@ export function SentenceTile({
   );
 
   return (
-    <Selectable kind="tile" {...control} style={[styles.tile, painted(paint), { width, height }]}>
+    <Selectable
+      kind="tile"
+      {...control}
+      {...described}
+      style={[styles.tile, painted(paint), { width, height }]}
+    >
       <View {...directed(direction, styles.face)}>
         {picture !== null && <Picture id={picture} size={pictureSize({ width, height })} />}
         <View style={styles.text}>

@@ -7,13 +7,15 @@ import {
   type ViewProps,
   type ViewStyle,
 } from 'react-native';
-import { useHost } from '../host';
+import { useHost, useService } from '../host';
+import { focusOf } from './focus';
 import { pointerEventsOf } from './pointerEvents';
 import { useScope } from './scope';
 import { selectionOf } from './selection';
 import type { Target, TargetKind } from './target';
+import type { Hint } from './useHint';
 
-export interface SelectableProps {
+export interface SelectableProps extends Hint {
   /** The visible text, which a voice command names. */
   label: string;
   /** What a screen reader says, where that is more than the label. It starts with the label. */
@@ -45,17 +47,22 @@ function describe(props: SelectableProps): ViewProps {
     'aria-label': props.accessibleName ?? props.label,
     'aria-checked': props.checked,
     'aria-disabled': props.disabled,
-    // Browsers read the first of these and phones the second.
+    // Browsers read the first of each pair and phones the second.
     'aria-current': props.current,
     accessibilityState: { selected: props.current },
+    'aria-describedby': props.hintId,
+    accessibilityHint: props.hint,
   };
 }
 
 function DirectControl(props: SelectableProps): ReactNode {
   const { onSelect, disabled, style, children } = props;
+  const view = useRef<View>(null);
   return (
     <Pressable
+      ref={view}
       {...describe(props)}
+      {...useService(focusOf).follow(view)}
       disabled={disabled}
       onPress={() => onSelect()}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
@@ -86,7 +93,10 @@ function AssistedControl(props: SelectableProps): ReactNode {
       measure: () => view.current?.getBoundingClientRect(),
       showPressed,
     };
-    return { target: made, handlers: pointerEventsOf(host).forTarget(made) };
+    return {
+      target: made,
+      handlers: { ...pointerEventsOf(host).forTarget(made), ...focusOf(host).follow(view) },
+    };
   }, [host, scope]);
 
   useEffect(() => selectionOf(host).register(target), [host, target]);

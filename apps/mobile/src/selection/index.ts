@@ -1,3 +1,4 @@
+export { useBorrowedFocus } from './focus';
 export { SelectionScope, useScope } from './scope';
 export { Selectable, type SelectableProps } from './Selectable';
 export { SelectionSurface } from './SelectionSurface';
@@ -5,3 +6,4 @@ export { pointerEventsOf } from './pointerEvents';
 export { selectionOf } from './selection';
 export { contains, type Point, type Rect, type Target, type TargetKind } from './target';
 export { useHeldWhileScanned } from './useHeldWhileScanned';
+export { useHint, type Hint } from './useHint';
