@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { misnamed, rulesByTheme, violations } from './accessibility/audit';
-import { firstRun, follow, tours, type Stop } from './accessibility/tour';
+import { follow, tours, unthemed, type Stop } from './accessibility/tour';
 import { expect, test } from './support/cloud';
 import type { CloudApp } from './support/cloudApp';
 
@@ -15,12 +15,12 @@ async function audit(user: CloudApp, stops: Stop[], rules: string[]) {
 
 test('the audits leave out no route', () => {
   const source = readFileSync('apps/mobile/src/screens/routeParams.ts', 'utf8');
-  const audited = [firstRun, ...Object.values(tours)].flat().map(([route]) => route);
+  const audited = [unthemed, ...Object.values(tours)].flat().map(([route]) => route);
   expect(new Set(audited)).toEqual(new Set(source.match(/(?<=^ {2})[A-Z]\w+(?=:)/gm)));
 });
 
-test('first run passes axe, and its names match its text', ({ user }) =>
-  audit(user, firstRun, rulesByTheme.Light));
+test('first run and a second tab pass the audit', ({ user }) =>
+  audit(user, unthemed, rulesByTheme.Light));
 
 for (const [theme, rules] of Object.entries(rulesByTheme)) {
   for (const [name, stops] of Object.entries(tours)) {

@@ -11,7 +11,7 @@ import {
   untilShown,
   type User,
 } from './hands-free/users';
-import { expect, PHONE, TABLET, test, turned, type App } from './support';
+import { expect, PHONE, SMALL_PHONE, TABLET, test, turned, type App } from './support';
 
 async function select({ page }: App, user: User, ...controls: Locator[]) {
   for (const control of controls) {
@@ -108,7 +108,9 @@ test('chips hold still while they are scanned, even as the dictionary arrives', 
 });
 
 test('a dwell pauses the pointer, and another resumes it', async ({ app, page }) => {
+  await page.setViewportSize({ width: 780, height: 360 });
   await startIn(app, 'Head tracking', 'Use the camera');
+  expect((await app.button('Emergency').boundingBox())?.height).toBeGreaterThanOrEqual(44);
   await select(app, byDwell, app.button('Pause'));
   await app.tile('no').hover();
   await page.clock.runFor(3000);
@@ -128,15 +130,53 @@ test("someone who cannot aim gets back from a caregiver's page", async ({ app, p
   await expect(app.words).toHaveCount(0);
 });
 
+async function tapThrough(app: App, ...names: string[]) {
+  for (const name of names) {
+    await untilShown(app.page, app.button(name));
+    await app.press(name);
+  }
+}
+
+test('an unsaved form neither holds a switch user back nor is lost', async ({ app, page }) => {
+  const note = page.getByRole('textbox', { name: 'Note' });
+  await startIn(app, 'Switch scanning');
+  await tapThrough(app, 'Caregiver', 'Notes', 'New note');
+  await untilShown(page, note);
+  await note.pressSequentially('Asked for juice');
+  await page.clock.fastForward(46_000);
+  await select(app, bySwitch, app.button('Board'), app.tile('want'));
+  expect(await app.heard()).toEqual(['want']);
+  await tapThrough(app, 'Phrases', 'Needs', 'Caregiver');
+  await expect(note).toHaveValue('Asked for juice');
+  await tapThrough(app, 'Save');
+  await untilShown(page, app.button('New note'));
+  await app.press('Board');
+  await expect(app.words).toHaveText(['want']);
+});
+
+test('a switch answers the question about dialling', async ({ app, page }) => {
+  const phone = page.getByRole('textbox', { name: 'Phone number' });
+  await page.setViewportSize(turned(SMALL_PHONE));
+  await startIn(app, 'Switch scanning');
+  await tapThrough(app, 'Caregiver', 'Emergency setup', 'Info card');
+  await untilShown(page, phone);
+  await phone.fill('2125550142');
+  await app.press('Save');
+  await untilShown(page, app.button('Info card'));
+  const { tile, button } = app;
+  await select(app, bySwitch, button('Emergency'), tile('Call my caregiver'));
+  await untilShown(page, page.getByTestId('lit-control'));
+  await scanTo(page, button('Dial'), () => page.keyboard.press('Space'));
+  await select(app, bySwitch, button('Cancel'), tile('I am in pain'));
+  expect(await app.heard()).toEqual(['Call my caregiver', 'I am in pain']);
+});
+
 test('a switch works in the practice place, and leads back from Settings', async ({
   app,
   page,
 }) => {
   await startIn(app, 'Switch scanning');
-  for (const name of ['Caregiver', 'Settings', 'Hands-free', 'Try it']) {
-    await untilShown(page, app.button(name));
-    await app.press(name);
-  }
+  await tapThrough(app, 'Caregiver', 'Settings', 'Hands-free', 'Try it');
   await select(app, bySwitch, app.tile('apple'));
   await expect(page.getByRole('heading', { name: /Well done/ })).toBeVisible();
   await select(app, bySwitch, app.button('Close'), app.button('Board'), app.tile('want'));

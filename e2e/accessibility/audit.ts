@@ -34,7 +34,8 @@ export async function violations(page: Page, rules: string[]) {
 export const misnamed = (page: Page) =>
   page.locator('[aria-label]:is(button, [aria-checked]):visible').evaluateAll(controls =>
     controls.flatMap(control => {
-      const plain = (text?: string | null) => (text ?? '').toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
+      const plain = (text?: string | null) =>
+        (text ?? '').toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
       const name = plain(control.ariaLabel);
       const description = plain(
         document.getElementById(control.getAttribute('aria-describedby') ?? '')?.textContent

@@ -1,4 +1,5 @@
 import type { RouteName } from '../../apps/mobile/src/screens/routeParams';
+import { PHONE } from '../support';
 import type { CloudApp } from '../support/cloudApp';
 
 /** A button to press, or anything else that a user does. */
@@ -8,14 +9,17 @@ type Step = string | RegExp | ((app: CloudApp) => Promise<unknown>);
 export type Stop = [route: RouteName, shows: string | RegExp, ...steps: Step[]];
 
 const tap = (testId: string) => (app: CloudApp) => app.all(testId).first().tap();
-const fill = (name: string, text: string) => (app: CloudApp) => app.field(name).fill(text);
+const fill = (name: string, text: string) => (app: CloudApp) =>
+  app.page.getByLabel(name, { exact: true }).filter({ visible: true }).fill(text);
 const set = (role: 'radio' | 'switch' | 'checkbox', name: string) => (app: CloudApp) =>
   app.page.getByRole(role, { name }).tap();
 
 async function playRound(app: CloudApp) {
   for (let number = 1; number <= 5; number++) {
     await app.page.getByRole('img', { name: `Question ${number} of 5` }).waitFor();
-    await app.named('choice')(await app.all('clue').innerText()).tap();
+    await app
+      .named('choice')(await app.all('clue').innerText())
+      .tap();
     await app.press('Next');
   }
 }
@@ -26,12 +30,13 @@ async function takeOverInAnotherTab({ page }: CloudApp) {
   await other.getByRole('button', { name: 'Use Vireo here' }).tap();
 }
 
-/** No theme can be chosen before these. */
-export const firstRun: Stop[] = [
+/** These have no settings to read, so they are always light. */
+export const unthemed: Stop[] = [
   ['FirstRun', 'Welcome to Vireo', app => app.page.goto('/')],
   ['FirstRun', 'Ada', tap('next')],
   ['FirstRun', 'Choose a grid size', tap('next')],
   ['FirstRun', 'Set a caregiver PIN', tap('next')],
+  ['Elsewhere', 'open in another tab', takeOverInAnotherTab],
 ];
 
 /** Each begins at the Board of a new install. */
@@ -40,12 +45,12 @@ export const tours: Record<string, Stop[]> = {
     ['Board', 'Tap pictures to talk'],
     ['Board', 'Saved to Phrases', app => app.tap('I', 'want'), 'Save'],
     ['Board', 'wanted', 'Forms'],
-    ['Board', 'Categories', 'Close', /^All \d/],
-    ['Board', 'Spell the start', 'Close', 'Find'],
+    ['Board', 'Categories', 'Close', app => app.page.setViewportSize(PHONE), /^All \d/],
+    ['Board', 'Spell the start', 'Close', 'Tools', 'Find'],
     ['Board', 'Say it again', 'Tools'],
     ['Board', 'Flip', 'Show'],
     ['Keyboard', 'space', 'Close', 'Keyboard'],
-    ['Keyboard', "Use Vireo's keys", /more keys$/, 'System keyboard'],
+    ['Keyboard', "Use Vireo's keys", 'System keyboard'],
     ['Phrases', 'My phrases', 'Phrases'],
     ['Schedule', 'Nothing is planned', 'Schedule'],
     ['Games', 'Picture matching', 'Games'],
@@ -55,7 +60,6 @@ export const tours: Record<string, Stop[]> = {
     ['Games', 'Right on the first try', playRound],
     ['Caregiver', 'Backup and boards', 'Caregiver'],
     ['Insights', '1 round', 'Insights'],
-    ['Elsewhere', 'open in another tab', takeOverInAnotherTab],
   ],
   editing: [
     ['Vocabulary', 'Tap a tile to change it', 'Caregiver', 'Vocabulary'],
@@ -82,7 +86,7 @@ export const tours: Record<string, Stop[]> = {
     ['EmergencySetup', 'Add message', 'Caregiver', 'Emergency setup'],
     ['EmergencyMessage', 'Edit message', 'Call my caregiver'],
     ['EmergencyCard', 'Who to contact', 'Back', 'Info card', fill('Phone number', '2125550142')],
-    ['Emergency', 'Contact:', 'Save', app => app.button('Info card').waitFor(), 'Emergency'],
+    ['Emergency', 'About me', 'Save', app => app.button('Info card').waitFor(), 'Emergency'],
     ['Emergency', 'Nobody has been called', 'Call my caregiver'],
   ],
   settings: [
@@ -108,7 +112,8 @@ export const tours: Record<string, Stop[]> = {
     ['SignIn', 'Send code', 'Sign in'],
     ['Account', 'Subscription active', 'Back', app => app.signIn('subscribed@example.com')],
     ['NaturalVoice', 'Hear a sample', app => app.pickWren()],
-    ['Keyboard', 'What you wrote', app => app.write('want water'), 'Cloud AI'],
+    ['Keyboard', 'From cloud AI', app => app.write('want water'), 'Cloud AI'],
+    ['Keyboard', 'What you wrote', tap('sentence'), 'Cloud AI'],
   ],
 };
 
