@@ -9,6 +9,7 @@ declare module 'react-native' {
     lang?: string;
     inert?: boolean;
     'aria-current'?: boolean;
+    'aria-describedby'?: string;
   }
   interface TextProps {
     'aria-level'?: number;

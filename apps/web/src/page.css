@@ -23,6 +23,18 @@ body {
   display: flex;
 }
 
+/* A light ring and a dark one show on any fill. They lie inside the control, where nothing clips them. */
+:focus-visible:not(input, textarea, [tabindex='-1']) {
+  outline: 4px solid CanvasText;
+  outline-offset: -4px;
+  box-shadow: inset 0 0 0 6px Canvas;
+}
+
+/* A panel holds the focus only so that Tab goes on from there. */
+[tabindex='-1']:focus {
+  outline: none;
+}
+
 /*
  * The navigator hides a covered screen with `display: none`. A list on that screen would then
  * measure every row as empty, and draw all of its thousands. As on a phone, it keeps its layout.

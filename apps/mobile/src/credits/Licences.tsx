@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { space, Text } from '@vireo/design';
 import { use, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 interface Paragraph {
@@ -23,9 +24,12 @@ async function readParagraphs(): Promise<Paragraph[]> {
 let paragraphs: Promise<Paragraph[]> | undefined;
 
 export function Licences(): ReactNode {
+  const { t } = useTranslation();
   return (
     <View lang="en" style={styles.fill}>
       <FlashList
+        role="region"
+        aria-label={t('credits.licences')}
         tabIndex={0}
         data={use((paragraphs ??= readParagraphs()))}
         renderItem={({ item: { text, isTitle } }) => (

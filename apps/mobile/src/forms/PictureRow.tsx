@@ -4,7 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Picture, useShownPicture } from '../controls';
-import { Selectable, type SelectableProps } from '../selection';
+import { Selectable, useHint, type SelectableProps } from '../selection';
 import { rowStyle } from './RowText';
 
 const PICTURE_SIZE = 44;
@@ -25,8 +25,9 @@ export function PictureRow({
 }: PictureRowProps): ReactNode {
   const theme = useTheme();
   const picture = useShownPicture(pictureId);
+  const described = useHint(hint);
   return (
-    <Selectable {...control} style={[rowStyle, style]}>
+    <Selectable {...control} {...described} style={[rowStyle, style]}>
       <View style={styles.picture}>
         {picture !== null && <Picture id={picture} size={PICTURE_SIZE} />}
       </View>
@@ -34,7 +35,11 @@ export function PictureRow({
         <Text variant="label" numberOfLines={2}>
           {control.label}
         </Text>
-        {hint !== undefined && <Text variant="caption">{hint}</Text>}
+        {hint !== undefined && (
+          <Text id={described.hintId} variant="caption">
+            {hint}
+          </Text>
+        )}
       </View>
       {icon && <Icon icon={icon} directional size={22} color={theme.mutedText} />}
     </Selectable>

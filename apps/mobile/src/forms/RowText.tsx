@@ -1,17 +1,22 @@
 import { space, Text } from '@vireo/design';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Hint } from '../selection';
 
 export interface RowTextProps {
   label: string;
   hint?: string;
 }
 
-export function RowText({ label, hint }: RowTextProps): ReactNode {
+export function RowText({ label, hint, hintId }: RowTextProps & Hint): ReactNode {
   return (
     <View style={styles.text}>
       <Text variant="label">{label}</Text>
-      {hint !== undefined && <Text variant="caption">{hint}</Text>}
+      {hint !== undefined && (
+        <Text id={hintId} variant="caption">
+          {hint}
+        </Text>
+      )}
     </View>
   );
 }

@@ -6,7 +6,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, painted } from '../controls';
-import { Selectable } from '../selection';
+import { Selectable, useHint } from '../selection';
 import { rowStyle, RowText, type RowTextProps } from './RowText';
 
 interface LinkProps extends RowTextProps {
@@ -17,14 +17,15 @@ interface LinkProps extends RowTextProps {
 /** Opens another page. */
 export function LinkRow({ icon, onSelect, ...text }: LinkProps): ReactNode {
   const theme = useTheme();
+  const hint = useHint(text.hint);
   return (
-    <Selectable label={text.label} onSelect={onSelect} style={rowStyle}>
+    <Selectable {...hint} label={text.label} onSelect={onSelect} style={rowStyle}>
       {icon && (
         <View style={[styles.badge, painted(theme.tones.soft)]}>
           <Icon icon={icon} size={22} color={theme.tones.soft.ink} />
         </View>
       )}
-      <RowText {...text} />
+      <RowText {...text} {...hint} />
       <Icon icon={ChevronRight} directional size={22} color={theme.mutedText} />
     </Selectable>
   );
@@ -38,8 +39,10 @@ interface ChoiceProps extends RowTextProps {
 /** One of the choices in a `Section` that has `choiceOf`. */
 export function ChoiceRow({ chosen, onSelect, ...text }: ChoiceProps): ReactNode {
   const theme = useTheme();
+  const hint = useHint(text.hint);
   return (
     <Selectable
+      {...hint}
       role="radio"
       checked={chosen}
       label={text.label}
@@ -51,7 +54,7 @@ export function ChoiceRow({ chosen, onSelect, ...text }: ChoiceProps): ReactNode
         size={26}
         color={chosen ? theme.accentText : theme.mutedText}
       />
-      <RowText {...text} />
+      <RowText {...text} {...hint} />
     </Selectable>
   );
 }
@@ -64,15 +67,17 @@ interface SwitchProps extends RowTextProps {
 export function SwitchRow({ value, onChange, ...text }: SwitchProps): ReactNode {
   const { tones } = useTheme();
   const paint = value ? tones.primary : tones.plain;
+  const hint = useHint(text.hint);
   return (
     <Selectable
+      {...hint}
       role="switch"
       checked={value}
       label={text.label}
       onSelect={() => onChange(!value)}
       style={rowStyle}
     >
-      <RowText {...text} />
+      <RowText {...text} {...hint} />
       <View style={[styles.track, painted(paint), value && styles.trackOn]}>
         <View style={[styles.thumb, { backgroundColor: value ? paint.ink : paint.edge }]} />
       </View>

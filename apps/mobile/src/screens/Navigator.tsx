@@ -9,8 +9,9 @@ import { useMemo, useState, type ComponentType, type ReactNode } from 'react';
 import { shallow } from 'zustand/shallow';
 import { DialogLayer, dialogsOf } from '../controls';
 import { destinations, Frame, type Destination } from '../frame';
-import { HandsFreeLayer, usePauseControl } from '../hands-free';
+import { HandsFreeLayer, useInputMode, usePauseControl } from '../hands-free';
 import { useHost } from '../host';
+import { noticesOf } from '../notices';
 import { pinOf } from '../pin';
 import { ShownTextLayer, speechOf } from '../speech';
 import type { RouteName, RouteParams } from './routeParams';
@@ -48,6 +49,7 @@ export function Navigator({ first }: { first: RouteName }): ReactNode {
   const navigation = useNavigationContainerRef<RouteParams>();
   const [{ current, emergencyOnly, isPractising }, setPlace] = useState(placeOf([first]));
   const isCaregiving = current === 'Caregiver';
+  const isHandsFree = useInputMode() !== 'touch';
 
   /** The Board stays mounted underneath. Emergency goes on top, so that it closes nothing. */
   function go(name: Destination): void {
@@ -62,6 +64,16 @@ export function Navigator({ first }: { first: RouteName }): ReactNode {
         ? state.routes.slice(0, depth + 1)
         : [...state.routes.slice(0, 1), { name, key: name }];
     navigation.reset({ ...state, routes, index: routes.length - 1 });
+    if (!isHandsFree || !dialogsOf(host).state.getState().question) return;
+
+    // An unsaved form has asked a question that only touch can answer, so it waits underneath.
+    dialogsOf(host).answer(null);
+    const kept = state.routes.filter(
+      (route, index) => index === 0 || route.name in caregiverRoutes
+    );
+    if (name !== 'Caregiver') kept.push({ name, key: `${name} over a form` });
+    navigation.reset({ ...state, routes: kept, index: kept.length - 1 });
+    if (isCaregiving) noticesOf(host).show('handsFree.formWaits');
   }
 
   function follow(names: string[]): void {

@@ -50,6 +50,7 @@ export const handsFree = {
   noFace: 'The camera cannot see a face',
   wayBack: 'Tap anywhere to go back to the Board',
   stay: 'Stay on this page',
+  formWaits: 'Changes in Caregiver are not saved yet.',
   download: 'Download the language',
   downloading: 'Downloading',
   practice: 'Try it',
