@@ -1,6 +1,6 @@
-import { readdirSync, readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import { startCaregiver } from '../test/caregiver';
+import { definedScopes } from '../test/definedScopes';
 import { KEPT_ROWS } from './format';
 import { KEPT_SCOPES } from './scopes';
 
@@ -27,15 +27,7 @@ const LEFT_OUT_COLUMNS = { tile: ['useCount'] };
 const PARTLY_KEPT_TABLES = ['setting', 'picture'];
 
 test('every scope of settings is either kept or left out', () => {
-  const source = new URL('../../', import.meta.url);
-  const scopes = readdirSync(source, { recursive: true, encoding: 'utf8' })
-    .filter(path => /(?<!\.test)\.tsx?$/.test(path))
-    .flatMap(path => [
-      ...readFileSync(new URL(path, source), 'utf8').matchAll(
-        /= defineStoredState[^(]*\(\s*([^,]+),/g
-      ),
-    ])
-    .map(([, scope]) => scope.replaceAll("'", ''));
+  const scopes = definedScopes();
   expect(scopes).toEqual(expect.arrayContaining(['profile', 'pin']));
   expect(scopes.filter(scope => ![...KEPT_SCOPES, ...LEFT_OUT_SCOPES].includes(scope))).toEqual([]);
 });
