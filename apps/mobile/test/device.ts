@@ -4,7 +4,7 @@ import type { Host } from '../src/host';
 import { finishStartup, startupOf } from '../src/startup';
 import { fakeHost } from './fakeHost';
 
-const library = await loadSqlite();
+export const library = await loadSqlite();
 
 /** A device with real SQLite. Each `launch` is the app starting afresh on it. */
 export function newDevice(parts: Partial<Host> = {}) {
