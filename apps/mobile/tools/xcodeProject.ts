@@ -38,7 +38,7 @@ export const iosFolder = path.join(appFolder, 'ios');
 
 const unquoted = (text = ''): string => (text.startsWith('"') ? String(JSON.parse(text)) : text);
 
-/** Parses the project, and fails if it names an object or a file that does not exist. */
+/** Parses the project, and fails if it or its scheme names an object or a file that does not exist. */
 export function readXcodeTargets(): Map<string, Target> {
   const file = path.join(iosFolder, 'Vireo.xcodeproj/project.pbxproj');
   // The parser that Expo's own commands read the project with. It has no types.
@@ -46,7 +46,9 @@ export function readXcodeTargets(): Map<string, Target> {
   const { rootObject, objects } = parser.project(file).parseSync().hash.project;
   const entries = new Map(Object.values(objects).flatMap(section => Object.entries(section)));
   const entry = (id = ''): Entry => entries.get(id) ?? assert.fail(`The project has no ${id}`);
-  for (const id of readFileSync(file, 'utf8').match(/\b[0-9A-F]{24}\b/g) ?? []) entry(id);
+  const scheme = path.join(iosFolder, 'Vireo.xcodeproj/xcshareddata/xcschemes/Vireo.xcscheme');
+  for (const source of [file, scheme])
+    for (const id of readFileSync(source, 'utf8').match(/\b[0-9A-F]{24}\b/g) ?? []) entry(id);
 
   const paths = new Map<string | undefined, string>();
   function locate(id: string | undefined, parent: string): void {
