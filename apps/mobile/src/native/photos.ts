@@ -55,8 +55,10 @@ export function createPhotos({ picker, camera, manipulator, images, fs }: Librar
     // The picker does not report a refused camera as such. The library needs no permission.
     if (source === 'camera' && !(await camera.requestCameraPermission()))
       return { outcome: 'denied' };
-    const launch = source === 'camera' ? picker.launchCamera : picker.launchImageLibrary;
-    const { didCancel, errorCode, assets } = await launch({ mediaType: 'photo' });
+    // The picker's default is a sheet, and iOS lays its camera out for the whole screen.
+    const { didCancel, errorCode, assets } = await (source === 'camera'
+      ? picker.launchCamera({ mediaType: 'photo', presentationStyle: 'fullScreen' })
+      : picker.launchImageLibrary({ mediaType: 'photo' }));
     if (didCancel) return { outcome: 'cancelled' };
     const copy = assets?.[0]?.uri;
     if (!copy) return { outcome: errorCode === 'permission' ? 'denied' : 'unreadable' };
