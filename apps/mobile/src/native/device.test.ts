@@ -1,5 +1,6 @@
 import { expect, test, vi } from 'vitest';
 import { createDrawings } from './drawings';
+import { keepAwake } from './keepAwake';
 import { createNetwork } from './network';
 import { createOwnerCheck } from './ownerCheck';
 import { createSharing } from './sharing';
@@ -52,6 +53,22 @@ test('a level that iOS has not yet read is never put back as silence', async () 
   );
   await volume.set(await volume.get());
   expect(level).toBeCloseTo(0.5);
+});
+
+test('the screen stays on in a window that Android has replaced', async () => {
+  let held = false;
+  let window;
+  const library = {
+    async activateKeepAwakeAsync() {
+      if (!held) window.staysOn = true;
+      held = true;
+    },
+    deactivateKeepAwake: async () => (held = window.staysOn = false),
+  };
+  for (window of [{ staysOn: false }, { staysOn: false }]) {
+    await keepAwake(library);
+    expect(window.staysOn).toBe(true);
+  }
 });
 
 test('the token is kept on this device only', async () => {

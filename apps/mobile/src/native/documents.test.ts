@@ -5,7 +5,7 @@ import { createBitmapReader } from './drawingFiles';
 const BYTES = Uint8Array.of(1, 2, 3);
 
 /** expo-file-system and expo-document-picker, each in the stricter of its two systems' ways. */
-function phone({ closedWith = '', full = false } = {}) {
+function phone({ closedWith = '', full = false, system = 'android' } = {}) {
   const disk = new Map<string, Uint8Array>();
   class File {
     constructor(readonly uri: string) {}
@@ -29,22 +29,27 @@ function phone({ closedWith = '', full = false } = {}) {
   }
   const pickDirectoryAsync = async () =>
     closedWith ? Promise.reject(Object.assign(new Error(), { code: closedWith })) : { createFile };
-  async function getDocumentAsync({ type }) {
+  async function getDocumentAsync({ type, copyToCacheDirectory }) {
     // A file of an unknown type cannot be chosen under any filter.
     if (closedWith || type !== '*/*') return { canceled: true, assets: null };
-    disk.set('cache/copy', BYTES);
-    return { canceled: false, assets: [{ uri: 'cache/copy', name: 'boards' }] };
+    const handed = system === 'ios' ? 'inbox/copy' : 'original';
+    const uri = copyToCacheDirectory ? 'cache/copy' : handed;
+    for (const each of ['original', handed, uri]) disk.set(each, BYTES);
+    return { canceled: false, assets: [{ uri, name: 'boards' }] };
   }
   const libraries = { File, Directory: { pickDirectoryAsync }, getDocumentAsync };
-  return { disk, File, ...createDocuments(libraries) };
+  return { disk, File, ...createDocuments(libraries, system) };
 }
 
-test('a file whose type the picker does not know opens, and no copy of it is left', async () => {
-  const { pick, disk } = phone();
-  expect(await pick(3)).toEqual({ outcome: 'picked', bytes: BYTES });
-  expect(await pick(2)).toEqual({ outcome: 'tooLarge' });
-  expect(disk.size).toBe(0);
-});
+test.each(['ios', 'android'])(
+  'a file of any type opens on %s, and no copy is left',
+  async system => {
+    const { pick, disk } = phone({ system });
+    expect(await pick(3)).toEqual({ outcome: 'picked', bytes: BYTES });
+    expect(await pick(2)).toEqual({ outcome: 'tooLarge' });
+    expect([...disk.keys()]).toEqual(['original']);
+  }
+);
 
 test('a file is saved under its own name, and never over another', async () => {
   const { save, disk } = phone();

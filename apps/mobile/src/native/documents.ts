@@ -1,6 +1,7 @@
 import type { getDocumentAsync } from 'expo-document-picker';
 import type * as FileSystem from 'expo-file-system';
 import type { Documents } from '../host';
+import type { System } from './system';
 
 interface Libraries extends Pick<typeof FileSystem, 'Directory' | 'File'> {
   getDocumentAsync: typeof getDocumentAsync;
@@ -10,11 +11,18 @@ interface Libraries extends Pick<typeof FileSystem, 'Directory' | 'File'> {
 const isCancellation = (error: { code?: string }): boolean =>
   error.code === 'ERR_FILE_PICKING_CANCELLED' || error.code === 'ERR_PICKER_CANCELLED';
 
-export function createDocuments({ getDocumentAsync, Directory, File }: Libraries): Documents {
+export function createDocuments(
+  { getDocumentAsync, Directory, File }: Libraries,
+  system: System
+): Documents {
   return {
     async pick(maxBytes) {
-      // Neither system knows .obf or .obz, so any narrower type would grey them out.
-      const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+      const { assets } = await getDocumentAsync({
+        // Neither system knows .obf or .obz, so any narrower type would grey them out.
+        type: '*/*',
+        // iOS hands over a copy already, which a second one would leave behind.
+        copyToCacheDirectory: system === 'android',
+      });
       if (!assets?.[0]) return { outcome: 'cancelled' };
       const copy = new File(assets[0].uri);
       try {

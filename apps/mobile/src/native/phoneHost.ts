@@ -8,7 +8,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File } from 'expo-file-system';
 import { Image } from 'expo-image';
 import * as Manipulator from 'expo-image-manipulator';
-import { activateKeepAwakeAsync } from 'expo-keep-awake';
+import * as KeepAwake from 'expo-keep-awake';
 import * as LocalAuthentication from 'expo-local-authentication';
 import { getCalendars, getLocales } from 'expo-localization';
 import { AppState, BackHandler, Platform, Share } from 'react-native';
@@ -31,6 +31,7 @@ import { createBitmapReader } from './drawingFiles';
 import { createDrawings } from './drawings';
 import { createFiles } from './files';
 import { createHandsFree } from './handsFree';
+import { keepAwake } from './keepAwake';
 import { createNetwork } from './network';
 import { createOwnerCheck } from './ownerCheck';
 import { packAssets } from './packAssets';
@@ -61,7 +62,7 @@ export function createPhoneHost(): Host {
   return {
     openDatabase: () => openDatabase(open, fs),
     files: createFiles(fs),
-    documents: createDocuments({ getDocumentAsync, Directory, File }),
+    documents: createDocuments({ getDocumentAsync, Directory, File }, system),
     packs: createPacks({ Asset, File }, packAssets),
     voices: createVoices(Tts, AppState, system),
     audio: createAudioPlayer(() => new AudioContext()),
@@ -83,8 +84,7 @@ export function createPhoneHost(): Host {
     firstWeekday: (getCalendars()[0].firstWeekday ?? 2) - 1 || 7,
     randomBytes: count => getRandomValues(new Uint8Array(count)),
     hapticTap: () => Haptics.trigger('impactLight'),
-    // A refusal only means that the screen sleeps as usual.
-    keepAwake: () => void Promise.allSettled([activateKeepAwakeAsync()]),
+    keepAwake: () => void keepAwake(KeepAwake),
     onBack: listener => BackHandler.addEventListener('hardwareBackPress', listener),
     serverUrl: process.env.EXPO_PUBLIC_SERVER_URL || undefined,
     network: createNetwork(NetInfo),
