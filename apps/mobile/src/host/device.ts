@@ -15,5 +15,5 @@ export interface Sharing {
 export interface OwnerCheck {
   /** Prepares the check and returns what `verify` needs, or null where the device has none. */
   enrol(): Promise<string | null>;
-  verify(enrolment: string, reason: string): Promise<boolean>;
+  verify(enrolment: string, reason: string, cancelLabel: string): Promise<boolean>;
 }

@@ -43,6 +43,8 @@ export interface Host {
   hapticTap(): void;
   /** Keeps the screen on while the app is in front. */
   keepAwake(): void;
+  /** Whether a photo or file picker is open, where that sends the app to the background. */
+  isBehindPicker?(): boolean;
   /** Hears the system's Back button, which a listener keeps by returning true. Newest goes first. */
   onBack?(listener: () => boolean): { remove(): void };
   /** Makes a window ask before it closes or reloads, until the function returned is called. */

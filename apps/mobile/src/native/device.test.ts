@@ -3,6 +3,7 @@ import { createDrawings } from './drawings';
 import { keepAwake } from './keepAwake';
 import { createNetwork } from './network';
 import { createOwnerCheck } from './ownerCheck';
+import { followPickers } from './pickers';
 import { createSharing } from './sharing';
 import { createTokenStore } from './tokenStore';
 import { createVolume } from './volume';
@@ -68,6 +69,20 @@ test('the screen stays on in a window that Android has replaced', async () => {
   for (window of [{ staysOn: false }, { staysOn: false }]) {
     await keepAwake(library);
     expect(window.staysOn).toBe(true);
+  }
+});
+
+test('only Android is behind a picker, and only until it answers or fails', async () => {
+  const pick = async () => ({ outcome: 'cancelled' });
+  const save = () => Promise.reject(new Error('ENOSPC'));
+  const pickers = { photos: { pick }, documents: { pick, save } };
+  expect(followPickers(pickers, 'ios').isBehindPicker).toBeUndefined();
+  const { photos, documents, isBehindPicker } = followPickers(pickers, 'android');
+  for (const open of [photos.pick, documents.pick, documents.save]) {
+    const choice = open();
+    expect(isBehindPicker()).toBe(true);
+    await Promise.allSettled([choice]);
+    expect(isBehindPicker()).toBe(false);
   }
 });
 

@@ -11,8 +11,8 @@ export function createOwnerCheck(authentication: typeof LocalAuthentication): Ow
       (await authentication.getEnrolledLevelAsync()) === authentication.SecurityLevel.NONE
         ? null
         : ENROLLED,
-    verify: (_enrolment, reason) =>
-      authentication.authenticateAsync({ promptMessage: reason }).then(
+    verify: (_enrolment, reason, cancelLabel) =>
+      authentication.authenticateAsync({ promptMessage: reason, cancelLabel }).then(
         result => result.success,
         () => false
       ),

@@ -37,6 +37,7 @@ import { createOwnerCheck } from './ownerCheck';
 import { packAssets } from './packAssets';
 import { createPacks } from './packs';
 import { createPhotos } from './photos';
+import { followPickers } from './pickers';
 import { createSharing } from './sharing';
 import { createTokenStore } from './tokenStore';
 import { createVoices } from './voices';
@@ -55,6 +56,7 @@ export function createPhoneHost(): Host {
     images: Images,
     fs,
   });
+  const documents = createDocuments({ getDocumentAsync, Directory, File }, system);
   const watchLink =
     system === 'ios'
       ? appleLink(WatchConnectivity, fs)
@@ -62,7 +64,6 @@ export function createPhoneHost(): Host {
   return {
     openDatabase: () => openDatabase(open, fs),
     files: createFiles(fs),
-    documents: createDocuments({ getDocumentAsync, Directory, File }, system),
     packs: createPacks({ Asset, File }, packAssets),
     voices: createVoices(Tts, AppState, system),
     audio: createAudioPlayer(() => new AudioContext()),
@@ -72,7 +73,7 @@ export function createPhoneHost(): Host {
       bitmaps,
       createBitmapReader({ images: Image, manipulator: Manipulator, File })
     ),
-    photos,
+    ...followPickers({ photos, documents }, system),
     watch: createWatch(watchLink, AppState, photos.redraw),
     handsFree: createHandsFree(system),
     clock: systemClock,

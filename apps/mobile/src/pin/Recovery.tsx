@@ -43,7 +43,7 @@ export function Recovery({ onCancel }: { onCancel(): void }): ReactNode {
     setTask(newTask());
     const answer = task.map(name => DIGITS.indexOf(name) + FIRST_DIGIT).reverse();
     if (digits !== answer.join('')) return setError(t('pin.taskWrong'));
-    if (await pin.recoverAsOwner(t('pin.ownerReason'))) announce();
+    if (await pin.recoverAsOwner(t('pin.ownerReason'), t('common.cancel'))) announce();
     else setError(t('pin.notOwner'));
   }
 

@@ -39,7 +39,7 @@ export interface Pin {
   tryPin(pin: string): boolean;
   /** These two remove a forgotten PIN. */
   recoverByCode(code: string): boolean;
-  recoverAsOwner(reason: string): Promise<boolean>;
+  recoverAsOwner(reason: string, cancelLabel: string): Promise<boolean>;
   lock(): void;
 }
 
@@ -101,11 +101,11 @@ export const pinOf = defineService<Pin>(host => {
     },
     tryPin: pin => attempt(pin, record.state.getState().pinHash),
     recoverByCode: code => removeIf(attempt(code, record.state.getState().recoveryHash)),
-    async recoverAsOwner(reason) {
+    async recoverAsOwner(reason, cancelLabel) {
       const { ownerEnrolment } = record.state.getState();
       return removeIf(
         ownerEnrolment !== null &&
-          (await host.ownerCheck.verify(ownerEnrolment, reason).catch(() => false))
+          (await host.ownerCheck.verify(ownerEnrolment, reason, cancelLabel).catch(() => false))
       );
     },
     lock() {

@@ -1,6 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { AppState, type TextInputProps, type ViewProps } from 'react-native';
 import { useHost } from '../host';
+import { onLeavingApp } from './leavingApp';
 import { pinOf } from './pin';
 
 const IDLE_MS = 3 * 60_000;
@@ -19,10 +20,7 @@ export function useAutoLock(watching: boolean): ViewProps & Pick<TextInputProps,
       () => host.clock.elapsed() - usedAt.current >= IDLE_MS && lock(),
       CHECK_MS
     );
-    const leaving = AppState.addEventListener(
-      'change',
-      status => status === 'background' && lock()
-    );
+    const leaving = AppState.addEventListener('change', onLeavingApp(host, lock));
     return () => {
       clearInterval(timer);
       leaving.remove();
