@@ -71,5 +71,9 @@ export const en: LanguageRules = {
     nude, porn, threat, punch, slap, slapped, strangle, beat me, hurt me, hurt myself, kill myself,
     suicide, suicidal, unsafe, dangerous, safety, call cops, genital, vaginal, anal, clitoris,
     scrotum, rectum, nipple, boob, tit, butt, buttock, bum, willy, dick, cock, pussy, crotch,
-    groin, masturbate, pregnancy, locked me, leave me alone`,
+    groin, masturbate, pregnancy, locked me, leave me alone, beaten, bit me, bite me, burn me,
+    choke me, drugged, fondle, force me, grab me, grabbed me, grabbing me, harass, harassment,
+    neglect, pinch me, shook me, shove me, smack, spank, stalk me, stalker, tie me up, violent,
+    violence, scared of, afraid of, frightened of, cut myself, cutting myself, harm myself,
+    self harm, overdose, want to die, end my life`,
 };

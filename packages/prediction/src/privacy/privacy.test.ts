@@ -35,6 +35,15 @@ describe('sensitive messages', () => {
     'ＲＡＰＥ',
     'pe\u200bnis',
     '"sex"',
+    'Rob choked me',
+    'I was beaten',
+    'she keeps grabbing me',
+    'he smacked me',
+    'I am scared of Rob',
+    'they neglect me',
+    'I want to die',
+    'I keep cutting myself',
+    'self-harm',
   ])('include %j', text => {
     expect(isSensitive(text)).toBe(true);
   });
@@ -46,6 +55,8 @@ describe('sensitive messages', () => {
     'we live in Essex',
     'I lost my hat',
     'but I am first',
+    'push me to the window',
+    'cut my toast',
     '',
   ])('do not include %j', text => {
     expect(isSensitive(text)).toBe(false);
