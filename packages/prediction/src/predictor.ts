@@ -4,7 +4,8 @@ import { arrange, type Suggestion } from './chips/row';
 import { survivors } from './chips/survivors';
 import { allSuggestions, wordSuggestions } from './chips/words';
 import { rulesFor, type LanguageRules } from './languages';
-import { forgetWord, learnMessage } from './learning/learn';
+import { forgetWords } from './learning/forget';
+import { learnMessage } from './learning/learn';
 import { createMemory } from './learning/memory';
 import type { Said } from './learning/table';
 import { createDictionary } from './model/dictionary';
@@ -100,9 +101,9 @@ export function createPredictor(
           knowledge.memory.add(row.gram, row.count, row.lastUsed);
       }
     },
-    learn: (message, now) => changes(learnMessage(knowledge, message, now)),
-    forget(word) {
-      forgetWord(knowledge, word);
+    learn: (message, now, earlier) => changes(learnMessage(knowledge, message, now, earlier)),
+    forget(text) {
+      forgetWords(knowledge, text);
       return changes([]);
     },
     forgetAll() {

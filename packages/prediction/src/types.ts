@@ -71,10 +71,13 @@ export interface Predictor {
   setPhrases(phrases: readonly string[]): void;
   /** Takes stored rows in any order, a few hundred at a time. Finish before learning more. */
   loadLearned(rows: readonly LearnedRow[]): void;
-  /** Learns a spoken message, as far as the privacy rules allow. */
-  learn(message: string, now: number): LearnedChanges;
-  /** Forgets a word, and every sequence and sentence that holds it. */
-  forget(word: string): LearnedChanges;
+  /**
+   * Learns a spoken message, as far as the privacy rules allow.
+   * @param earlier the same message as it was last learned, which is not counted again
+   */
+  learn(message: string, now: number, earlier?: string): LearnedChanges;
+  /** Forgets every word, sequence and sentence that holds a word, or several in a row. */
+  forget(text: string): LearnedChanges;
   forgetAll(): LearnedChanges;
   /** Most recently said first. */
   learnedWords(): LearnedWord[];

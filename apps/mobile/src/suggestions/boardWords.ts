@@ -9,9 +9,14 @@ export interface BoardWords {
   bySpelling: ReadonlyMap<string, Tile>;
   /** Those of the labels that a caregiver wrote. */
   ownLabels: string[];
+  /** What a caregiver wrote on Safety and private tiles, hidden ones included. */
+  privateLabels: string[];
 }
 
 const isOwn = (tile: Tile): boolean => tile.row.label !== null;
+
+/** Built-in Safety words are on every board, but a caregiver's own would tell this user's story. */
+const isPrivate = (tile: Tile): boolean => tile.sensitive && isOwn(tile);
 
 /** Where two tiles share a key the earlier wins, which favours Core's sense of a word. */
 const firstOfEach = (entries: (readonly [string, Tile])[]): Map<string, Tile> =>
@@ -21,8 +26,7 @@ const firstOfEach = (entries: (readonly [string, Tile])[]): Map<string, Tile> =>
   );
 
 export function boardWordsOf(catalog: CatalogState): BoardWords {
-  // Built-in Safety words are on every board, but a caregiver's own would tell this user's story.
-  const tiles = visibleWords(catalog).filter(tile => !(tile.sensitive && isOwn(tile)));
+  const tiles = visibleWords(catalog).filter(tile => !isPrivate(tile));
   const byLabel = firstOfEach([
     ...tiles.map(tile => [tile.label, tile] as const),
     ...tiles.flatMap(tile => (tile.inflects ? tile.forms.map(form => [form, tile] as const) : [])),
@@ -35,5 +39,9 @@ export function boardWordsOf(catalog: CatalogState): BoardWords {
       ...tiles.flatMap(tile => tile.forms.map(form => [form.toLowerCase(), tile] as const)),
     ]),
     ownLabels: tiles.filter(isOwn).map(tile => tile.label),
+    privateLabels: Object.values(catalog.tiles)
+      .flat()
+      .filter(isPrivate)
+      .map(tile => tile.label),
   };
 }

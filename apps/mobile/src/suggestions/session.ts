@@ -15,9 +15,11 @@ export interface Session {
   loadPack(): Promise<boolean>;
   /** Resolves to whether the learned words could be read. */
   remembered: Promise<boolean>;
-  followTiles(): void;
+  followTiles(): Promise<void>;
   followPhrases(): void;
   learn(event: Exclude<TalkEvent, { type: 'tile' }>): Promise<void>;
+  /** What is spoken from now on is a new message, and counts even if it is the same. */
+  endMessage(): void;
   learnedWords(): LearnedWord[];
   /** Resolves to whether the word is gone from the disk too. */
   forget(word: string): Promise<boolean>;
@@ -27,10 +29,6 @@ export interface Session {
 export function openSession(host: Host, vocabulary: Vocabulary): Session {
   const { language } = vocabulary;
   const predictor = createPredictor(vocabulary);
-  const remembered = readLearned(host, language, predictor.loadLearned).then(
-    () => true,
-    () => false
-  );
 
   function takeTiles(): Omit<Sources, 'phrases'> {
     const board = boardWordsOf(catalogOf(host).state.getState());
@@ -49,11 +47,34 @@ export function openSession(host: Host, vocabulary: Vocabulary): Session {
   }
 
   let sources: Sources = { ...takeTiles(), phrases: new Map() };
+  /** The message as it was last learned. Saying it again for a listener does not make it a habit. */
+  let counted = '';
+  let unlearned: readonly string[] = [];
+
+  /** A word may have been learned before a caregiver put it in Safety. */
+  function unlearnPrivateLabels(): void {
+    const { privateLabels } = sources.board;
+    for (const label of privateLabels.filter(each => !unlearned.includes(each))) {
+      const changes = predictor.forget(label);
+      if (changes.deletes.length > 0) void writeLearned(host, changes);
+    }
+    unlearned = privateLabels;
+  }
+
+  const remembered = readLearned(host, language, predictor.loadLearned)
+    .then(unlearnPrivateLabels)
+    .then(
+      () => true,
+      () => false
+    );
 
   return {
     remembered,
     suggester: () => createSuggester(predictor, sources),
-    followTiles: () => void (sources = takePhrases(takeTiles())),
+    async followTiles() {
+      sources = takePhrases(takeTiles());
+      if (await remembered) unlearnPrivateLabels();
+    },
     followPhrases: () => void (sources = takePhrases(sources)),
     async loadPack() {
       try {
@@ -73,8 +94,11 @@ export function openSession(host: Host, vocabulary: Vocabulary): Session {
           : !event.words.some(word => isSensitive(word.label));
       // Counts that could not be read must not be overwritten.
       if (!isLearnable || isSensitive(event.text) || !(await remembered)) return;
-      void writeLearned(host, predictor.learn(event.text, host.clock.now()));
+      const earlier = event.type === 'message' ? counted : '';
+      if (event.type === 'message') counted = event.text;
+      void writeLearned(host, predictor.learn(event.text, host.clock.now(), earlier));
     },
+    endMessage: () => void (counted = ''),
     learnedWords: predictor.learnedWords,
     forget: word => writeLearned(host, predictor.forget(word)),
   };

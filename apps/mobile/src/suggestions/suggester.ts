@@ -8,6 +8,8 @@ import type { BoardWords } from './boardWords';
 export interface Suggestion extends MessageWord {
   /** The text that it follows. What lies between that and the caret is replaced. */
   follows: string;
+  /** Where the caret was when it was offered. */
+  offeredAt?: number;
   /** The end of a reading whose start it converts, which goes on being a reading. */
   rest?: string;
 }
@@ -57,10 +59,15 @@ export function createSuggester(predictor: Predictor, sources: Sources): Suggest
   let previous: ChipRow = [];
 
   const offer = (chip: Chip | null, text: string): Suggestion | null =>
-    // A sentence may have been learned before a caregiver put one of its words in Safety.
+    // A learned sentence may hold another form of a word that has since been put in Safety.
     chip === null || (chip.kind === 'phrase' && isSensitive(chip.text))
       ? null
-      : { ...wordFor(chip, sources), follows: text.slice(0, chip.start), rest: chip.rest };
+      : {
+          ...wordFor(chip, sources),
+          follows: text.slice(0, chip.start),
+          offeredAt: text.length,
+          rest: chip.rest,
+        };
 
   return {
     forTyping(text, options) {

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { catalogOf } from '../catalog';
-import { talkOf } from '../message';
+import { messageOf, talkOf } from '../message';
 import { phrasebookOf } from '../phrasebook';
 import { localeOf, settingsOf } from '../settings';
 import { storageOf, upsert } from '../storage';
@@ -91,12 +91,47 @@ describe('privacy', () => {
     }
   );
 
+  it('counts a message once, though it is repeated and added to', async () => {
+    const { host, speak, offered, suggestions } = await launchTalker();
+    const text = 'I think Zubin is lying';
+    await speak(text);
+    await speak();
+    messageOf(host).edit(draft => ({ ...draft, text: `${text}. Ask Sunniva` }));
+    await speak();
+    expect(offered('I th')).not.toContain(text);
+    expect((await suggestions.learnedWords())?.map(({ count }) => count)).toEqual(Array(7).fill(1));
+    await speak(text);
+    expect(offered('I th')).toContain(text);
+  });
+
+  it('never learns what was spoken under "Don\'t remember", if it is spoken again', async () => {
+    const { host, speak, stored } = await launchTalker();
+    await settingsOf(host).update({ remember: false });
+    await speak('bring riluzole');
+    await settingsOf(host).update({ remember: true });
+    messageOf(host).edit(draft => ({ ...draft, text: `${draft.text} now` }));
+    await speak();
+    expect(stored()).toEqual([]);
+    await speak('call Sunniva');
+    expect(stored()).toContain('Sunniva');
+  });
+
+  it.each(['Zubin', 'Coach Zubin'])('unlearns %s once it is put in Safety', async label => {
+    const { putTile, speak, stored, offered } = await launchTalker();
+    for (const text of ['Not with coach Zubin', 'Not with coach Zubin’s dog']) await speak(text);
+    expect(offered('Not with coach ')).toContain('Zubin');
+    await putTile({ categoryId: 'safety', label });
+    expect(offered('Not with coach ').join()).not.toContain('Zubin');
+    expect(stored().join()).not.toContain('coach zubin');
+    expect(stored()).toContain('with coach');
+  });
+
   it('stops offering a phrase or a sentence once one of its words is put in Safety', async () => {
     const { host, putTile, offered, speak } = await launchTalker();
     const text = 'We went to the shed';
     await phrasebookOf(host).save({ text, spokenText: text, pictureId: null });
     await speak('Meet me in the shed');
-    await speak();
+    await speak('Meet me in the shed');
     expect([...offered('We went'), ...offered('Meet me')]).toEqual(
       expect.arrayContaining([text, 'Meet me in the shed'])
     );
@@ -126,7 +161,7 @@ describe('tiles', () => {
     const { putTile, speak, chips } = await launchTalker();
     await putTile({ categoryId: 'people', label: 'Niamh', spokenText: 'Neev' });
     await speak('Please ring Niamh today');
-    await speak();
+    await speak('Please ring Niamh today');
     expect(chips('Please r').map(chip => chip.spokenText)).toContain('Please ring Neev today');
   });
 

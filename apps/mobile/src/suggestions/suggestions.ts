@@ -2,7 +2,7 @@ import type { LearnedWord } from '@vireo/prediction';
 import { createStore, type StoreApi } from 'zustand';
 import { catalogOf } from '../catalog';
 import { defineService, lullOf, within } from '../host';
-import { talkOf } from '../message';
+import { messageOf, talkOf } from '../message';
 import { phrasebookOf } from '../phrasebook';
 import { localeOf, settingsOf } from '../settings';
 import { eraseLearned } from './learnedRows';
@@ -38,6 +38,8 @@ export const suggestionsOf = defineService<Suggestions>(host => {
   let opening: Promise<Session | null> | undefined;
   let shown: Session | null = null;
   let tilesAreStale = false;
+  /** The message on show, as it was spoken under "Don't remember". */
+  let offTheRecord: string | undefined;
 
   function publish(session: Session): void {
     if (session === shown) state.setState({ suggester: session.suggester() });
@@ -89,9 +91,17 @@ export const suggestionsOf = defineService<Suggestions>(host => {
     tilesAreStale = false;
     await change(session => session.followTiles());
   });
+  messageOf(host).state.subscribe(({ draft }) => {
+    if (draft.text !== '') return;
+    offTheRecord = undefined;
+    void opening?.then(session => session?.endMessage());
+  });
   talkOf(host).onTalk(event => {
     // A single tap is not learned: the next tile may turn the message into a disclosure.
-    if (event.type === 'tile' || !settingsOf(host).state.getState().remember) return;
+    if (event.type === 'tile') return;
+    const { remember } = settingsOf(host).state.getState();
+    if (!remember && event.type === 'message') offTheRecord = event.text;
+    if (!remember || (offTheRecord && event.text.includes(offTheRecord))) return;
     void change(session => session.learn(event));
   });
 

@@ -1,4 +1,4 @@
-import { segmenterOf, standardText, wordsIn, type Knowledge } from '../model/knowledge';
+import { segmenterOf, standardText, type Knowledge } from '../model/knowledge';
 import { isListed, wordOf } from '../model/word';
 import { LONGEST_WORD } from '../text/caret';
 import { isShouted } from '../text/fold';
@@ -8,12 +8,14 @@ import type { Said } from './table';
 
 const LONGEST_MESSAGE = 5_000;
 const LONGEST_SENTENCE = 100;
+const CLOSING_MARK = /[.!?。！？؟।]$/;
+const CODE_OR_ADDRESS = /[\p{N}@]|:\/\/|^www\.|\.[a-z]{2,}\/|\.(?:com?|org|net|edu|gov)(?:\.|$)/iu;
 
 /** The letters of a code such as "AB-1234" or of an address are as private as digits. */
 function maskCodes({ rules }: Knowledge, message: string): string {
   const chunks = rules.reading ? /\w(?:[!-~]*\w)?/g : /[\p{L}\p{N}](?:\S*[\p{L}\p{N}])?/gu;
   return message.replace(chunks, chunk =>
-    /[\p{N}@]|:\/\/|^www\./iu.test(chunk) ? '0'.repeat(chunk.length) : chunk
+    CODE_OR_ADDRESS.test(chunk) ? '0'.repeat(chunk.length) : chunk
   );
 }
 
@@ -53,31 +55,30 @@ function gramsOf(knowledge: Knowledge, message: string, tokens: readonly Token[]
   }
   const isWhole = history[0] === SENTENCE_START;
   if (isWhole && tokens.length > 1 && sentence.length <= LONGEST_SENTENCE) {
-    const closingMark = /[.!?。！？؟।]/.exec(message.charAt(endOf(last)))?.[0] ?? '';
+    const closingMark = CLOSING_MARK.exec(message.charAt(endOf(last)))?.[0] ?? '';
     grams.push(SENTENCE_MARK + sentence + closingMark);
   }
   return grams;
 }
 
-/** Returns the entries that changed. */
-export function learnMessage(knowledge: Knowledge, message: string, now: number): Said[] {
-  if (message.length > LONGEST_MESSAGE || knowledge.isSensitive(message)) return [];
+function gramsIn(knowledge: Knowledge, message: string): string[] {
   const masked = maskCodes(knowledge, message);
-  return splitSentences(masked, knowledge.rules, segmenterOf(knowledge))
-    .flatMap(tokens => gramsOf(knowledge, masked, tokens))
-    .map(gram => knowledge.memory.add(gram, 1, now));
+  return splitSentences(masked, knowledge.rules, segmenterOf(knowledge)).flatMap(tokens =>
+    gramsOf(knowledge, masked, tokens)
+  );
 }
 
-export function forgetWord(knowledge: Knowledge, text: string): void {
-  const { sequences, sentences, removeWord } = knowledge.memory;
-  for (const { spelling, key } of wordsIn(knowledge, text)) {
-    removeWord(spelling);
-    sequences.entries.forEach((_, gram) => {
-      if (gram.includes(spelling) && gram.split(' ').includes(spelling)) sequences.remove(gram);
-    });
-    const gap = knowledge.rules.reading ? '' : ' ';
-    sentences.entries.forEach((_, keys) => {
-      if ((gap + keys + gap).includes(gap + key + gap)) sentences.remove(keys);
-    });
-  }
+/** Returns the entries that changed. */
+export function learnMessage(
+  knowledge: Knowledge,
+  message: string,
+  now: number,
+  earlier = ''
+): Said[] {
+  if (message.length > LONGEST_MESSAGE || knowledge.isSensitive(message)) return [];
+  const bare = (gram: string): string => gram.toLowerCase().replace(CLOSING_MARK, '');
+  const counted = new Set(gramsIn(knowledge, earlier).map(bare));
+  return gramsIn(knowledge, message)
+    .filter(gram => !counted.has(bare(gram)))
+    .map(gram => knowledge.memory.add(gram, 1, now));
 }

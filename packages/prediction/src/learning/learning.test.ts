@@ -17,7 +17,9 @@ describe('learning', () => {
 
   it('keeps the capital of a name, but not that of a sentence or a shout', () => {
     const predictor = withPack();
-    ['Zubeda is here', 'Bananas are good', 'GIVE ME DOSAI', 'Call Will'].forEach(predictor.learn);
+    ['Zubeda is here', 'Bananas are good', 'GIVE ME DOSAI', 'Call Will'].forEach((text, now) =>
+      predictor.learn(text, now)
+    );
     expect(offered(predictor, 'ask zub')).toContain('Zubeda');
     expect(offered(predictor, 'I like banan')).toContain('bananas');
     expect(offered(predictor, 'I like dosa')).toContain('dosai');
@@ -40,6 +42,8 @@ describe('learning', () => {
     'josé@example.org',
     'www.example.org',
     'https://example.org/me',
+    'clinic.example.ie/me',
+    'example.com',
   ])('stores nothing of %j', secret => {
     const { upserts } = withPack().learn(`my code is ${secret} thanks`, 1);
     const words = new Set(upserts.flatMap(row => row.gram.split(' ')));

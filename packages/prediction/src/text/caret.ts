@@ -24,6 +24,13 @@ function unfinishedWord(text: string, last: Token | undefined): string {
   return last && /^['‘’]?$/.test(text.slice(endOf(last))) ? text.slice(last.start) : '';
 }
 
+/** "p.m." and "e.g." end no sentence. The text keeps its length, so that its words stay in place. */
+function withoutDots(text: string): string {
+  return text.replace(/(?:^| )(?:\p{L}\.){2,}(?= )/gu, dotted =>
+    dotted.replace(/\./g, '').padEnd(dotted.length)
+  );
+}
+
 export function readCaret(
   before: string,
   rules: LanguageRules,
@@ -36,7 +43,7 @@ export function readCaret(
     : 0;
   const text = rules.reading ? recent.slice(-readingLength - UNSPACED_WINDOW) : recent;
   const settled = text.slice(0, Math.max(0, text.length - readingLength));
-  const sentences = splitSentences(settled, rules, segment);
+  const sentences = splitSentences(withoutDots(settled), rules, segment);
   const tokens = sentences.pop() ?? [];
   const typed = rules.reading
     ? text.slice(settled.length)

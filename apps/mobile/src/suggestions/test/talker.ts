@@ -44,7 +44,10 @@ export async function launchTalker(device = deviceWithPack(), changes: Partial<H
         .map(tile => tile.label),
     stored: () => device.sqlite.selectValues('SELECT gram FROM learned'),
     async speak(text?: string) {
-      if (text !== undefined) messageOf(host).edit(() => ({ text, caret: text.length, marks: [] }));
+      if (text !== undefined) {
+        messageOf(host).clear();
+        messageOf(host).edit(() => ({ text, caret: text.length, marks: [] }));
+      }
       speechOf(host).stop();
       talkOf(host).speakOrStop();
       await nextTask();
