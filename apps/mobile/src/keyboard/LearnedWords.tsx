@@ -1,11 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { space, Text, useTheme } from '@vireo/design';
 import type { LearnedWord } from '@vireo/prediction';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, TextBox } from '../controls';
-import { rowStyle, RowText } from '../forms';
+import { Button } from '../controls';
+import { LongList, rowStyle, RowText, SearchBox } from '../forms';
 import { searchKey } from '../i18n';
 
 interface Props {
@@ -20,24 +19,15 @@ export function LearnedWords({ words, onForget }: Props): ReactNode {
   const [query, setQuery] = useState('');
   const matching = useMemo(() => {
     const sought = searchKey(query);
-    return sought ? words.filter(({ word }) => searchKey(word).includes(sought)) : words;
+    const found = sought ? words.filter(({ word }) => searchKey(word).includes(sought)) : words;
+    return found.map(learned => ({ ...learned, id: learned.word }));
   }, [words, query]);
 
   return (
     <>
-      <TextBox
-        aria-label={t('learnedWords.search')}
-        placeholder={t('learnedWords.search')}
-        autoCapitalize="none"
-        autoCorrect={false}
-        value={query}
-        onChangeText={setQuery}
-      />
-      <FlashList
+      <SearchBox label={t('learnedWords.search')} value={query} onChangeText={setQuery} />
+      <LongList
         data={matching}
-        keyExtractor={({ word }) => word}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={
           <Text centred color={theme.mutedText} style={styles.none}>
             {t('learnedWords.noMatch')}
