@@ -69,6 +69,17 @@ test('takes a hardware keyboard between clicks on its own keys, and Enter speaks
   await expect.poll(app.heard).toContain('Yes. Now I see it');
 });
 
+test('brings back a message that was typed over by accident', async ({ app, page }) => {
+  const field = await openKeyboard(app);
+  await page.keyboard.type('please ring ');
+  await page.keyboard.press('ControlOrMeta+A');
+  await page.keyboard.type('nn');
+  await expect(field).toHaveValue('Nn');
+  await page.keyboard.press('ControlOrMeta+Z');
+  await page.keyboard.type('Ann');
+  await expect(field).toHaveValue('Please ring Ann');
+});
+
 test("does not disturb the system keyboard's composition", async ({ app, page, context }) => {
   const field = await openKeyboard(app);
   await app.press('System keyboard');

@@ -6,8 +6,9 @@ import { painted, TextBox, useLayout, type Size } from '../controls';
 import { useHost, useServiceState } from '../host';
 import { MAX_MESSAGE_LENGTH, messageOf, talkOf } from '../message';
 import { useLanguage } from '../settings';
-import { changeOf, enterOf, isLateEcho, scrollOf } from './fieldEvents';
+import { changeOf, enterOf, isLateEcho, isUndo, scrollOf } from './fieldEvents';
 import { ReadingMark } from './ReadingMark';
+import { typedOverOf } from './typedOver';
 import { typingOf, type Span } from './typing';
 
 /** The field cuts a huge paste to this before laying it out. That is still too long, and is refused. */
@@ -22,8 +23,10 @@ function typeFor(text: string, { width, height }: Size, wanted: number): TextSty
   const linesAt = (size: number): number => Math.max(1, Math.floor((inner - 4) / (size * LINE)));
   const oneLine = (inner - 4) / LINE;
   const large = Math.min(wanted, oneLine);
-  const ems = text.length * (/[\u2e80-\ud7a3]/.test(text) ? 1 : LETTER_WIDTH);
-  const fits = ems * large <= (width - 2 * space.md) * linesAt(large);
+  const letterWidth = large * (/[\u2e80-\ud7a3]/.test(text) ? 1 : LETTER_WIDTH);
+  const perLine = (width - 2 * space.md) / letterWidth;
+  const lines = text.split('\n').map(line => Math.max(1, Math.ceil(line.length / perLine)));
+  const fits = lines.reduce((sum, count) => sum + count) <= linesAt(large);
   const fontSize = fits ? large : Math.max(17, Math.floor(Math.min(large * 0.72, oneLine / 2)));
   const spare = inner - linesAt(fontSize) * fontSize * LINE;
   const paddingVertical = linesAt(fontSize) > 2 ? space.sm : spare / 2;
@@ -90,6 +93,7 @@ export function MessageField({ field, usesSystemKeys, ...size }: Props): ReactNo
           const enter = enterOf(event.nativeEvent);
           if (enter) event.preventDefault();
           if (enter === 'pressed') speakOrStop();
+          if (isUndo(event.nativeEvent) && typedOverOf(host).undo()) event.preventDefault();
         }}
         style={[
           styles.field,

@@ -13,6 +13,8 @@ interface KeyEvent {
   key: string;
   keyCode?: number;
   shiftKey?: boolean;
+  ctrlKey?: boolean;
+  metaKey?: boolean;
   isComposing?: boolean;
   repeat?: boolean;
 }
@@ -38,6 +40,9 @@ export function enterOf({
   if (keyCode !== ENTER || shiftKey || isComposing) return null;
   return repeat ? 'held' : 'pressed';
 }
+
+export const isUndo = ({ key, ctrlKey, metaKey }: KeyEvent): boolean =>
+  Boolean(ctrlKey || metaKey) && key.toLowerCase() === 'z';
 
 interface ScrollEvent {
   contentOffset?: { y: number };

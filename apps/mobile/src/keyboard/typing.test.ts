@@ -58,6 +58,12 @@ describe('keys and chips', () => {
     ['see dr.lee at 3.30 p.m. today', 'See dr. lee at 3.30 p.m. today'],
     ['soon, i.e. now', 'Soon, i.e. now'],
     ['see example.com or jo@mail.net', 'See example.com or jo@mail.net'],
+    ['mail jo.ann.lee@my.mail.net', 'Mail jo.ann.lee@my.mail.net'],
+    ['write to me. jo@mail.net', 'Write to me. Jo@mail.net'],
+    ['see bbc.in/news', 'See bbc.in/news'],
+    ['hi. edu is here', 'Hi. Edu is here'],
+    ['at 3 p.m. tomo[tomorrow]', 'At 3 p.m. tomorrow '],
+    ['thank 🙂[you]', 'Thank 🙂 you '],
     ['are you rea[ready]?', 'Are you ready?'],
     ['are you rea[ready] now', 'Are you ready now'],
     ['are you rea[ready] ?', 'Are you ready ?'],
@@ -88,6 +94,14 @@ describe('keys and chips', () => {
     typing().choose(water);
     expect(draft().text).toBe('Some water ');
     expect(said().at(-1)).toBe('water');
+  });
+
+  it('keeps the words that were typed while a finger rested on a chip', () => {
+    press('some wa');
+    const water = chip('water');
+    press('ffles and');
+    typing().choose(water);
+    expect(draft().text).toBe('Some waffles and water ');
   });
 
   it("takes back a tile's space, and keeps its spoken text", async () => {
@@ -151,6 +165,12 @@ describe('the field', () => {
       expect([draft().text, typing().state.getState().placement]).toEqual([text, undefined]);
     }
     expect(said()).toEqual([]);
+  });
+
+  it("loses no letter when the system keyboard takes back a chip's space itself", () => {
+    press('some wa[water]');
+    fieldHolds('Some water,', 'marks');
+    expect(draft().text).toBe('Some water,');
   });
 
   it('types over selected text', () => {

@@ -16,9 +16,11 @@ import {
   typeKey,
   writingOf,
   type Shift,
+  type Typed,
   type Writing,
 } from './editing';
 import { keyboardFor } from './languages';
+import { typedOverOf } from './typedOver';
 
 export interface Span {
   start: number;
@@ -86,6 +88,8 @@ export const typingOf = defineService<Typing>(host => {
   /** Where the selected text begins. It ends at the caret. */
   let selectedFrom: number | undefined;
   let afterGivenSpace = endsWithTile(current());
+  /** What the last key did. It counts only while nothing else has changed the message. */
+  let lastKey: Typed | undefined;
 
   function place(settledTo = settledIn(current(), writing())): void {
     selectedFrom = undefined;
@@ -112,9 +116,11 @@ export const typingOf = defineService<Typing>(host => {
 
   function type(draft: Draft, key: string, addsSpaces: boolean): Draft {
     const { shift } = state.getState();
-    const typed = typeKey(draft, key, { writing: writing(), shift, afterGivenSpace, addsSpaces });
-    if (typed.ended) talkOf(host).echo(typed.ended);
-    return typed.draft;
+    const addedSpaces = lastKey?.draft === draft ? lastKey.addedSpaces : 0;
+    const spacing = { afterGivenSpace, addsSpaces, addedSpaces };
+    lastKey = typeKey(draft, key, { writing: writing(), shift, ...spacing });
+    if (lastKey.ended) talkOf(host).echo(lastKey.ended);
+    return lastKey.draft;
   }
 
   function settle(backToLetters: boolean): void {
@@ -182,6 +188,7 @@ export const typingOf = defineService<Typing>(host => {
     takeChange({ text, caret, ruled }) {
       const { start, end, inserted } = difference(current().text, text, caret);
       if (ruled === 'all' && inserted === ' ' && endReading()) return;
+      if (inserted && selectedFrom !== undefined) typedOverOf(host).keep();
       const isRuled = ruled === 'all' || (ruled === 'marks' && /[\s\p{P}]/u.test(inserted));
       commit(
         isRuled && inserted.length === 1

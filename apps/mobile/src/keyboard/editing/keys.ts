@@ -11,12 +11,16 @@ export interface KeyContext {
   afterGivenSpace: boolean;
   /** Our own keys save a selection by adding the space after punctuation. A typist types it. */
   addsSpaces: boolean;
+  /** How many spaces they have added since the user last typed one. */
+  addedSpaces?: number;
 }
 
 export interface Typed {
   draft: Draft;
   /** The typed word that this key ended. */
   ended?: string;
+  /** For the next key's context. */
+  addedSpaces?: number;
 }
 
 /** Changes the text just before the caret, touching as little of it as it can. */
@@ -36,7 +40,8 @@ function endWord(draft: Draft, key: string, { wordFixes }: Writing): Typed {
   return { draft: rewrite(draft, before, fixed + key), ...(hasEnded && { ended: word }) };
 }
 
-function typeLetter(draft: Draft, key: string, { writing, shift, addsSpaces }: KeyContext): Draft {
+function typeLetter(draft: Draft, key: string, context: KeyContext): Typed {
+  const { writing, shift, addsSpaces, addedSpaces = 0 } = context;
   const needsSpace = addsSpaces && shift !== 'small' && lacksSpace(lastRun(textBefore(draft)));
   const spaced = needsSpace ? insert(draft, writing.separator) : draft;
   const before = textBefore(spaced);
@@ -45,7 +50,10 @@ function typeLetter(draft: Draft, key: string, { writing, shift, addsSpaces }: K
   const letter =
     isCapital && !(writing.reading && shift === 'auto') ? capitalOf(key, writing) : key;
   const word = lastRun(before);
-  return rewrite(spaced, word, writing.compose?.(word, letter) ?? word + letter);
+  return {
+    draft: rewrite(spaced, word, writing.compose?.(word, letter) ?? word + letter),
+    addedSpaces: addedSpaces + spaced.caret - draft.caret,
+  };
 }
 
 function typeClosingMark(
@@ -61,8 +69,7 @@ function typeClosingMark(
     : endWord(draft, mark, writing);
 }
 
-/** What one key does to the message. */
-export function typeKey(draft: Draft, key: string, context: KeyContext): Typed {
+function applyKey(draft: Draft, key: string, context: KeyContext): Typed {
   const { writing, afterGivenSpace, addsSpaces } = context;
   if (key === ' ' && (afterGivenSpace || textBefore(draft).endsWith(NO_BREAK))) return { draft };
   if (key.trim() === '') return endWord(draft, key, writing);
@@ -71,7 +78,38 @@ export function typeKey(draft: Draft, key: string, context: KeyContext): Typed {
     return { draft: typeOpeningMark(draft, key, writing, addsSpaces) };
   if (afterGivenSpace && isOneOf(writing.joiningMarks, key))
     return { draft: takeBackSpace(draft, key, writing) };
+  return /^[\p{L}\p{M}]/u.test(key)
+    ? typeLetter(draft, key, context)
+    : { draft: insert(draft, key) };
+}
+
+/** The text and the key that show a full stop to have been part of an address. */
+const ADDRESS = /\. [a-z][\w.-]*[@/]$/i;
+
+/** Takes back the last few spaces after full stops, and their capitals: "jo. Lee" was "jo.lee". */
+function rejoin(draft: Draft, spaces: number): Draft {
+  const typed = textBefore(draft)
+    .split(' ')
+    .slice(-spaces - 1)
+    .join(' ');
+  return rewrite(
+    draft,
+    typed,
+    typed.replace(/\. [a-z]/gi, gap => gap.replace(' ', '').toLowerCase())
+  );
+}
+
+/** What one key does to the message. */
+export function typeKey(draft: Draft, key: string, context: KeyContext): Typed {
+  const before = textBefore(draft);
+  const added = context.addedSpaces ?? 0;
+  const isAddress =
+    added > 0 && [ADDRESS, context.writing.addressEnding].some(sign => sign?.test(before + key));
+  const addedSpaces = isAddress || key.trim() === '' ? 0 : added;
+  // A system keyboard may have taken the given space back already.
+  const afterGivenSpace = context.afterGivenSpace && before.endsWith(' ');
   return {
-    draft: /^[\p{L}\p{M}]/u.test(key) ? typeLetter(draft, key, context) : insert(draft, key),
+    addedSpaces,
+    ...applyKey(isAddress ? rejoin(draft, added) : draft, key, { ...context, afterGivenSpace }),
   };
 }

@@ -19,9 +19,9 @@ export const en: KeyboardLanguage = {
     ...latin.rules,
     wordFixes: [
       [/(?:^|[\s"“])i(?:['’](?:m|d|ll|ve))?$/, (word: string): string => word.replace('i', 'I')],
-      // These full stops turn out not to have ended a word, so their capital and space go again.
+      // This "I" turns out not to have been a word.
       [/\sI\.e$/, (word: string): string => word.toLowerCase()],
-      [/\. (?:Com|Org|Edu)$/, (ending: string): string => ending.replace(' ', '').toLowerCase()],
     ],
+    addressEnding: /\. (?:Com|Org|Edu)[\s.,?!]$/,
   },
 };

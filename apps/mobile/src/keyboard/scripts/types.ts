@@ -38,6 +38,8 @@ export interface TypingRules {
   elided?: RegExp;
   /** Tried on the text up to a word that has just ended. Each pattern must end with `$`. */
   wordFixes: readonly (readonly [pattern: RegExp, fix: (match: string) => string])[];
+  /** Matches the text and a key once the last full stop has turned out to be in a web address. */
+  addressEnding?: RegExp;
   /** For a script whose keys combine: what the word before the caret becomes with one more key. */
   compose?(word: string, key: string): string;
   /** For the same scripts: what Backspace leaves of a character. Otherwise it leaves nothing. */
