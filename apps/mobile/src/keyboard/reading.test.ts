@@ -79,7 +79,7 @@ it.each([
   ['ja', 'これ は⌫⌫み', 'こ{み}'],
   ['ja', 'みずを[水]', '水{を}'],
   ['ja', 'ぴっぴゅー[ピッピュー]', 'ピッピュー'],
-  ['nl', 'ij[IJs]', 'IJs '],
+  ['nl', 'ijsl[IJsland]', 'IJsland '],
   ['pl', 'tak.żona', 'Tak. Żona'],
   ['tr', 'iyi.ılık', 'İyi. Ilık'],
 ])('%s: %s gives %s', async (code, keys, text) => {
