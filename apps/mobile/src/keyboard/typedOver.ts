@@ -20,8 +20,10 @@ export const typedOverOf = defineService<TypedOver>(host => {
     kept = { draft: message.state.getState().draft, at: host.clock.elapsed() };
   }
 
-  message.state.subscribe(({ cleared }) => {
-    if (cleared) kept = undefined;
+  message.state.subscribe(({ draft, cleared }, { draft: before }) => {
+    // After a later cut of several characters, that is what the user means to undo.
+    const isLaterCut = before !== kept?.draft && draft.text.length < before.text.length - 1;
+    if (cleared || isLaterCut) kept = undefined;
   });
   talkOf(host).onTalk(({ type }) => {
     if (type === 'message') kept = undefined;

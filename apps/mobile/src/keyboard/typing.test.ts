@@ -5,6 +5,7 @@ import { noticesOf } from '../notices';
 import { phrasebookOf } from '../phrasebook';
 import { speechOf } from '../speech';
 import { launchTalker, nextTask } from '../suggestions/test/talker';
+import { typedOverOf } from './typedOver';
 import { typingOf } from './typing';
 
 let talker: Awaited<ReturnType<typeof launchTalker>>;
@@ -171,6 +172,16 @@ describe('the field', () => {
     press('some wa[water]');
     fieldHolds('Some water,', 'marks');
     expect(draft().text).toBe('Some water,');
+  });
+
+  it('undoes typing over a selection, but leaves a later cut to the browser', () => {
+    press('one two');
+    typing().takeSelection({ start: 0, end: 7 });
+    fieldHolds('x');
+    typedOverOf(talker.host).undo();
+    expect(draft().text).toBe('One two');
+    fieldHolds('One ');
+    expect(typedOverOf(talker.host).undo()).toBe(false);
   });
 
   it('types over selected text', () => {
