@@ -1,6 +1,6 @@
 export { categories, CORE_ID, words } from './catalogue';
 export { corePlan } from './core-plan';
 export { calledForm, callsAfter, compose, type Token, type Unit } from './grammar';
-export { hasLexicon, loadLexicon } from './lexicons';
+export { loadLexicon, type LanguageCode } from './lexicons';
 export { english } from './lexicons/en';
 export type { BuiltInCategory, CoreSpot, Lexicon, Word, WordClass, WordText } from './types';

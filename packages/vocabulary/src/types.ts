@@ -65,5 +65,3 @@ export interface Lexicon {
   /** Absent where tiles never change each other, as in English. */
   grammar?: Grammar;
 }
-
-export type LoadLexicon = () => Promise<{ lexicon: Lexicon }>;

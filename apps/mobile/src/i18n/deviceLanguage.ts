@@ -17,6 +17,6 @@ function codeOf(tag: string): string {
 }
 
 /** The first of the user's languages that Vireo has, or else English. */
-export const deviceLanguage = (tags: readonly string[], among = languages): Language =>
-  tags.flatMap(tag => among.find(({ code }) => code === codeOf(tag)) ?? [])[0] ??
+export const deviceLanguage = (tags: readonly string[]): Language =>
+  tags.flatMap(tag => languages.find(({ code }) => code === codeOf(tag)) ?? [])[0] ??
   languageByCode('en');

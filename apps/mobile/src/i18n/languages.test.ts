@@ -1,12 +1,21 @@
+import { statSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { expect, it } from 'vitest';
 import { voice } from '../../test/fakeVoices';
+import { keyboards } from '../keyboard/languages';
 import { voicesToTry } from '../speech';
 import { deviceLanguage } from './deviceLanguage';
-import { allLanguages } from './languages';
+import { languages } from './languages';
 
 it('knows 25 languages, each with its own name', () => {
-  expect(new Set(allLanguages.map(({ code }) => code)).size).toBe(25);
-  expect(new Set(allLanguages.map(({ name }) => name)).size).toBe(25);
+  expect(new Set(languages.map(({ code }) => code)).size).toBe(25);
+  expect(new Set(languages.map(({ name }) => name)).size).toBe(25);
+});
+
+it.each(languages)('$code has its own keys, and a pack within its size', ({ code }) => {
+  expect(keyboards).toHaveProperty([code]);
+  const pack = createRequire(import.meta.url).resolve(`@vireo/prediction/packs/${code}.pack`);
+  expect(statSync(pack).size).toBeLessThanOrEqual(code === 'en' ? 5_000_000 : 1_500_000);
 });
 
 it.each([
@@ -19,7 +28,7 @@ it.each([
   ['es', 'es-419 ES-es'],
   ['en', 'th-TH constructor'],
 ])('proposes %s on devices set to %s', (code, tags) => {
-  for (const tag of tags.split(' ')) expect(deviceLanguage([tag], allLanguages).code).toBe(code);
+  for (const tag of tags.split(' ')) expect(deviceLanguage([tag]).code).toBe(code);
 });
 
 it("proposes the user's second language when it lacks the first", () => {
@@ -35,7 +44,7 @@ it.each([
   ['he', 'en-US iw-IL', 'iw-IL'],
   ['id', 'hi-IN in-ID', 'in-ID'],
 ])('in %s, of the voices %s, tries %s', (code, installed, tried) => {
-  const language = allLanguages.find(known => known.code === code);
+  const language = languages.find(known => known.code === code);
   const voices = installed.split(' ').map(tag => voice(tag, tag));
   expect(voicesToTry(voices, language, ['en-US'], undefined).map(({ id }) => id)).toEqual(
     tried.split(' ')

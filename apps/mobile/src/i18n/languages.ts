@@ -1,7 +1,7 @@
-import { hasLexicon } from '@vireo/vocabulary';
+import type { LanguageCode } from '@vireo/vocabulary';
 
 export interface Language {
-  code: string;
+  code: LanguageCode;
   /** As its own speakers write it. */
   name: string;
   direction: 'ltr' | 'rtl';
@@ -12,7 +12,7 @@ export interface Language {
 }
 
 const language = (
-  code: string,
+  code: LanguageCode,
   name: string,
   tags: string,
   rest?: Partial<Language>
@@ -35,7 +35,7 @@ const TAIWAN = 'zh-tw zh-hant-tw cmn-tw cmn-hant';
 const english = language('en', 'English', 'en-us en');
 
 /** In the picker's order: by script, then by name. */
-export const allLanguages: readonly Language[] = [
+export const languages: readonly Language[] = [
   language('id', 'Bahasa Indonesia', 'id in'),
   language('cs', 'Čeština', 'cs'),
   language('da', 'Dansk', 'da'),
@@ -62,8 +62,6 @@ export const allLanguages: readonly Language[] = [
   language('zh-Hant', '繁體中文（台灣）', `${TAIWAN} ${MAINLAND} cmn`, UNSPACED),
   language('zh-HK', '廣東話（香港）', 'yue zh-hk zh-hant-hk zh-yue zh-mo', UNSPACED),
 ];
-
-export const languages = allLanguages.filter(({ code }) => hasLexicon(code));
 
 export const languageByCode = (code: string): Language =>
   languages.find(known => known.code === code) ?? english;

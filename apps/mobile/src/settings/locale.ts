@@ -49,7 +49,7 @@ export const localeOf = defineService<Locale>(host => {
     const [lexicon, text] = await loading.catch(() => []);
     if (language !== wanted) return 'overtaken';
     if (!lexicon) return 'failed';
-    if (text) translator.addResourceBundle(language.code, 'translation', text);
+    translator.addResourceBundle(language.code, 'translation', text);
     // With its text in memory this takes effect at once, so words and screens change together.
     void translator.changeLanguage(language.code);
     state.setState({ language, lexicon: forSpeaker(lexicon) });

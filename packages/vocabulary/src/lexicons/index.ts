@@ -1,66 +1,41 @@
-import type { Lexicon, LoadLexicon } from '../types';
+import type { Lexicon } from '../types';
 import { english } from './en';
-import * as ar from './ar';
-import * as cs from './cs';
-import * as da from './da';
-import * as de from './de';
-import * as es from './es';
-import * as fr from './fr';
-import * as he from './he';
-import * as hi from './hi';
-import * as id from './id';
-import * as it from './it';
-import * as ja from './ja';
-import * as ko from './ko';
-import * as nl from './nl';
-import * as pl from './pl';
-import * as pt from './pt';
-import * as ro from './ro';
-import * as ru from './ru';
-import * as sv from './sv';
-import * as tr from './tr';
-import * as uk from './uk';
-import * as vi from './vi';
-import * as zhHans from './zh-Hans';
-import * as zhHant from './zh-Hant';
-import * as zhHK from './zh-HK';
 
-const folders = new Map<string, { load?: LoadLexicon }>(
-  Object.entries({
-    ar,
-    cs,
-    da,
-    de,
-    es,
-    fr,
-    he,
-    hi,
-    id,
-    it,
-    ja,
-    ko,
-    nl,
-    pl,
-    pt,
-    ro,
-    ru,
-    sv,
-    tr,
-    uk,
-    vi,
-    'zh-Hans': zhHans,
-    'zh-Hant': zhHant,
-    'zh-HK': zhHK,
-  })
-);
+const lexicons = {
+  ar: () => import('./ar/lexicon'),
+  cs: () => import('./cs/lexicon'),
+  da: () => import('./da/lexicon'),
+  de: () => import('./de/lexicon'),
+  en: () => Promise.resolve({ lexicon: english }),
+  es: () => import('./es/lexicon'),
+  fr: () => import('./fr/lexicon'),
+  he: () => import('./he/lexicon'),
+  hi: () => import('./hi/lexicon'),
+  id: () => import('./id/lexicon'),
+  it: () => import('./it/lexicon'),
+  ja: () => import('./ja/lexicon'),
+  ko: () => import('./ko/lexicon'),
+  nl: () => import('./nl/lexicon'),
+  pl: () => import('./pl/lexicon'),
+  pt: () => import('./pt/lexicon'),
+  ro: () => import('./ro/lexicon'),
+  ru: () => import('./ru/lexicon'),
+  sv: () => import('./sv/lexicon'),
+  tr: () => import('./tr/lexicon'),
+  uk: () => import('./uk/lexicon'),
+  vi: () => import('./vi/lexicon'),
+  'zh-Hans': () => import('./zh-Hans/lexicon'),
+  'zh-Hant': () => import('./zh-Hant/lexicon'),
+  'zh-HK': () => import('./zh-HK/lexicon'),
+} satisfies Record<string, () => Promise<{ lexicon: Lexicon }>>;
 
-export const hasLexicon = (code: string): boolean =>
-  code === 'en' || folders.get(code)?.load !== undefined;
+export type LanguageCode = keyof typeof lexicons;
+
+const isLanguageCode = (code: string): code is LanguageCode => Object.hasOwn(lexicons, code);
 
 /** English is always in memory. Any other language is read when it is first asked for. */
 export async function loadLexicon(code: string): Promise<Lexicon> {
-  if (code === 'en') return english;
-  const load = folders.get(code)?.load;
-  if (!load) throw new Error(`There is no lexicon for "${code}".`);
-  return (await load()).lexicon;
+  if (!isLanguageCode(code))
+    throw new Error(`"${code}" is not a language. Name one of: ${Object.keys(lexicons).join(' ')}`);
+  return (await lexicons[code]()).lexicon;
 }

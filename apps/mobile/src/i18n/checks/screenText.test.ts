@@ -4,15 +4,13 @@ import { createTranslator, languages, loadScreenText } from '..';
 import * as english from '../en';
 import { textFaults } from '../test/textFaults';
 
-for (const { code } of languages) {
-  const text = await loadScreenText(code);
-  if (!text) continue;
-  it(`${code}: screen text has every key, placeholder and plural, and no English`, () => {
-    const list = new URL(`../translations/${code}/sameAsEnglish.json`, import.meta.url);
-    const same = existsSync(list) ? JSON.parse(readFileSync(list, 'utf8')) : [];
-    expect(textFaults({ ...english }, text, code, same)).toEqual([]);
-  });
-}
+const translated = languages.map(({ code }) => code).filter(code => code !== 'en');
+
+it.each(translated)('%s: screen text is whole, with no English left', async code => {
+  const list = new URL(`../translations/${code}/sameAsEnglish.json`, import.meta.url);
+  const same = existsSync(list) ? JSON.parse(readFileSync(list, 'utf8')) : [];
+  expect(textFaults({ ...english }, await loadScreenText(code), code, same)).toEqual([]);
+});
 
 const original = {
   a: { hello: 'Hello, {{name}}', pin: 'PIN', size: '{{rows}} × {{cols}}' },

@@ -1,4 +1,4 @@
-import type { ScreenText } from '../translations/types';
+import type { ScreenText } from '../translations';
 
 const flat = (text: ScreenText, path = ''): [string, string][] =>
   Object.entries(text).flatMap(([key, value]) =>

@@ -1,58 +1,37 @@
-import type { LoadText, ScreenText } from './types';
-import * as ar from './ar';
-import * as cs from './cs';
-import * as da from './da';
-import * as de from './de';
-import * as es from './es';
-import * as fr from './fr';
-import * as he from './he';
-import * as hi from './hi';
-import * as id from './id';
-import * as it from './it';
-import * as ja from './ja';
-import * as ko from './ko';
-import * as nl from './nl';
-import * as pl from './pl';
-import * as pt from './pt';
-import * as ro from './ro';
-import * as ru from './ru';
-import * as sv from './sv';
-import * as tr from './tr';
-import * as uk from './uk';
-import * as vi from './vi';
-import * as zhHans from './zh-Hans';
-import * as zhHant from './zh-Hant';
-import * as zhHK from './zh-HK';
+import type { LanguageCode } from '@vireo/vocabulary';
+import * as english from '../en';
 
-const folders = new Map<string, { load?: LoadText }>(
-  Object.entries({
-    ar,
-    cs,
-    da,
-    de,
-    es,
-    fr,
-    he,
-    hi,
-    id,
-    it,
-    ja,
-    ko,
-    nl,
-    pl,
-    pt,
-    ro,
-    ru,
-    sv,
-    tr,
-    uk,
-    vi,
-    'zh-Hans': zhHans,
-    'zh-Hant': zhHant,
-    'zh-HK': zhHK,
-  })
-);
+export interface ScreenText {
+  [key: string]: string | ScreenText;
+}
 
-/** A language's screen text. Where there is none, screens are in English. */
-export const loadScreenText = async (code: string): Promise<ScreenText | undefined> =>
-  (await folders.get(code)?.load?.())?.default;
+const texts: Record<LanguageCode, () => Promise<{ default: ScreenText }>> = {
+  ar: () => import('./ar/text.json'),
+  cs: () => import('./cs/text.json'),
+  da: () => import('./da/text.json'),
+  de: () => import('./de/text.json'),
+  en: () => Promise.resolve({ default: { ...english } }),
+  es: () => import('./es/text.json'),
+  fr: () => import('./fr/text.json'),
+  he: () => import('./he/text.json'),
+  hi: () => import('./hi/text.json'),
+  id: () => import('./id/text.json'),
+  it: () => import('./it/text.json'),
+  ja: () => import('./ja/text.json'),
+  ko: () => import('./ko/text.json'),
+  nl: () => import('./nl/text.json'),
+  pl: () => import('./pl/text.json'),
+  pt: () => import('./pt/text.json'),
+  ro: () => import('./ro/text.json'),
+  ru: () => import('./ru/text.json'),
+  sv: () => import('./sv/text.json'),
+  tr: () => import('./tr/text.json'),
+  uk: () => import('./uk/text.json'),
+  vi: () => import('./vi/text.json'),
+  'zh-Hans': () => import('./zh-Hans/text.json'),
+  'zh-Hant': () => import('./zh-Hant/text.json'),
+  'zh-HK': () => import('./zh-HK/text.json'),
+};
+
+export const loadScreenText = async (code: LanguageCode): Promise<ScreenText> =>
+  (await texts[code]()).default;

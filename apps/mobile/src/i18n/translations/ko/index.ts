@@ -1,3 +1,0 @@
-import type { LoadText } from '../types';
-
-export const load: LoadText = () => import('./text.json');

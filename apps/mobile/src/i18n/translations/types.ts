@@ -1,5 +1,0 @@
-export interface ScreenText {
-  [key: string]: string | ScreenText;
-}
-
-export type LoadText = () => Promise<{ default: ScreenText }>;

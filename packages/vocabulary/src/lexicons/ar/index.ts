@@ -1,3 +1,0 @@
-import type { LoadLexicon } from '../../types';
-
-export const load: LoadLexicon = () => import('./lexicon');
