@@ -30,11 +30,11 @@ it('relabels tiles in place, keeps edits, and starts again in that language', as
 });
 
 it("speaks with the language's voice, and with the earlier voice after changing back", async () => {
-  const voices = fakeVoices([voice('ada', 'en-US'), voice('bo', 'en-GB'), voice('luz', 'es-MX')]);
+  const voices = fakeVoices([voice('ada', 'en-US'), voice('bo', 'en-GB'), voice('uta', 'de-DE')]);
   const host = await newDevice({ voices }).launch();
   await settingsOf(host).update({ voiceIds: { en: 'bo' } });
   for (const [code, text, voiceId] of [
-    ['es', 'cansado', 'luz'],
+    ['de', 'müde', 'uta'],
     ['en', 'tired', 'bo'],
   ]) {
     await localeOf(host).choose(code);
