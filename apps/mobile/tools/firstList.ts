@@ -6,8 +6,7 @@ import { emergencyList } from '../src/watch/emergencyList';
 /** What a watch shows until its phone sends a list, in the app's own words. */
 export async function firstList(language: Language): Promise<WatchList> {
   const translator = createTranslator();
-  const text = await loadScreenText(language.code);
-  if (text) translator.addResourceBundle(language.code, 'translation', text);
+  translator.addResourceBundle(language.code, 'translation', await loadScreenText(language.code));
   const t = await translator.changeLanguage(language.code);
   const messages = BUILT_IN_MESSAGES.map(({ id, pictureId }) => ({
     text: t(`emergency.messages.${id}`),

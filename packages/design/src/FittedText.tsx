@@ -5,7 +5,7 @@ import { fontFamily, fontWeight } from './scales';
 
 interface Props {
   children: string;
-  fit: Fit;
+  fit: Pick<Fit, 'fontSize' | 'lines'>;
   color: string;
   weight?: keyof typeof fontWeight;
 }

@@ -12,6 +12,8 @@ export interface TextBox {
 export interface Fit {
   fontSize: number;
   lines: number;
+  /** False if a word is split or the text is cut short. */
+  isWhole: boolean;
 }
 
 /** A line may break after a space, and between Chinese or Japanese characters unless they are few. */
@@ -43,10 +45,11 @@ export function fitText(text: string, box: TextBox): Fit {
   const linesHeld = (size: number): number => Math.floor(box.height / (size * LINE_HEIGHT));
   for (let size = Math.floor(box.maxSize); size > box.minSize; size -= Math.ceil(size / 24)) {
     const { lines, splitsAWord } = wrap(runs, box.width / size);
-    if (!splitsAWord && lines <= linesHeld(size)) return { fontSize: size, lines };
+    if (!splitsAWord && lines <= linesHeld(size)) return { fontSize: size, lines, isWhole: true };
   }
-  const { lines } = wrap(runs, box.width / box.minSize);
-  return { fontSize: box.minSize, lines: Math.max(1, Math.min(lines, linesHeld(box.minSize))) };
+  const { lines, splitsAWord } = wrap(runs, box.width / box.minSize);
+  const shown = Math.max(1, Math.min(lines, linesHeld(box.minSize)));
+  return { fontSize: box.minSize, lines: shown, isWhole: !splitsAWord && shown === lines };
 }
 
 export const fitHeight = ({ fontSize, lines }: Fit): number =>

@@ -1,19 +1,14 @@
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
-import { english, hasLexicon, loadLexicon, type Lexicon } from '@vireo/vocabulary';
+import { english, loadLexicon, type Lexicon } from '@vireo/vocabulary';
 import { createPredictor, openPack, type Predictor, type Vocabulary } from '../src';
-import { recipeFor } from './recipes';
 
 export function packPath(language: string): string {
   return fileURLToPath(new URL(`../packs/${language}.pack`, import.meta.url));
 }
 
 export async function vocabularyFor(language: string): Promise<Vocabulary> {
-  recipeFor(language);
-  const lexicon = hasLexicon(language)
-    ? await loadLexicon(language)
-    : { categories: {}, words: {} };
-  return { language, lexicon };
+  return { language, lexicon: await loadLexicon(language) };
 }
 
 /** A predictor as the app has it once its pack has loaded. */

@@ -1,4 +1,4 @@
-import { FittedText, radius, tilePaint, useAppearance } from '@vireo/design';
+import { BORDER, FittedText, radius, tilePaint, useAppearance } from '@vireo/design';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Selectable, type SelectableProps } from '../selection';
@@ -26,13 +26,16 @@ export function PictureTile({
   const { theme, textScale } = useAppearance();
   const picture = useShownPicture(pictureId);
   const paint = tilePaint(theme, colour);
-  const { fit, pictureSize, beside } = tileFace(
+  const { fit, pictureSize, beside, narrowing } = tileFace(
     control.label,
     picture !== null,
     { width, height },
     textScale
   );
   const borderRadius = Math.min(width, height) > 64 ? radius.lg : radius.sm;
+  const labelBox = narrowing
+    ? { width: (width - 2 * BORDER) / narrowing, transform: [{ scaleX: narrowing }] }
+    : beside && { width: width - height };
   const label = (
     <FittedText fit={fit} color={paint.ink}>
       {control.label}
@@ -52,7 +55,7 @@ export function PictureTile({
       ]}
     >
       {picture !== null && <Picture id={picture} size={pictureSize} />}
-      {beside ? <View style={[styles.tile, { width: width - height }]}>{label}</View> : label}
+      {labelBox ? <View style={[styles.tile, labelBox]}>{label}</View> : label}
       {children}
     </Selectable>
   );

@@ -1,10 +1,11 @@
-import { BORDER, fitHeight, fitText, type Fit } from '@vireo/design';
+import { BORDER, fitHeight, fitText, type Fit, type TextBox } from '@vireo/design';
 import type { Size } from './layout';
 
 /** A word with no picture is never set smaller than this. */
 const MIN_LARGE_TYPE = 24;
 const MAX_LARGE_TYPE = 96;
 const MIN_LABEL = 8;
+const NARROWINGS = { largeType: [0.9, 0.8, 0.7, 0.6], label: [0.9, 0.8] };
 /** A tile this many times wider than it is tall puts its picture beside its label. */
 const WIDE = 2.3;
 
@@ -12,6 +13,22 @@ export interface TileFace {
   fit: Fit;
   pictureSize: number;
   beside: boolean;
+  /** The share of their usual width that the letters take, where that is less than all of it. */
+  narrowing?: number;
+}
+
+/** Type that is at its smallest is narrowed, if that keeps its words whole. */
+function fitOrNarrow(
+  label: string,
+  box: TextBox,
+  narrowings: number[]
+): Pick<TileFace, 'fit' | 'narrowing'> {
+  const usual = fitText(label, box);
+  for (const narrowing of usual.isWhole ? [] : narrowings) {
+    const fit = fitText(label, { ...box, width: box.width / narrowing, maxSize: box.minSize });
+    if (fit.isWhole) return { fit, narrowing };
+  }
+  return { fit: usual };
 }
 
 /** Shares a tile between its picture and its label. */
@@ -28,8 +45,8 @@ export function tileFace(
 
   if (!hasPicture) {
     const maxSize = Math.min(MAX_LARGE_TYPE, height * 0.55);
-    const fit = fitText(label, { width, height, minSize: MIN_LARGE_TYPE, maxSize });
-    return { fit, pictureSize: 0, beside: false };
+    const box = { width, height, minSize: MIN_LARGE_TYPE, maxSize };
+    return { ...fitOrNarrow(label, box, NARROWINGS.largeType), pictureSize: 0, beside: false };
   }
 
   const maxSize = Math.min(Math.max(Math.sqrt(tile.width * tile.height) / 7, 12), 34) * textScale;
@@ -42,11 +59,13 @@ export function tileFace(
     });
     return { fit, pictureSize: height, beside: true };
   }
-  const fit = fitText(label, {
+  const box = {
     width,
     height: height * Math.min(0.36 * textScale, 0.5),
     minSize: MIN_LABEL,
     maxSize: Math.min(maxSize, Math.max(height / 6, 11) * textScale),
-  });
-  return { fit, pictureSize: Math.floor(Math.min(width, height - fitHeight(fit))), beside: false };
+  };
+  const { fit, narrowing } = fitOrNarrow(label, box, NARROWINGS.label);
+  const pictureSize = Math.floor(Math.min(width, height - fitHeight(fit)));
+  return { fit, narrowing, pictureSize, beside: false };
 }
