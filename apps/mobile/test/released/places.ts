@@ -45,7 +45,10 @@ export function placesOf(host: Host, tileIds: readonly string[]) {
   const places = catalog.categories.flatMap(({ id }) =>
     each({ min: 0, max: boardView(catalog, id, 0).pageCount - 1 }).flatMap(page =>
       boardView(catalog, id, page).cells.flatMap((tile, cell) =>
-        wanted.has(tile?.id) ? `${id} ${page} ${cell} ${tile.id}` : []
+        // The pinned row counts once, since an appended word may add a page that repeats it.
+        wanted.has(tile?.id) && (page === 0 || tile.categoryId === id)
+          ? `${id} ${page} ${cell} ${tile.id}`
+          : []
       )
     )
   );
