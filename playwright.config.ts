@@ -15,6 +15,8 @@ export default defineConfig({
     launchOptions,
     viewport: TABLET,
     hasTouch: true,
+    // Installing copies the whole app, which only a test that goes offline needs.
+    serviceWorkers: 'block',
     locale: 'en-US',
     timezoneId: 'America/New_York',
   },

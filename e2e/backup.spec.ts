@@ -4,6 +4,8 @@ import { unzipSync } from 'fflate';
 import { board, dataUri, linkTo, obz, svg } from '../apps/mobile/src/backup/test/boards.mts';
 import { expect, test, type App } from './support';
 
+test.use({ serviceWorkers: 'allow' });
+
 const scripted = svg('</desc><script>top.document.title = "ran"</script><desc>');
 
 const PICNIC = obz([

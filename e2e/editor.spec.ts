@@ -3,6 +3,8 @@ import sharp from 'sharp';
 import { expect, test, type App } from './support';
 import { whileClosed } from './support/database';
 
+test.use({ serviceWorkers: 'allow' });
+
 const field = (app: App, name: string) => app.page.getByRole('textbox', { name, exact: true });
 const editorTile = (app: App, label: string) => app.named('editor-tile')(label);
 const typeSize = (app: App, label: string) =>

@@ -1,6 +1,8 @@
 import { expect, PHONE, test } from './support';
 import { doubleTap } from './support/fingers';
 
+test.use({ serviceWorkers: 'allow' });
+
 test('check 1: first run works offline, and a tile speaks with the device voice', async ({
   app,
 }) => {

@@ -7,6 +7,8 @@ import { chooseMode } from './hands-free/users';
 import { expect, PHONE, test } from './support';
 import { launchOptions } from './support/chromium';
 
+test.use({ serviceWorkers: 'allow' });
+
 const video = path.join(tmpdir(), `vireo-face-${process.pid}.y4m`);
 
 test.use({

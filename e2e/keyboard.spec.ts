@@ -1,5 +1,7 @@
 import { expect, SMALL_PHONE, test, type App } from './support';
 
+test.use({ serviceWorkers: 'allow' });
+
 const key = (app: App, name: string) => app.all('key').and(app.button(name));
 const chip = (app: App, label: string) => app.named('chip')(label);
 

@@ -4,7 +4,7 @@ import { languages, openKeyboard, tapWords, textOf } from './languages/speaker';
 import { expect, SMALL_PHONE, test, type App } from './support';
 
 const voices = languages.map(({ code, voiceTags }) => ({ name: code, lang: voiceTags[0] }));
-test.use({ voice: { voices }, serviceWorkers: 'block' });
+test.use({ voice: { voices } });
 
 const placesOf = (app: App, testId: string) =>
   app.all(testId).evaluateAll(all => all.map(each => each.getBoundingClientRect().toJSON()));

@@ -1,5 +1,7 @@
 import { expect, test } from './support';
 
+test.use({ serviceWorkers: 'allow' });
+
 const PIN = '2468';
 const NUMBERS = 'zero one two three four five six seven eight nine'.split(' ');
 

@@ -4,6 +4,8 @@ import { driveApp, expect, test } from './support';
 import { whileClosed } from './support/database';
 import { serve } from './support/serveRelease';
 
+test.use({ serviceWorkers: 'allow' });
+
 test('the app contacts no other host on any screen', async ({ app, page, context, baseURL }) => {
   const origins = new Set<string>();
   const refused: string[] = [];

@@ -38,8 +38,6 @@ interface Fixtures {
 /** Gives each test a backend of its own, and an app that has a server and a store. */
 export const test = base.extend<Fixtures>({
   hasVoices: [true, { option: true }],
-  // Installing copies the whole app, which only a test that goes offline needs.
-  serviceWorkers: 'block',
   async cloud({ hasVoices }, provide) {
     const speech = hasVoices ? labelledVoice : { ...labelledVoice, listVoices: async () => [] };
     const backend = await startBackend({ port: 0, speech });
