@@ -19,6 +19,7 @@ async function openEditor(app: App) {
 }
 
 async function choosePhoto(app: App, file: string) {
+  await expect(app.button(/a photo$/)).toHaveText(['Take a photo', 'Choose a photo']);
   const [chooser] = await Promise.all([
     app.page.waitForEvent('filechooser'),
     app.press('Choose a photo'),

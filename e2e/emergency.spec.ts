@@ -69,6 +69,7 @@ test('a caregiver adds and deletes emergency messages', async ({ app, page }) =>
   await app.firstRun();
   await app.press('Caregiver', 'Emergency setup', 'Add message');
   await page.getByRole('textbox', { name: 'Message' }).fill('I need my inhaler');
+  await expect(app.button(/a photo$/)).toHaveText(['Choose a photo']);
   await app.press('Save', 'I am in pain', 'Delete', 'Delete');
   await expect(app.button('Bring back built-in messages')).toBeVisible();
   await app.press('Emergency', 'I need my inhaler');

@@ -1,3 +1,4 @@
+import sharp from 'sharp';
 import { expect, PHONE, test, type App } from './support';
 
 test.use({ viewport: PHONE });
@@ -71,4 +72,29 @@ test('a dated schedule shows on its date only, and can be edited and deleted', a
   await expect(app.all('step')).toHaveText([/Dentist/]);
   await app.press('Caregiver', 'Schedules', 'My day', 'Delete', 'Delete');
   await expect(page.getByText('No schedules yet')).toBeVisible();
+});
+
+test('a photo that is ready only after an earlier step was deleted goes to its own step', async ({
+  app,
+  page,
+}) => {
+  const photo = sharp({ create: { width: 80, height: 80, channels: 3, background: 'teal' } });
+  await typeSchedule(app, [
+    ['Breakfast', '0830'],
+    ['Bath', '1930'],
+  ]);
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    app.press('Choose a photo'),
+  ]);
+  await app.press('Breakfast', 'Delete step', 'Delete');
+  await expect(app.button('Breakfast')).toBeHidden();
+  await chooser.setFiles({
+    name: 'bath.png',
+    mimeType: 'image/png',
+    buffer: await photo.png().toBuffer(),
+  });
+  await expect(app.button('Bath').locator('img')).toBeVisible();
+  await app.press('Save');
+  await expect(app.button('My day')).toContainText('1 step');
 });

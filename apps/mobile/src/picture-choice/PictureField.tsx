@@ -29,12 +29,18 @@ interface Props<Values extends FieldValues, Saved> {
   searchHint: string;
   /** A new entry takes the picture that its words name, until someone chooses otherwise. */
   followsHint?: boolean;
+  /** The camera needs a permission, which only the vocabulary editor may ask for. */
+  withCamera?: boolean;
+  /** Takes the choice in place of `name`, which in a list may be another row's once a photo is ready. */
+  onChoose?(id: string | null): void;
 }
 
 /** A form's picture: one of Vireo's own, a photo, or none. */
 export function PictureField<Values extends FieldValues, Saved>({
   searchHint,
   followsHint,
+  withCamera,
+  onChoose,
   ...field
 }: Props<Values, Saved>): ReactNode {
   const { t } = useTranslation();
@@ -57,7 +63,7 @@ export function PictureField<Values extends FieldValues, Saved>({
   function choose(id: string | null): void {
     setFollows(false);
     setProblem(null);
-    onChange(id);
+    (onChoose ?? onChange)(id);
   }
 
   async function addPhoto(source: PhotoSource): Promise<void> {
@@ -83,12 +89,14 @@ export function PictureField<Values extends FieldValues, Saved>({
       <PictureSearch pictures={pictures} hint={searchHint} chosenId={value} onChoose={choose} />
       {problem && <Callout warning>{t(`pictures.${problem}`)}</Callout>}
       <View style={styles.sources}>
-        <Button
-          grows
-          icon={Camera}
-          label={t('pictures.camera')}
-          onSelect={() => void addPhoto('camera')}
-        />
+        {withCamera && (
+          <Button
+            grows
+            icon={Camera}
+            label={t('pictures.camera')}
+            onSelect={() => void addPhoto('camera')}
+          />
+        )}
         <Button
           grows
           icon={Images}

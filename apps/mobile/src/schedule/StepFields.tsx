@@ -2,8 +2,8 @@ import { space } from '@vireo/design';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../controls';
@@ -29,7 +29,15 @@ export function StepFields({ control, index, isOpen, onToggle, onDelete }: Props
   const confirmDelete = useConfirmDelete();
   const label = useWatch({ control, name: `steps.${index}.label` });
   const typedTime = useWatch({ control, name: `steps.${index}.time` });
-  const pictureId = useWatch({ control, name: `steps.${index}.pictureId` });
+  const pictureName = `steps.${index}.pictureId` as const;
+  const { value: pictureId, onChange } = useController({ control, name: pictureName }).field;
+
+  // By the time a photo is ready, this step may have moved up or gone.
+  const setPicture = useRef<typeof onChange>(undefined);
+  useEffect(() => {
+    setPicture.current = onChange;
+    return () => (setPicture.current = undefined);
+  }, [onChange]);
 
   const parsed = parseTime(typedTime, conventions);
   const time = parsed === null ? undefined : formatTime(parsed, conventions);
@@ -70,9 +78,10 @@ export function StepFields({ control, index, isOpen, onToggle, onDelete }: Props
           />
           <PictureField
             control={control}
-            name={`steps.${index}.pictureId`}
+            name={pictureName}
             searchHint={label}
             followsHint
+            onChoose={id => setPicture.current?.(id)}
           />
           {onDelete && (
             <Button

@@ -93,7 +93,7 @@ export function DetailsPage({ title, defaultValues, reset, removal, ...props }: 
         <View style={[styles.group, sideBySide && styles.fill]}>{props.children(control)}</View>
       </View>
       <ColourField value={colour.value} onChange={colour.onChange} />
-      <PictureField control={control} name="pictureId" searchHint={label} />
+      <PictureField control={control} name="pictureId" searchHint={label} withCamera />
       {props.whyAlwaysShown ? (
         <Callout>{props.whyAlwaysShown}</Callout>
       ) : (
