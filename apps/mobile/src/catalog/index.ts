@@ -11,5 +11,11 @@ export {
   type Tile,
   type Viewpoint,
 } from './resolve';
-export { NO_PICTURE, type CategoryRow, type TileRow } from './rows';
+export {
+  MAX_LABEL_LENGTH,
+  MAX_SPOKEN_LENGTH,
+  NO_PICTURE,
+  type CategoryRow,
+  type TileRow,
+} from './rows';
 export { isWord, shown, shownTiles, tabCategories, visibleWords, waysIn } from './visible';

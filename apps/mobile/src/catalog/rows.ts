@@ -1,6 +1,9 @@
 import * as z from 'zod/mini';
 import { flag } from '../storage';
 
+export const MAX_LABEL_LENGTH = 40;
+export const MAX_SPOKEN_LENGTH = 200;
+
 const text = z.nullable(z.string());
 
 /** Stored as a picture's id where a caregiver took a built-in picture away. */

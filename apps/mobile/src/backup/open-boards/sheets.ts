@@ -1,3 +1,4 @@
+import { MAX_LABEL_LENGTH } from '../../catalog';
 import type { Grid } from '../../controls';
 import type { Language } from '../../i18n';
 import { newId } from '../../storage';
@@ -5,7 +6,7 @@ import { LIMITS, Refusal } from '../files';
 import type { BoardFile } from './boardFiles';
 import { buttonShape, type ObfButton, type ObfImage } from './format';
 import type { NoteOmission } from './omissions';
-import { cutTo, MAX_LABEL, translatorFor } from './wording';
+import { cutTo, translatorFor } from './wording';
 
 /** A board that will be a category, with its buttons in their slots and in Vireo's language. */
 export interface Sheet extends BoardFile {
@@ -20,7 +21,7 @@ export interface Sheet extends BoardFile {
 function laySheet(file: BoardFile, language: Language, omit: NoteOmission): Sheet | undefined {
   const { board, path } = file;
   const translate = translatorFor(board, language);
-  const name = cutTo(MAX_LABEL, translate(board.name));
+  const name = cutTo(MAX_LABEL_LENGTH, translate(board.name));
   if (!board.grid) return void omit('noGrid', name || path);
 
   const addedRows = board.ext_vireo_navigation === 'row' ? 1 : 0;

@@ -1,11 +1,11 @@
 import { colord, extend } from 'colord';
 import names from 'colord/plugins/names';
-import type { TileRow } from '../../catalog';
+import { MAX_LABEL_LENGTH, MAX_SPOKEN_LENGTH, type TileRow } from '../../catalog';
 import type { ObfButton } from './format';
 import { actionsOf } from './links';
 import type { NoteOmission, Reason } from './omissions';
 import type { Sheet } from './sheets';
-import { cutTo, MAX_LABEL, MAX_SPOKEN } from './wording';
+import { cutTo } from './wording';
 
 extend([names]);
 
@@ -37,10 +37,10 @@ export function tileFor(
   const written = button.label || button.vocalization || target?.name;
   if (!written) return undefined;
   const spoken = button.vocalization || written;
-  const label = cutTo(MAX_LABEL, written);
+  const label = cutTo(MAX_LABEL_LENGTH, written);
   const lost = target ? undefined : lostAction(button);
   if (lost) omit(lost, label);
-  if (label !== written || spoken.length > MAX_SPOKEN) omit('shortened', label);
+  if (label !== written || spoken.length > MAX_SPOKEN_LENGTH) omit('shortened', label);
   if (button.sound_id) omit('sound', label);
 
   // A tile that opens a category speaks only if it has spoken text.
@@ -51,7 +51,7 @@ export function tileFor(
   return {
     wordId: null,
     label,
-    spokenText: hasSpokenText ? cutTo(MAX_SPOKEN, spoken) : null,
+    spokenText: hasSpokenText ? cutTo(MAX_SPOKEN_LENGTH, spoken) : null,
     colour: colourOf(button),
     // "Clear" must not say "clear" in the middle of a sentence.
     hidden: button.hidden === true || lost === 'command',

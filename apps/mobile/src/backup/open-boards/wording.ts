@@ -1,9 +1,6 @@
 import { tidy, type Language } from '../../i18n';
 import { stringListShape, type ObfBoard } from './format';
 
-export const MAX_LABEL = 40;
-export const MAX_SPOKEN = 200;
-
 export type Translate = (text: string | undefined) => string;
 
 const normalTag = (tag: string): string => tag.toLowerCase().replaceAll('_', '-');

@@ -6,6 +6,7 @@ import { useController, useForm, useWatch, type Control } from 'react-hook-form'
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import * as z from 'zod/mini';
+import { MAX_LABEL_LENGTH, MAX_SPOKEN_LENGTH } from '../../catalog';
 import { dialogsOf, useLayout, type Size } from '../../controls';
 import { Callout, FormPage, Section, SwitchRow, textRule, type FormAction } from '../../forms';
 import { useService } from '../../host';
@@ -14,9 +15,6 @@ import { PictureField } from '../../picture-choice';
 import { applyEditOf, type Edit, type TileValues } from '../edits';
 import { ColourField } from './ColourField';
 import { Preview } from './Preview';
-
-const MAX_LABEL_LENGTH = 40;
-const MAX_SPOKEN_LENGTH = 200;
 
 interface Reset {
   builtInName: string;
