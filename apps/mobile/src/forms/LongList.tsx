@@ -4,7 +4,7 @@ import type { ReactNode, Ref } from 'react';
 /** The list would otherwise scroll after its first row when that row is moved or filtered out. */
 const STILL = { disabled: true };
 /** By default the list fills the screen a few rows at a time, and measures after each. */
-const AT_ONCE = { initialDrawBatchSize: 12 };
+const AT_ONCE = { initialDrawBatchSize: 10 };
 
 export function LongList<Item extends { id: string }>(
   props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }
@@ -16,7 +16,7 @@ export function LongList<Item extends { id: string }>(
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={STILL}
       overrideProps={AT_ONCE}
-      drawDistance={150}
+      drawDistance={75}
       {...props}
     />
   );

@@ -8,11 +8,9 @@ import { useHost } from '../host';
 import { useLanguage, useSetting } from '../settings';
 import { usageOf } from '../usage';
 import { formatsFor } from './formats';
-import { GameProgress } from './GameProgress';
 import { PeriodPicker } from './PeriodPicker';
 import { readReport, type Report } from './report';
-import { TopTiles } from './TopTiles';
-import { WordsADay } from './WordsADay';
+import { ReportList } from './ReportList';
 
 export function Insights(): ReactNode {
   const { t } = useTranslation();
@@ -53,16 +51,22 @@ export function Insights(): ReactNode {
       </EmptyState>
     );
   }
-  const formats = formatsFor(code);
   return (
-    <>
-      <PeriodPicker days={period.days} onChange={days => setPeriod({ days })} />
-      {!isCounting && <Callout warning>{t('insights.paused')}</Callout>}
-      <WordsADay days={report.days} formats={formats} />
-      <TopTiles tiles={report.topTiles} formats={formats} />
-      <GameProgress days={report.days} formats={formats} />
-      <Callout>{t('insights.privacy')}</Callout>
-      <Button icon={Eraser} label={t('insights.erase')} onSelect={erase} />
-    </>
+    <ReportList
+      report={report}
+      formats={formatsFor(code)}
+      header={
+        <>
+          <PeriodPicker days={period.days} onChange={days => setPeriod({ days })} />
+          {!isCounting && <Callout warning>{t('insights.paused')}</Callout>}
+        </>
+      }
+      footer={
+        <>
+          <Callout>{t('insights.privacy')}</Callout>
+          <Button icon={Eraser} label={t('insights.erase')} onSelect={erase} />
+        </>
+      }
+    />
   );
 }

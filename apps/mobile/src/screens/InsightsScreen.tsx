@@ -7,7 +7,7 @@ import type { ScreenProps } from './routeParams';
 export default function InsightsScreen({ navigation }: ScreenProps<'Insights'>): ReactNode {
   const { t } = useTranslation();
   return (
-    <Page title={t('insights.title')} onBack={navigation.goBack}>
+    <Page title={t('insights.title')} onBack={navigation.goBack} scrolls={false}>
       <Insights />
     </Page>
   );

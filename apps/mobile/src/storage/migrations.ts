@@ -70,8 +70,10 @@ const initialSchema = [
   ) WITHOUT ROWID`,
 ];
 
+const gamesByTime = [sql`CREATE INDEX gameByTime ON gameSession (startedAt)`];
+
 /** Append only: a database's `user_version` counts the migrations that it has had. */
-const migrations: readonly Statement[][] = [initialSchema];
+const migrations: readonly Statement[][] = [initialSchema, gamesByTime];
 
 export async function migrate(database: Database, steps = migrations): Promise<void> {
   const [row] = await database.query(sql`PRAGMA user_version`);

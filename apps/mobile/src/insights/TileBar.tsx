@@ -4,17 +4,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, painted, Picture, useShownPicture } from '../controls';
-import { Section } from '../forms';
 import type { Formats } from './formats';
-import { Panel } from './Panel';
 import type { TileUses } from './report';
 
-interface Props {
-  tiles: readonly TileUses[];
-  formats: Formats;
-}
-
-function TileBar({
+export function TileBar({
   tile,
   uses,
   most,
@@ -49,26 +42,6 @@ function TileBar({
         />
       </View>
     </View>
-  );
-}
-
-export function TopTiles({ tiles, formats }: Props): ReactNode {
-  const { t } = useTranslation();
-  const most = Math.max(...tiles.map(({ uses }) => uses));
-  return (
-    <Section title={t('insights.topTiles')}>
-      <Panel>
-        {tiles.length === 0 && <Text variant="caption">{t('insights.noTiles')}</Text>}
-        {tiles.map(entry => (
-          <TileBar
-            key={entry.tile.id}
-            {...entry}
-            most={most}
-            figure={formats.number.format(entry.uses)}
-          />
-        ))}
-      </Panel>
-    </Section>
   );
 }
 
