@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, painted, Picture, useShownPicture } from '../controls';
-import type { Formats } from './formats';
 import type { TileUses } from './report';
 
 export function TileBar({
