@@ -75,7 +75,8 @@ test('a refused camera gives a notice, and leaves the words without a picture', 
   await launch();
   for (let step = 0; step < 4; step++) await next();
   await tap('Caregiver');
-  for (const name of ['Emergency setup', 'I need help']) await userEvent.press(await button(name));
+  for (const name of ['Vocabulary', 'More', 'Edit category'])
+    await userEvent.press(await button(name));
   expect(await screen.findByRole('img', { name: /^Chosen picture/ })).toBeVisible();
 
   await userEvent.press(await button('Take a photo'));
