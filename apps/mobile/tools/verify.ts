@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { linkedOn, manifestIn, nativeLibraries, type Library } from './libraries';
 import { appFolder, PLATFORMS, run } from './run';
+import { verifyPermissionTexts } from './verifyPermissionTexts';
 import { verifyWatchApps } from './verifyWatch';
 
 /** Takes a library through both steps of codegen. False if it has no specs. */
@@ -85,4 +86,5 @@ for (const platform of PLATFORMS) {
   );
 }
 
+verifyPermissionTexts();
 verifyWatchApps();
