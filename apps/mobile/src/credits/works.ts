@@ -20,6 +20,7 @@ export const predictionWorks: readonly Work[] = [
   ['Pratham Books', 'Pratham Books, its authors and translators', 'CC BY 4.0'],
   ['Global African Storybook Project', 'African Storybook, its authors and translators', 'CC BY'],
   ['XPersona', 'Lin et al. (CAiRE)', 'MIT'],
+  ['PersonaChat (ConvAI2)', 'Zhang et al. (ParlAI)', 'CC BY 4.0'],
   ['Chatbot_data', 'songys', 'MIT'],
   ['Hong Kong Cantonese Corpus', 'Luke Kang Kwong', 'CC BY 4.0'],
   ['CC0 sentences', 'MozTW, g0v', 'CC0'],
