@@ -19,6 +19,12 @@ test('the database is kept out of backups', async () => {
   expect(nitro.opened.map(fs.isBackedUp)).toEqual([false]);
 });
 
+test('a large sort needs no temporary file', async () => {
+  const { database } = await setUp();
+  const MEMORY = 2;
+  expect(await database.query(sql`PRAGMA temp_store`)).toEqual([{ temp_store: MEMORY }]);
+});
+
 test('the app gets the same tables as in a browser', async () => {
   const { database } = await setUp();
   const browser = newDevice();

@@ -10,6 +10,8 @@ const paramsOf = ({ params }: Statement): Statement['params'] | undefined =>
 export async function openDatabase(open: typeof openSqlite, fs: FileSystem): Promise<Database> {
   await makeFolder(fs);
   const connection = open({ name: 'vireo.sqlite', location: FOLDER_NAME });
+  // Up to Android 12 SQLite finds no temporary folder, so a large sort would be a disk error.
+  await connection.executeAsync('PRAGMA temp_store = MEMORY');
   return {
     query: async statement =>
       (await connection.executeAsync(statement.text, paramsOf(statement))).rows._array,
