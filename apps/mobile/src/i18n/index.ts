@@ -1,6 +1,7 @@
 export type { ParseKeys as StringKey } from 'i18next';
 export { languageByCode, languages, type Language } from './languages';
 export { deviceLanguage } from './deviceLanguage';
+export { normalTag, tagStartsWith } from './tags';
 export { loadScreenText } from './translations';
 export { createTranslator } from './translator';
 export { plainDigits, sameTextKey, searchKey, tidy } from './text';

@@ -1,14 +1,13 @@
 import type { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
 import { recognitionFault, type Recogniser, type RecognitionFault } from '../host';
+import { tagStartsWith } from '../i18n';
 import type { System } from './system';
 
 /** Apple asks for no more than this. */
 const MOST_HINTS = 100;
 
 const localeFor = (tags: readonly string[], locales: readonly string[]): string | undefined =>
-  tags.flatMap(tag =>
-    locales.filter(locale => `${locale.toLowerCase().replaceAll('_', '-')}-`.startsWith(`${tag}-`))
-  )[0];
+  tags.flatMap(tag => locales.filter(locale => tagStartsWith(locale, tag)))[0];
 
 export function createRecogniser(
   recognition: typeof ExpoSpeechRecognitionModule,

@@ -1,12 +1,8 @@
 import type { Voice } from '../host';
-import type { Language } from '../i18n';
+import { normalTag, tagStartsWith, type Language } from '../i18n';
 
 /** Languages whose voices can at least sound out each other's letters. */
 const LATIN_SCRIPT = /^(en|es|fr|de|it|pt|nl|pl|ro|tr|id|in|sv|cs|da|nb|no|fi)(-|$)/;
-
-const normalTag = (tag: string): string => tag.toLowerCase().replaceAll('_', '-');
-
-const hasPrefix = (tag: string, prefix: string): boolean => `${tag}-`.startsWith(`${prefix}-`);
 
 /** The local voices that speak a language, best first: the user's own region leads. */
 export function voicesFor(
@@ -16,10 +12,10 @@ export function voicesFor(
 ): Voice[] {
   const ownTags = userTags
     .map(normalTag)
-    .filter(tag => language.voiceTags.some(prefix => hasPrefix(tag, prefix)));
+    .filter(tag => language.voiceTags.some(prefix => tagStartsWith(tag, prefix)));
   const prefixes = [...ownTags.filter(tag => tag.includes('-')), ...language.voiceTags];
   const rank = (voice: Voice): number =>
-    prefixes.findIndex(prefix => hasPrefix(normalTag(voice.language), prefix));
+    prefixes.findIndex(prefix => tagStartsWith(voice.language, prefix));
   return voices
     .filter(voice => voice.local && rank(voice) >= 0)
     .sort((a, b) => rank(a) - rank(b) || Number(b.preferred) - Number(a.preferred));
