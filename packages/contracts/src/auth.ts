@@ -1,22 +1,15 @@
 import * as z from 'zod/mini';
+import { plainDigits } from './digits';
 
 export const CODE_DIGITS = 6;
 export const CODE_MINUTES = 10;
 
 // Pasting from a right-to-left mail or contact brings these along unseen.
 const INVISIBLE_MARKS = /[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
-const NATIVE_DIGITS = ['٠١٢٣٤٥٦٧٨٩', '۰۱۲۳۴۵۶۷۸۹', '०१२३४५६७८९', '০১২৩৪৫৬৭৮৯', '๐๑๒๓๔๕๖๗๘๙'].join(
-  ''
-);
 
 /** NFKC folds the full-width letters and digits that CJK keyboards type. */
 function plain(typed: string): string {
   return typed.normalize('NFKC').replace(INVISIBLE_MARKS, '').trim();
-}
-
-function asciiDigit(character: string): string {
-  const place = NATIVE_DIGITS.indexOf(character);
-  return place < 0 ? character : String(place % 10);
 }
 
 export const emailSchema = z.string().check(
@@ -27,7 +20,7 @@ export const emailSchema = z.string().check(
 );
 
 export const codeSchema = z.string().check(
-  z.overwrite(typed => plain(typed).replace(/[\s-]/g, '').replace(/\D/g, asciiDigit)),
+  z.overwrite(typed => plainDigits(plain(typed)).replace(/[\s-]/g, '')),
   z.regex(new RegExp(`^\\d{${CODE_DIGITS}}$`), `must be ${CODE_DIGITS} digits`)
 );
 

@@ -11,7 +11,7 @@ test.each(['', 'ana', 'ana@example', 'a@example.com,b@example.com', 'a@example.c
   typed => expect(emailSchema.safeParse(typed).success).toBe(false)
 );
 
-test.each([' 012 789 ', '012-789', '０１２７８９', '٠١٢٧٨٩', '०१२७८९'])(
+test.each([' 012 789 ', '012-789', '０１２７８９', '٠١٢٧٨٩', '०१२७८९', '௦௧௨௭௮௯'])(
   '%j is the code 012789',
   typed => expect(codeSchema.parse(typed)).toBe('012789')
 );
