@@ -12,4 +12,5 @@ export type * from './pictures';
 export * from './service';
 export type * from './sound';
 export { systemClock } from './systemClock';
+export { takeTurns } from './turns';
 export type * from './watch';

@@ -1,18 +1,12 @@
 import { fromByteArray, toByteArray } from 'base64-js';
-import type { Files } from '../host';
+import { takeTurns, type Files } from '../host';
 import { folderPath, makeFolder, type FileSystem } from './folder';
 
 export function createFiles(fs: FileSystem): Files {
   const root = folderPath(fs);
   const unfinished = `${root}/unfinished`;
-  let queue: Promise<unknown> = Promise.resolve();
-
-  /** Each job takes several native calls, which must not mingle with another's. */
-  function inTurn<T>(job: () => Promise<T>): Promise<T> {
-    const result = queue.then(job);
-    queue = Promise.allSettled([result]);
-    return result;
-  }
+  // Each job takes several native calls, which must not mingle with another's.
+  const inTurn = takeTurns();
 
   function locate(path: string): string {
     if (path.split('/').some(part => ['', '.', '..'].includes(part)))

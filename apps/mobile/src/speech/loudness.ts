@@ -1,10 +1,10 @@
-import type { Volume } from '../host';
+import { takeTurns, type Volume } from '../host';
 
 /** Turns the volume right up, and back to where it was. Nobody waits for either. */
 export function createLoudness(volume: Volume | undefined): (loud: boolean) => void {
   let isLoud = false;
   let usual: number | undefined;
-  let changes: Promise<unknown> = Promise.resolve();
+  const inTurn = takeTurns();
 
   async function change(device: Volume, loud: boolean): Promise<void> {
     if (loud) usual = await device.get();
@@ -14,6 +14,6 @@ export function createLoudness(volume: Volume | undefined): (loud: boolean) => v
   return loud => {
     if (!volume || loud === isLoud) return;
     isLoud = loud;
-    changes = Promise.allSettled([changes.then(() => change(volume, loud))]);
+    void inTurn(() => change(volume, loud));
   };
 }

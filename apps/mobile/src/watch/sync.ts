@@ -1,6 +1,6 @@
 import { catalogOf } from '../catalog';
 import { emergencyMessagesOf } from '../emergency';
-import { defineService, LATE, within, type Host, type Watch } from '../host';
+import { defineService, LATE, takeTurns, within, type Host, type Watch } from '../host';
 import { phrasebookOf } from '../phrasebook';
 import { localeOf, settingsOf } from '../settings';
 import { storageOf } from '../storage';
@@ -33,7 +33,7 @@ function follow(host: Host, watch: Watch): void {
   let sent: string | undefined;
   let isQueued = false;
   let mustResend = false;
-  let lastTurn = Promise.resolve();
+  const inTurn = takeTurns();
 
   async function update(): Promise<WatchStatus> {
     if (mustResend) sent = undefined;
@@ -48,7 +48,7 @@ function follow(host: Host, watch: Watch): void {
     return isFull ? 'full' : 'ready';
   }
 
-  async function takeTurn(): Promise<void> {
+  async function sync(): Promise<void> {
     // In a later task, so that the edit is drawn first and a burst of changes makes one list.
     await new Promise<void>(resolve => setTimeout(resolve, 0));
     isQueued = false;
@@ -59,7 +59,7 @@ function follow(host: Host, watch: Watch): void {
   }
 
   function queue(): void {
-    if (!isQueued) lastTurn = lastTurn.then(takeTurn);
+    if (!isQueued) void inTurn(sync);
     isQueued = true;
   }
 
