@@ -1,25 +1,17 @@
-import * as z from 'zod/mini';
 import { defineService } from '../host';
-import { sql, storageOf } from '../storage';
+import { pictureUri } from '../storage';
 
 /** A card's picture is 48 points wide, on a screen of two pixels a point. */
 const MAX_SIDE = 96;
 
-const pathRow = z.object({ localPath: z.string() });
-
 /** Shrinks each photo once. One that cannot be read gives null, and is tried again next time. */
 export const thumbnailOf = defineService(host => {
-  const made = new Map<string, string>();
-
-  async function make(id: string): Promise<void> {
-    const query = sql`SELECT localPath FROM picture WHERE id = ${id}`;
-    const [row] = await storageOf(host).read(pathRow, query);
-    if (!row || !host.watch) return;
-    made.set(id, await host.watch.thumbnail(await host.files.uri(row.localPath), MAX_SIDE));
-  }
+  const made = new Map<string, string | undefined>();
 
   return async (id: string): Promise<string | null> => {
-    if (!made.has(id)) await make(id).catch(() => undefined);
+    const shrink = async (): Promise<string | undefined> =>
+      host.watch?.thumbnail(await pictureUri(host, id), MAX_SIDE);
+    if (!made.get(id)) made.set(id, await shrink().catch(() => undefined));
     return made.get(id) ?? null;
   };
 });
