@@ -3,6 +3,7 @@ import type { CameraFrameOutput, Frame, VisionCamera } from 'react-native-vision
 import type * as Resizing from 'react-native-vision-camera-resizer';
 import type { provider } from 'react-native-vision-camera-worklets';
 import type { FaceCamera, FaceLandmarks, FaceWatcher, InputFault } from '../host';
+import { unpack, type BundledAsset } from './assets';
 import { faceIn, MODEL_SIDE, modelInput } from './blazeFace';
 
 interface Libraries {
@@ -12,8 +13,7 @@ interface Libraries {
   tflite: Pick<typeof Tflite, 'loadTensorflowModel'>;
   /** From react-native-worklets. */
   scheduleOnRN(onFrame: FaceWatcher['onFrame'], face: FaceLandmarks | null): void;
-  /** From expo-asset. */
-  modelAsset: { downloadAsync(): Promise<{ localUri: string | null }> };
+  modelAsset: BundledAsset;
 }
 
 /** A worklet for the camera's thread. Only landmarks leave that thread, never a frame. */
@@ -22,9 +22,7 @@ async function createReader(
   onFrame: FaceWatcher['onFrame']
 ): Promise<(frame: Frame) => void> {
   // The library reads only URLs, and in an Android release an asset has none until it is unpacked.
-  const { localUri } = await modelAsset.downloadAsync();
-  if (localUri === null) throw new Error('The face model could not be unpacked.');
-  const model = await tflite.loadTensorflowModel({ url: localUri }, []);
+  const model = await tflite.loadTensorflowModel({ url: await unpack(modelAsset) }, []);
   const resizer = await resizing.createResizer({
     width: MODEL_SIDE,
     height: MODEL_SIDE,

@@ -1,8 +1,8 @@
 import type { Packs } from '../host';
+import { unpack, type BundledAsset } from './assets';
 
 interface Libraries {
-  /** From expo-asset. */
-  Asset: { fromModule(module: number): { downloadAsync(): Promise<{ localUri: string | null }> } };
+  Asset: { fromModule(module: number): BundledAsset };
   /** From expo-file-system. */
   File: new (uri: string) => { bytes(): Promise<Uint8Array> };
 }
@@ -16,10 +16,7 @@ export function createPacks(
     async read(language) {
       const asset = assets[language];
       if (asset === undefined) throw new Error(`There is no prediction pack for "${language}".`);
-      // In a release this uses no network: Android copies the file out of the app's package.
-      const { localUri } = await Asset.fromModule(asset).downloadAsync();
-      if (localUri === null) throw new Error('The prediction pack could not be unpacked.');
-      return new File(localUri).bytes();
+      return new File(await unpack(Asset.fromModule(asset))).bytes();
     },
   };
 }

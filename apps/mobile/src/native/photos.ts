@@ -43,15 +43,14 @@ export function createPhotos({ picker, camera, manipulator, images, fs }: Librar
     return new Uint8Array((await flat.toEncodedImageDataAsync('jpg', JPEG_QUALITY)).buffer);
   }
 
-  const discard = (uris: string[]): Promise<unknown> =>
-    Promise.allSettled(uris.map(async uri => fs.unlink(pathOf(uri))));
+  const discard = (uri: string): Promise<unknown> => Promise.allSettled([fs.unlink(pathOf(uri))]);
 
   async function redraw(uri: string, maxSide: number): Promise<Uint8Array<ArrayBuffer>> {
     const small = await shrink(uri, maxSide);
-    return onWhite(small).finally(() => discard([small]));
+    return onWhite(small).finally(() => discard(small));
   }
 
-  async function pick(source: PhotoSource, maxSide: number, made: string[]): Promise<PhotoResult> {
+  async function pick(source: PhotoSource, maxSide: number): Promise<PhotoResult> {
     // The picker does not report a refused camera as such. The library needs no permission.
     if (source === 'camera' && !(await camera.requestCameraPermission()))
       return { outcome: 'denied' };
@@ -62,21 +61,11 @@ export function createPhotos({ picker, camera, manipulator, images, fs }: Librar
     if (didCancel) return { outcome: 'cancelled' };
     const copy = assets?.[0]?.uri;
     if (!copy) return { outcome: errorCode === 'permission' ? 'denied' : 'unreadable' };
-    made.push(copy);
-    return { outcome: 'picked', jpeg: await redraw(copy, maxSide) };
+    return { outcome: 'picked', jpeg: await redraw(copy, maxSide).finally(() => discard(copy)) };
   }
 
   return {
     redraw,
-    async pick(source, maxSide) {
-      const temporary: string[] = [];
-      try {
-        return await pick(source, maxSide, temporary);
-      } catch {
-        return { outcome: 'unreadable' };
-      } finally {
-        await discard(temporary);
-      }
-    },
+    pick: (source, maxSide) => pick(source, maxSide).catch(() => ({ outcome: 'unreadable' })),
   };
 }

@@ -1,6 +1,6 @@
-import type { AppStateStatic } from 'react-native';
 import type { ReactNativeTts, Voice as EngineVoice } from 'react-native-tts';
 import type { DeviceVoices, Utterance, Voice } from '../host';
+import { onReturn, type AppState } from './appState';
 import type { System } from './system';
 
 type Progress = 'tts-start' | 'tts-finish' | 'tts-cancel' | 'tts-error';
@@ -34,7 +34,7 @@ const appleRate = (rate: number): number => (rate <= 1 ? rate / 2 : 0.5 + (rate 
 
 export function createVoices(
   tts: ReactNativeTts,
-  appState: Pick<AppStateStatic, 'addEventListener'>,
+  appState: AppState,
   system: System
 ): DeviceVoices {
   let current: Turn | undefined;
@@ -115,8 +115,7 @@ export function createVoices(
         .map(voice => describeVoice(voice, system));
     },
     // Neither system says when a voice is installed, but that happens outside the app.
-    onListChange: listener =>
-      void appState.addEventListener('change', state => state === 'active' && listener()),
+    onListChange: listener => void onReturn(appState, listener),
     speak: utterance =>
       new Promise((end, fail) => {
         const turn = { utterance, end, fail, awaitsOwnStart: stoppedTexts.has(utterance.text) };

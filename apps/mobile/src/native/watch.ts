@@ -1,8 +1,8 @@
 import { fromByteArray } from 'base64-js';
-import type { AppState } from 'react-native';
 import type * as Fs from 'react-native-fs';
 import type * as Connectivity from 'react-native-watch-connectivity';
 import type { Watch } from '../host';
+import { onReturn, type AppState } from './appState';
 
 type Link = Omit<Watch, 'thumbnail'>;
 
@@ -60,14 +60,14 @@ export const wearLink = (module: WearModule): Link => ({
 
 export const createWatch = (
   link: Link,
-  appState: Pick<typeof AppState, 'addEventListener'>,
+  appState: AppState,
   redraw: (uri: string, maxSide: number) => Promise<Uint8Array>
 ): Watch => ({
   ...link,
   onChange(listener) {
     link.onChange(listener);
     // A watch may have come or gone while the app was suspended.
-    appState.addEventListener('change', state => state === 'active' && listener());
+    onReturn(appState, listener);
   },
   thumbnail: async (uri, maxSide) => fromByteArray(await redraw(uri, maxSide)),
 });

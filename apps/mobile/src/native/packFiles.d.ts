@@ -1,4 +1,0 @@
-declare module '*.pack' {
-  const asset: number;
-  export default asset;
-}
