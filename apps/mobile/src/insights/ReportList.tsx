@@ -1,5 +1,5 @@
 import { space, Text } from '@vireo/design';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LongList } from '../forms';
@@ -13,7 +13,7 @@ interface Props {
   report: Report;
   formats: Formats;
   header: ReactNode;
-  footer: ReactElement;
+  footer: ReactNode;
 }
 
 /** Only a few rows show under the first chart. */
@@ -29,7 +29,7 @@ export function ReportList({
   const { t } = useTranslation();
   const most = Math.max(...topTiles.map(({ uses }) => uses));
   const opening = (
-    <View style={styles.opening}>
+    <View style={styles.group}>
       {header}
       <WordsADay days={days} formats={formats} />
       <Text variant="heading" role="heading" aria-level={2}>
@@ -42,21 +42,23 @@ export function ReportList({
     id: entry.tile.id,
     view: <TileBar {...entry} most={most} figure={formats.number.format(entry.uses)} />,
   }));
-  const games = <GameProgress days={days} formats={formats} />;
+  const closing = (
+    <View style={styles.group}>
+      <GameProgress days={days} formats={formats} />
+      {footer}
+    </View>
+  );
 
   return (
     <LongList
-      data={[{ id: 'opening', view: opening }, ...tiles, { id: 'games', view: games }]}
+      data={[{ id: 'opening', view: opening }, ...tiles, { id: 'closing', view: closing }]}
       overrideProps={FIRST_ROWS}
       renderItem={({ item }) => <View style={styles.row}>{item.view}</View>}
-      ListFooterComponentStyle={styles.footer}
-      ListFooterComponent={footer}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  opening: { gap: space.lg },
+  group: { gap: space.lg },
   row: { paddingBottom: space.lg },
-  footer: { gap: space.lg, paddingBottom: space.xl },
 });

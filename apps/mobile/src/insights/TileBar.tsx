@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, painted, Picture, useShownPicture } from '../controls';
-import type { TileUses } from './report';
+import type { TileUses } from './topTiles';
 
 export function TileBar({
   tile,
