@@ -3,7 +3,7 @@ import { DateTime } from 'luxon';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../controls';
-import { PictureRow, Section } from '../forms';
+import { LongList, PictureCard } from '../forms';
 import { weekdaysIn } from './calendar';
 import type { Schedule } from './day';
 import { useConventions } from './useConventions';
@@ -39,16 +39,16 @@ export function ScheduleList({ schedules, onEdit }: Props): ReactNode {
     );
 
   return (
-    <Section>
-      {schedules.map(schedule => (
-        <PictureRow
-          key={schedule.id}
+    <LongList
+      data={schedules}
+      renderItem={({ item: schedule }) => (
+        <PictureCard
           label={schedule.name}
           hint={t('schedule.summary', { when: whenOf(schedule), count: schedule.steps.length })}
           pictureId={schedule.steps.find(step => step.pictureId)?.pictureId ?? 'schedule'}
           onSelect={() => onEdit(schedule.id)}
         />
-      ))}
-    </Section>
+      )}
+    />
   );
 }

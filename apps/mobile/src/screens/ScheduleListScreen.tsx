@@ -13,6 +13,7 @@ export default function ScheduleListScreen({ navigation }: ScreenProps<'Schedule
     <Page
       title={t('schedule.editorTitle')}
       onBack={navigation.goBack}
+      scrolls={false}
       footer={
         <Button
           grows
