@@ -173,10 +173,14 @@ it('prunes old counts a step at a time after start-up', async () => {
   const { device, tap, speak } = await start();
   await tap('more').then(speak);
   device.sqlite.exec(`${manyEvents(Date.UTC(2026, 0))};
-    INSERT INTO usageDay VALUES ('2026-01-01', 'core/go', 1200, 1200)`);
+    INSERT INTO usageDay VALUES ('2026-01-01', 'core/go', 1200, 1200), ('2026-01-02', 'core/more', 5, 5);
+    UPDATE tile SET useCount = (SELECT total(uses) FROM usageDay WHERE tileId = id)`);
   const { read, words } = await start(device);
   await vi.advanceTimersByTimeAsync(0);
   expect(await read('SELECT count(*) FROM usageEvent')).toEqual([[701]]);
   await vi.advanceTimersByTimeAsync(1000);
   expect([await read('SELECT text FROM usageEvent'), await words()]).toEqual([[['more']], 1]);
+  expect(await read('SELECT id, useCount FROM tile WHERE useCount > 0')).toEqual([
+    ['core/more', 1],
+  ]);
 });

@@ -19,8 +19,12 @@ export async function pruneUsage(host: Host): Promise<void> {
   const step = [
     sql`DELETE FROM usageEvent WHERE id IN
       (SELECT id FROM usageEvent WHERE spokenAt < ${cutOff} LIMIT ${ROWS_A_STEP})`,
-    sql`DELETE FROM usageDay WHERE (date, tileId) IN
-      (SELECT date, tileId FROM usageDay WHERE date < ${date} LIMIT ${ROWS_A_STEP})`,
+    sql`UPDATE tile SET useCount = max(0, useCount - old.uses)
+      FROM (SELECT tileId, sum(uses) AS uses FROM (SELECT * FROM usageDay
+        WHERE date < ${date} ORDER BY date, tileId LIMIT ${ROWS_A_STEP}) GROUP BY tileId) AS old
+      WHERE id = old.tileId`,
+    sql`DELETE FROM usageDay WHERE (date, tileId) IN (SELECT date, tileId FROM usageDay
+      WHERE date < ${date} ORDER BY date, tileId LIMIT ${ROWS_A_STEP})`,
   ];
 
   for (;;) {

@@ -1,5 +1,5 @@
 import { catalogOf } from '../catalog';
-import { defineService } from '../host';
+import { defineService, takeTurns } from '../host';
 import { settingsOf } from '../settings';
 import { defineStoredState, storageOf } from '../storage';
 import { localDay } from './days';
@@ -32,15 +32,9 @@ const storedTallyOf = defineStoredState('usage', tallyShape);
 export const usageOf = defineService<Usage>(host => {
   const storage = storageOf(host);
   const tally = storedTallyOf(host);
-  let queue: Promise<unknown> = Promise.resolve();
+  const inTurn = takeTurns();
   let latest: Wording = { text: '', marks: [] };
   let countedBeforeClear = 0;
-
-  function inTurn<Result>(job: () => Promise<Result>): Promise<Result> {
-    const result = queue.then(job);
-    queue = Promise.allSettled([result]);
-    return result;
-  }
 
   async function isPrivate({ text, marks }: Wording): Promise<boolean> {
     await catalogOf(host).loadAll();
