@@ -18,26 +18,37 @@ const isOwn = (tile: Tile): boolean => tile.row.label !== null;
 /** Built-in Safety words are on every board, but a caregiver's own would tell this user's story. */
 const isPrivate = (tile: Tile): boolean => tile.sensitive && isOwn(tile);
 
-/** Where two tiles share a key the earlier wins, which favours Core's sense of a word. */
-const firstOfEach = (entries: (readonly [string, Tile])[]): Map<string, Tile> =>
-  entries.reduce(
-    (map, [key, tile]) => (map.has(key) ? map : map.set(key, tile)),
-    new Map<string, Tile>()
-  );
+/** A label comes before any form, and the earlier tile wins, which favours Core's sense of a word. */
+function indexOf(
+  tiles: readonly Tile[],
+  keyOf: (text: string) => string,
+  hasForms: (tile: Tile) => boolean
+): Map<string, Tile> {
+  const index = new Map<string, Tile>();
+  function add(text: string, tile: Tile): void {
+    const key = keyOf(text);
+    if (!index.has(key)) index.set(key, tile);
+  }
+  for (const tile of tiles) add(tile.label, tile);
+  for (const tile of tiles.filter(hasForms)) for (const form of tile.forms) add(form, tile);
+  return index;
+}
 
 export function boardWordsOf(catalog: CatalogState): BoardWords {
   const tiles = visibleWords(catalog).filter(tile => !isPrivate(tile));
-  const byLabel = firstOfEach([
-    ...tiles.map(tile => [tile.label, tile] as const),
-    ...tiles.flatMap(tile => (tile.inflects ? tile.forms.map(form => [form, tile] as const) : [])),
-  ]);
+  const byLabel = indexOf(
+    tiles,
+    text => text,
+    tile => tile.inflects
+  );
   return {
     byLabel,
     labels: new Set(byLabel.keys()),
-    bySpelling: firstOfEach([
-      ...tiles.map(tile => [tile.label.toLowerCase(), tile] as const),
-      ...tiles.flatMap(tile => tile.forms.map(form => [form.toLowerCase(), tile] as const)),
-    ]),
+    bySpelling: indexOf(
+      tiles,
+      text => text.toLowerCase(),
+      tile => tile.forms.length > 0
+    ),
     ownLabels: tiles.filter(isOwn).map(tile => tile.label),
     privateLabels: Object.values(catalog.tiles)
       .flat()

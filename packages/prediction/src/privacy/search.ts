@@ -11,8 +11,15 @@ export function createSearch(
 ): (spelling: string) => boolean {
   if (entries.length === 0) return () => false;
   const keysOf = (spelling: string): string[] => runsOf(keyOf(spelling, rules));
+  // Stemming is most of a search, and thousands of phrases share a few hundred words.
+  const knownStems = new Map<string, string>();
+  function stemOf(key: string): string {
+    const stem = knownStems.get(key) ?? rewrite(key, rules.stemFolds);
+    knownStems.set(key, stem);
+    return stem;
+  }
   const stemsOf = (keys: readonly string[]): string[] =>
-    keys.map(key => rewrite(key, rules.stemFolds)).filter(stem => stem !== '');
+    keys.map(stemOf).filter(stem => stem !== '');
   const prefix = rules.prefixes ? `(?:${rules.prefixes})?` : '';
   const shortestPart = rules.reading ? 1 : (rules.compoundStem ?? Infinity);
 
