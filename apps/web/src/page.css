@@ -42,6 +42,8 @@ body {
 [role='main'] [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
   visibility: hidden;
+  /* Spares the browser from restyling and painting it, now and when it is uncovered. */
+  content-visibility: hidden;
 }
 
 .drawing {

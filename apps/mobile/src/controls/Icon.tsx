@@ -1,6 +1,6 @@
 import { useAppearance } from '@vireo/design';
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 export interface IconProps {
@@ -9,7 +9,7 @@ export interface IconProps {
   directional?: boolean;
 }
 
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Shape,
   directional,
   size,
@@ -21,6 +21,6 @@ export function Icon({
       <Shape size={size} color={color} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ mirrored: { transform: [{ scaleX: -1 }] } });
