@@ -84,6 +84,7 @@ export function FindPanel({ width, height }: Size): ReactNode {
         />
         <ActionButton
           {...button}
+          kind="repeat"
           icon={Delete}
           directional
           label={t('board.erase')}

@@ -50,9 +50,9 @@ export function Key({
 
   return (
     <Selectable
+      kind="key"
       {...control}
       rollover
-      kind="key"
       testID="key"
       style={{ width, height, padding: gap / 2 }}
     >

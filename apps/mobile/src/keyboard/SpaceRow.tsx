@@ -56,6 +56,7 @@ export function SpaceRow({ page, width, height }: Size & { page: number | null }
       {page === null ? (
         <Key
           {...key}
+          kind="system"
           icon={KeyboardIcon}
           label={t('keyboard.systemKeys')}
           onSelect={() => void update({ usesSystemKeys: true })}
@@ -65,6 +66,7 @@ export function SpaceRow({ page, width, height }: Size & { page: number | null }
       )}
       <Key
         {...key}
+        kind="repeat"
         icon={ChevronLeft}
         label={t('keyboard.left')}
         onSelect={() => moveCaret(direction === 'rtl')}
@@ -72,6 +74,7 @@ export function SpaceRow({ page, width, height }: Size & { page: number | null }
       <SpaceBar width={width - 6 * key.width} height={height} />
       <Key
         {...key}
+        kind="repeat"
         icon={ChevronRight}
         label={t('keyboard.right')}
         onSelect={() => moveCaret(direction === 'ltr')}

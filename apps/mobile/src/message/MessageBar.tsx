@@ -1,6 +1,7 @@
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import Delete from 'lucide-react-native/icons/delete';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import Square from 'lucide-react-native/icons/square';
 import Undo from 'lucide-react-native/icons/undo-2';
 import Volume from 'lucide-react-native/icons/volume-2';
@@ -9,6 +10,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, Row, useLayout, type Layout, type Size } from '../controls';
 import { useService, useServiceState } from '../host';
+import { useSetting } from '../settings';
 import { speechOf } from '../speech';
 import { messageOf } from './message';
 import { talkOf } from './talk';
@@ -31,6 +33,7 @@ function SpeakButton(size: Size): ReactNode {
     <ActionButton
       {...size}
       testID="speak"
+      kind="speak"
       tone="primary"
       fontSize={19}
       icon={speaking ? Square : Volume}
@@ -64,6 +67,7 @@ export function MessageBar({
   const { t } = useTranslation();
   const { saveAsPhrase } = useService(talkOf);
   const { device, width, gap, rowHeight, stripHeight } = useLayout();
+  const remember = useSetting('remember');
   const height = fieldHeight ?? stripHeight;
   const stacked = device === 'phone';
 
@@ -76,7 +80,8 @@ export function MessageBar({
     <ActionButton
       width={toolsWidth}
       height={height}
-      icon={Ellipsis}
+      // Otherwise nothing would show that "Don't remember" is still on.
+      icon={remember ? Ellipsis : EyeOff}
       tone={toolsOpen ? 'current' : 'plain'}
       current={toolsOpen}
       label={t('message.tools')}
@@ -87,6 +92,7 @@ export function MessageBar({
     <>
       <ActionButton
         {...action}
+        kind="repeat"
         icon={Delete}
         directional
         label={t('message.backspace')}

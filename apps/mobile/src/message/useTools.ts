@@ -9,13 +9,14 @@ import SquareCheck from 'lucide-react-native/icons/square-check-big';
 import { useTranslation } from 'react-i18next';
 import { useHost } from '../host';
 import { noticesOf } from '../notices';
+import type { TargetKind } from '../selection';
 import { settingsOf, useSetting } from '../settings';
 import { chime, speechOf } from '../speech';
 import { messageOf } from './message';
 import { talkOf } from './talk';
 
 export type Tool = { label: string; onSelect(): void } & (
-  { icon: LucideIcon; checked?: boolean } | { pictureId: string; colour: string }
+  { icon: LucideIcon; checked?: boolean; kind?: TargetKind } | { pictureId: string; colour: string }
 );
 
 /** The quick replies, which leave the message alone, then the rarer things to do with it. */
@@ -37,10 +38,12 @@ export function useTools(): Tool[] {
   const withMessage = (
     label: string,
     icon: LucideIcon,
-    send: (text: string) => Promise<void>
+    send: (text: string) => Promise<void>,
+    kind?: TargetKind
   ): Tool => ({
     label,
     icon,
+    kind,
     onSelect() {
       const text = messageOf(host).state.getState().draft.text.trim();
       if (text) send(text).catch(() => notices.show('message.notSent'));
@@ -65,7 +68,7 @@ export function useTools(): Tool[] {
     withMessage(t('message.copy'), Copy, text =>
       host.sharing.copy(text).then(() => notices.show('message.copied'))
     ),
-    ...(share ? [withMessage(t('message.share'), Share, share)] : []),
+    ...(share ? [withMessage(t('message.share'), Share, share, 'system')] : []),
     {
       label: t('message.dontRemember'),
       icon: remember ? EyeOff : SquareCheck,

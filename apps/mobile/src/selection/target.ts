@@ -14,6 +14,13 @@ export type TargetKind =
   | 'tile'
   | 'chip'
   | 'key'
+  | 'cancel'
+  // Often wanted several times running, so a scan offers it again.
+  | 'repeat'
+  // Clear usually follows it, so a scan comes back to its row.
+  | 'speak'
+  // Opens something of the system's, which a highlight could neither work nor close.
+  | 'system'
   // The frame's.
   | 'link'
   | 'caregiver'

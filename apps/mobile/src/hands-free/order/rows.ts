@@ -63,9 +63,12 @@ export function rowsOf<Item extends Placed>(
 /**
  * Where to begin. After a word or a letter the chips are new and the likeliest choice; after a
  * change of category, page or screen it is the tiles. The message's buttons come round last.
+ * A question begins at Cancel, where one press too many does no harm.
  */
 export function firstRow(rows: Rows<Placed>, afterWriting: boolean): number {
   const kinds: TargetKind[] = afterWriting ? ['chip', 'tile', 'key'] : ['tile', 'chip', 'key'];
-  const found = kinds.map(kind => rows.findIndex(row => row.some(item => item.kind === kind)));
+  const found = ['cancel', ...kinds].map(kind =>
+    rows.findIndex(row => row.some(item => item.kind === kind))
+  );
   return found.find(row => row >= 0) ?? 0;
 }

@@ -11,13 +11,13 @@ export interface Spot extends Placed {
 /** Nothing tells of a control that its parent has moved, so the modes look again this often. */
 export const SURVEY_MS = 200;
 
-/** The controls that are within reach now, in rows. A place with nothing in it is left out. */
+/** The controls that are within reach now, in rows. Gaps and ways out of Vireo are left out. */
 export function survey(host: Host): Rows<Spot> {
   const spots = selectionOf(host)
     .activeTargets()
     .flatMap(target => {
       const [rect, kind] = [target.measure(), target.kind()];
-      return rect?.width && kind !== 'gap' ? [{ target, rect, kind }] : [];
+      return rect?.width && kind !== 'gap' && kind !== 'system' ? [{ target, rect, kind }] : [];
     });
   return rowsOf(spots, localeOf(host).state.getState().language.direction);
 }

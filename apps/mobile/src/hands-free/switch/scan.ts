@@ -10,6 +10,13 @@ const IDLE_PASSES = 2;
 
 export const scanFrom = (row: number): Scan => ({ row, inRow: null });
 
+/** Where a control is on offer by itself, or null if it has gone. */
+export function scanAt<Item>(item: Item, rows: Rows<Item>): Scan | null {
+  const row = rows.findIndex(items => items.includes(item));
+  const items = rows[row];
+  return items ? { row, inRow: items.indexOf(item) } : null;
+}
+
 /** What is on offer: a whole row, or one control in it. */
 export function offered<Item>({ row, inRow }: Scan, rows: Rows<Item>): readonly Item[] {
   const items = rows[row] ?? [];

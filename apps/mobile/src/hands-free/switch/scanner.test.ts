@@ -7,8 +7,8 @@ import { accessOf } from '../access';
 import { launchWithScreen, pass } from '../test/screen';
 import { startScanner } from './scanner';
 
-async function scanning(settings = {}) {
-  const app = await launchWithScreen();
+async function scanning(settings = {}, rows?: string[]) {
+  const app = await launchWithScreen(rows);
   await accessOf(app.host).update({ inputMode: 'switch', scanSpeedMs: 1000, ...settings });
   const { press, stop } = startScanner(app.host);
   await pass(150);
@@ -30,6 +30,8 @@ async function scanning(settings = {}) {
   const write = (text: string) => messageOf(app.host).edit(draft => splice(draft, 0, 0, text));
   return { ...app, press, stop, watch, choose, write };
 }
+
+const EDITING = ['Save +Backspace "Speak', '#yes #no', 'Copy ^Share'];
 
 describe('switch scanning', () => {
   it('goes round the rows, with Emergency in every loop', async () => {
@@ -103,6 +105,35 @@ describe('switch scanning', () => {
     expect(await pass(200).then(lit)).toBe('want go');
     await choose('Save');
     expect(await pass(200).then(lit)).toBe('I more');
+  });
+
+  it('offers Backspace again for one step, and then begins as usual', async () => {
+    const { choose, press, watch, selected } = await scanning({}, EDITING);
+    await choose('Backspace');
+    await pass(1000);
+    press('space');
+    await pass(150);
+    expect(await watch(2)).toEqual(['Backspace', 'yes no']);
+    expect(selected).toEqual(['Backspace', 'Backspace']);
+  });
+
+  it("comes back to the message's buttons once it has been spoken", async () => {
+    const { host, actions, choose, write, lit, watch } = await scanning({}, EDITING);
+    write('Good morning');
+    actions.Speak = talkOf(host).speakOrStop;
+    await choose('Speak');
+    while (!lit()) await pass(50);
+    expect(await watch(2)).toEqual(['Save Backspace Speak', 'yes no']);
+  });
+
+  it('passes over what only a touch could close again', async () => {
+    const { watch } = await scanning({}, EDITING);
+    expect(await watch(3)).toEqual(['yes no', 'Copy', 'Save Backspace Speak']);
+  });
+
+  it('begins a question at Cancel', async () => {
+    const { watch } = await scanning({}, ['Dial', '-Cancel']);
+    expect(await watch(2)).toEqual(['Cancel', 'Dial']);
   });
 
   it('holds the chips still only while it is among them', async () => {

@@ -7,7 +7,7 @@ import { accessOf } from '../access';
 import type { Running } from '../mode';
 import { firstRow, type Rows } from '../order/rows';
 import { light, survey, SURVEY_MS, type Spot } from '../order/survey';
-import { afterPress, afterStep, carriedOver, offered, scanFrom, type Scan } from './scan';
+import { afterPress, afterStep, carriedOver, offered, scanAt, scanFrom, type Scan } from './scan';
 
 /** A second press this soon is the switch bouncing, or a tremor. */
 const BOUNCE_MS = 200;
@@ -37,6 +37,8 @@ export function startScanner(host: Host): Scanner {
   let hasMoved = false;
   let textBefore = messageText();
   let afterWriting = false;
+  /** What the switch chose last, until the scan has moved on from where that made it begin. */
+  let chosen: Spot | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   // A single word is over in a moment, and waiting for each would slow every sentence.
@@ -57,14 +59,24 @@ export function startScanner(host: Host): Scanner {
     show(next);
   }
 
-  function step(): void {
-    hasMoved = true;
-    if (scan) offer(afterStep(scan, rows), 1);
+  function start(): Scan {
+    const again = chosen && scanAt(chosen.target, targetsIn(rows));
+    if (again && chosen?.kind === 'repeat') return again;
+    return scanFrom(again && chosen?.kind === 'speak' ? again.row : firstRow(rows, afterWriting));
   }
 
   function begin(): void {
     hasMoved = false;
-    offer(scanFrom(firstRow(rows, afterWriting)), FIRST_STEP);
+    offer(start(), FIRST_STEP);
+  }
+
+  function step(): void {
+    if (!scan) return;
+    const wasOfferedAgain = !hasMoved && scan.inRow !== null;
+    chosen = undefined;
+    hasMoved = true;
+    if (wasOfferedAgain) begin();
+    else offer(afterStep(scan, rows), 1);
   }
 
   function restart(): void {
@@ -85,7 +97,7 @@ export function startScanner(host: Host): Scanner {
     const before = rows;
     rows = survey(host);
     const kept = carriedOver(scan, targetsIn(before), targetsIn(rows));
-    const holds = kept !== null && (hasMoved || kept.row === firstRow(rows, afterWriting));
+    const holds = kept !== null && (hasMoved || kept.row === start().row);
     if (holds) show(kept);
     else begin();
     return holds;
@@ -95,14 +107,17 @@ export function startScanner(host: Host): Scanner {
     const outcome = afterPress(from, rows);
     hasMoved = true;
     textBefore = messageText();
-    if ('chosen' in outcome) selection.select(outcome.chosen.target.action());
-    else offer(outcome, FIRST_STEP);
+    if (!('chosen' in outcome)) offer(outcome, FIRST_STEP);
+    else if (selection.select(outcome.chosen.target.action())) chosen = outcome.chosen;
   }
 
   let wasSpeaking = isSpeaking();
   const surveying = setInterval(follow, SURVEY_MS);
   const subscriptions = [
-    selection.onSelect(restart),
+    selection.onSelect(() => {
+      chosen = undefined;
+      restart();
+    }),
     access.subscribe(restart),
     speech.state.subscribe(() => {
       if (isSpeaking() !== wasSpeaking) restart();

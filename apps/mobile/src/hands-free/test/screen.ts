@@ -14,6 +14,10 @@ const KINDS: Record<string, TargetKind> = {
   '>': 'link',
   '!': 'emergency',
   '@': 'pointer',
+  '+': 'repeat',
+  '"': 'speak',
+  '^': 'system',
+  '-': 'cancel',
 };
 
 /** Cells of 100 points. A mark gives a control's kind, and `_` is a gap. */
