@@ -30,9 +30,9 @@ async function choose(app: App, button: string, bytes: Uint8Array) {
   await picker.setFiles({ name: 'attachment', mimeType: '', buffer: Buffer.from(bytes) });
 }
 
-async function save(app: App, button: string) {
+async function save(app: App, button: string, answer = 'Yes, it is there') {
   const download = app.page.waitForEvent('download');
-  await app.press(button);
+  await app.press(button, answer);
   return readFileSync(await (await download).path());
 }
 
@@ -92,6 +92,8 @@ test('offline, a backup brings back boards and pictures that were deleted', asyn
   await app.press('Caregiver', 'Backup and boards');
   await choose(app, 'Import boards', PICNIC);
   await app.press('Close');
+  await save(app, 'Save a backup', 'No, it is not there');
+  await expect(app.button('Save a backup')).toContainText('No backup has been made yet');
   const backup = await save(app, 'Save a backup');
   await app.press('Back');
   await expect(app.button('Backup and boards')).toContainText('Last backup');

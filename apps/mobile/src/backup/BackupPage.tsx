@@ -8,6 +8,7 @@ import { ImportReport } from './ImportReport';
 import { jobsOf } from './jobs';
 import { ProgressBar } from './ProgressBar';
 import { RestoreQuestion } from './RestoreQuestion';
+import { SavedQuestion } from './SavedQuestion';
 import { Success } from './Success';
 
 export function BackupPage({ onBack, ...choices }: ChoicesProps & { onBack(): void }): ReactNode {
@@ -17,6 +18,7 @@ export function BackupPage({ onBack, ...choices }: ChoicesProps & { onBack(): vo
   useEffect(() => dismiss, [dismiss]);
 
   if (stage.is === 'asking') return <RestoreQuestion backup={stage.backup} />;
+  if (stage.is === 'unconfirmed') return <SavedQuestion file={stage.file} />;
   if (stage.is === 'imported') return <ImportReport summary={stage.summary} />;
   return (
     // Each stage starts at the top, where its message is.
@@ -25,10 +27,12 @@ export function BackupPage({ onBack, ...choices }: ChoicesProps & { onBack(): vo
         <Callout warning>{t(`backup.refused.${stage.cause}`, LIMITS)}</Callout>
       )}
       {stage.is === 'saved' && (
-        <Success>{t(`backup.saved.${stage.what}`, { name: stage.name })}</Success>
+        <Success>{t(`backup.saved.${stage.file.what}`, { name: stage.file.name })}</Success>
       )}
-      {stage.is === 'saved' && stage.missingPictures > 0 && (
-        <Callout warning>{t('backup.missingPictures', { count: stage.missingPictures })}</Callout>
+      {stage.is === 'saved' && stage.file.missingPictures > 0 && (
+        <Callout warning>
+          {t('backup.missingPictures', { count: stage.file.missingPictures })}
+        </Callout>
       )}
       {stage.is === 'working' ? (
         <ProgressBar job={stage.job} done={stage.done} />

@@ -80,6 +80,7 @@ test('an import that is killed leaves nothing after the next launch', async () =
 test.each([
   [async () => true, 'saved', expect.any(Number)],
   [async () => false, 'idle', null],
+  [async () => 'unknown', 'unconfirmed', null],
   [() => Promise.reject(new Error('read-only')), 'refused', null],
 ])('only a backup that was saved counts as the last one (%#)', async (save, stage, madeAt) => {
   const device = newDevice();

@@ -10,11 +10,18 @@ import type { MadeFile } from './storedPictures';
 
 export type Job = 'backingUp' | 'checking' | 'restoring' | 'importing' | 'exporting' | 'removing';
 
+export interface SavedFile {
+  what: 'backup' | 'boards';
+  name: string;
+  madeAt: number;
+  missingPictures: number;
+}
+
 export type Stage =
   | { is: 'idle' }
   | { is: 'working'; job: Job; done: number }
   | { is: 'refused'; cause: Cause | 'unexpected' }
-  | { is: 'saved'; what: 'backup' | 'boards'; name: string; missingPictures: number }
+  | { is: 'saved' | 'unconfirmed'; file: SavedFile }
   | { is: 'asking'; backup: Backup }
   | { is: 'imported'; summary: ImportSummary };
 
@@ -22,6 +29,8 @@ export type Stage =
 interface Jobs {
   state: StoreApi<Stage>;
   backUp(): Promise<void>;
+  /** Takes the caregiver's word that an `unconfirmed` file arrived. */
+  confirmSaved(file: SavedFile): Promise<void>;
   /** Reads a backup and stops at `asking`. */
   chooseBackup(): Promise<void>;
   restore(backup: Backup): Promise<void>;
@@ -74,20 +83,30 @@ export const jobsOf = defineService<Jobs>(host => {
     if (picked?.outcome !== 'cancelled') return run(job, refuse(picked?.outcome ?? 'unreadable'));
   }
 
-  async function save(what: keyof typeof EXTENSIONS, file: MadeFile): Promise<Stage> {
+  async function countAsSaved(file: SavedFile): Promise<Stage> {
+    if (file.what === 'backup') await lastBackupOf(host).update({ madeAt: file.madeAt });
+    return { is: 'saved', file };
+  }
+
+  async function save(
+    what: SavedFile['what'],
+    { bytes, missingPictures }: MadeFile
+  ): Promise<Stage> {
     const madeAt = host.clock.now();
     // To the second, so that a new file never takes an earlier one's name.
     const stamp = DateTime.fromMillis(madeAt, { locale: 'en-US' }).toFormat('yyyy-MM-dd-HHmmss');
     const name = `vireo-${what}-${stamp}.${EXTENSIONS[what]}`;
-    if (!(await host.documents.save(name, file.bytes).catch(refuse('notSaved')))) return IDLE;
-    if (what === 'backup') await lastBackupOf(host).update({ madeAt });
-    return { is: 'saved', what, name, missingPictures: file.missingPictures };
+    const file = { what, name, madeAt, missingPictures };
+    const isSaved = await host.documents.save(name, bytes).catch(refuse('notSaved'));
+    if (isSaved === 'unknown') return { is: 'unconfirmed', file };
+    return isSaved ? countAsSaved(file) : IDLE;
   }
 
   return {
     state,
     backUp: () =>
       run('backingUp', async progress => save('backup', await makeBackup(host, progress))),
+    confirmSaved: async file => enter(await countAsSaved(file)),
     exportBoards: () =>
       run('exporting', async progress => save('boards', await exportBoards(host, progress))),
     chooseBackup: () =>

@@ -16,6 +16,7 @@ export const documents: Documents = {
     const href = URL.createObjectURL(new Blob([bytes], { type: 'application/octet-stream' }));
     Object.assign(document.createElement('a'), { href, download: name }).click();
     setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_MS);
-    return true;
+    // No browser reports a download that was cancelled, blocked or cut short.
+    return 'unknown';
   },
 };

@@ -34,6 +34,10 @@ export const backup = {
   },
   keepOpen: 'Keep Vireo open until this is done.',
 
+  savedQuestion: 'Was the file saved?',
+  lookForFile: 'Your browser does not tell Vireo. Look for {{name}} in your downloads.',
+  fileFound: 'Yes, it is there',
+  fileMissing: 'No, it is not there',
   saved: {
     backup:
       'The backup is saved as {{name}}. Keep a copy somewhere private, away from this device. Anyone who has it can read it.',
