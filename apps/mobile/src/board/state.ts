@@ -4,6 +4,7 @@ import { catalogOf, isWord, type Category, type Tile } from '../catalog';
 import { defineService } from '../host';
 import { talkOf } from '../message';
 import { settingsOf } from '../settings';
+import { pressKeyOf } from './keys';
 
 export type Panel = 'categories' | 'forms' | 'find' | 'tools';
 
@@ -98,6 +99,7 @@ export const boardOf = defineService<Board>(host => {
     showPanel: panel => state.setState({ panel }),
     seek: tile => state.setState({ soughtId: tile.id, panel: null }),
     choose(tile) {
+      if (tile.row.actions !== null) pressKeyOf(host)(tile);
       if (isWord(tile)) {
         talk.addTile(tile);
         const { soughtId } = state.getState();
@@ -105,7 +107,7 @@ export const boardOf = defineService<Board>(host => {
         if (soughtId && !isOnTheWay) state.setState({ soughtId: null });
       }
       if (tile.opensCategoryId !== null) follow(tile.opensCategoryId);
-      else if (settingsOf(host).state.getState().returnToCore) returnToCore();
+      else if (isWord(tile) && settingsOf(host).state.getState().returnToCore) returnToCore();
     },
   };
 });

@@ -29,4 +29,5 @@ export const builtInTileRows = (categoryId: string): TileRow[] =>
     colour: null,
     hidden: null,
     opensCategoryId: null,
+    actions: null,
   }));

@@ -36,6 +36,8 @@ export const tileRow = z.object({
   colour: text,
   hidden: z.nullable(flag),
   opensCategoryId: text,
+  /** What an imported key does instead of adding a word, one action a line. */
+  actions: text,
 });
 
 export type CategoryRow = z.infer<typeof categoryRow>;

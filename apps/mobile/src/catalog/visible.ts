@@ -33,9 +33,9 @@ export function waysIn(catalog: CatalogState): Map<string, Tile | null> {
   return ways;
 }
 
-/** A tile that opens a category is a word too if it was imported with something to say. */
+/** A key is no word. A tile that opens a category is one if it was imported with something to say. */
 export const isWord = ({ opensCategoryId, row }: Tile): boolean =>
-  opensCategoryId === null || row.spokenText !== null;
+  row.actions === null && (opensCategoryId === null || row.spokenText !== null);
 
 /** Every word that the board can say, of the categories that have been read. */
 export const visibleWords = (catalog: CatalogState): Tile[] =>

@@ -11,6 +11,7 @@ export {
 export { messageOf } from './message';
 export { MessageBar, messageBarHeight } from './MessageBar';
 export { piecesOf, removeLastPiece } from './pieces';
+export { spell } from './spelling';
 export { Strip } from './Strip';
 export { talkOf, type TalkEvent } from './talk';
 export { ToolsPanel } from './ToolsPanel';

@@ -8,6 +8,7 @@ import { calledWord } from './calledWord';
 import { addWord, removeLastWord } from './clause';
 import { spokenTextOf, type MessageWord } from './draft';
 import { DOUBLE_TAP_MS, messageOf } from './message';
+import { unspell } from './spelling';
 
 /** What the user said, for the features that learn from it or count it. */
 export type TalkEvent =
@@ -19,7 +20,7 @@ export interface Talk {
   /** Says a word that has just been chosen, if speak on tap is on. */
   echo(spokenText: string): void;
   addTile(tile: Tile): void;
-  /** Takes back the last word, and what it did to the words before it. */
+  /** Takes back the letter just spelled, or else the last word and what it did to those before it. */
   backspace(): void;
   /** Speaks the message and keeps it. While it is being spoken, stops it instead. */
   speakOrStop(): void;
@@ -70,7 +71,9 @@ export const talkOf = defineService<Talk>(host => {
       emit({ type: 'tile', tile });
     },
     backspace: () =>
-      void message.edit(draft => removeLastWord(draft, localeOf(host).state.getState())),
+      void message.edit(
+        draft => unspell(draft) ?? removeLastWord(draft, localeOf(host).state.getState())
+      ),
     speakOrStop() {
       const { draft } = message.state.getState();
       const text = draft.text.trim();

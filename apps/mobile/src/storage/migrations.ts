@@ -72,8 +72,10 @@ const initialSchema = [
 
 const gamesByTime = [sql`CREATE INDEX gameByTime ON gameSession (startedAt)`];
 
+const tileActions = [sql`ALTER TABLE tile ADD COLUMN actions TEXT`];
+
 /** Append only: a database's `user_version` counts the migrations that it has had. */
-const migrations: readonly Statement[][] = [initialSchema, gamesByTime];
+const migrations: readonly Statement[][] = [initialSchema, gamesByTime, tileActions];
 
 export async function migrate(database: Database, steps = migrations): Promise<void> {
   const [row] = await database.query(sql`PRAGMA user_version`);

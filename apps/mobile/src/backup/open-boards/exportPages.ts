@@ -22,6 +22,7 @@ export interface Cell {
   spokenText?: string;
   /** The id of the page that it opens. */
   opens?: string;
+  actions?: string[];
   sensitive?: boolean;
 }
 
@@ -58,7 +59,7 @@ export function exportPages(catalog: CatalogState, lexicon: Lexicon, t: TFunctio
   function cellFor(tile: Tile): Cell {
     const { colour, pictureId, sensitive, opensCategoryId } = tile;
     const { label, spokenText } = calledWord(tile, EMPTY_DRAFT, lexicon);
-    const cell = { label, colour, pictureId, sensitive };
+    const cell = { label, colour, pictureId, sensitive, actions: tile.row.actions?.split('\n') };
     return opensCategoryId === null
       ? { ...cell, spokenText: spokenText === label ? undefined : spokenText }
       : { ...cell, spokenText: tile.row.spokenText ?? undefined, opens: pageId(opensCategoryId) };

@@ -1,10 +1,8 @@
 import type { TileRow } from '../../catalog';
 import { nameKey } from '../files';
+import { actionsOf } from './actions';
 import type { Manifest, ObfButton } from './format';
 import type { Sheet } from './sheets';
-
-export const actionsOf = ({ action, actions }: ObfButton): string[] =>
-  (actions?.length ? actions : [action ?? '']).map(name => name.trim()).filter(Boolean);
 
 export type FindTarget = (button: ObfButton) => Sheet | undefined;
 

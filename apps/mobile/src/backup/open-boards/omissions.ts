@@ -8,7 +8,6 @@ const REASONS = [
   'wordless',
   'deadLink',
   'command',
-  'spelling',
   'customAction',
   'shortened',
   'pictureElsewhere',

@@ -44,7 +44,7 @@ export async function planImport(host: Host, file: Bytes, progress: Progress): P
         omit('wordless', sheet.name);
         continue;
       }
-      const id = `${isPrivate(button) ? 'safety/' : ''}${newId()}`;
+      const id = `${tile.actions === null && isPrivate(button) ? 'safety/' : ''}${newId()}`;
       tiles.push({ ...tile, id, categoryId: sheet.categoryId, position: slot, pictureId: null });
       const { picture, lack } = findPicture(sheet, button.image_id);
       if (picture) pictures.set(id, picture);

@@ -1,8 +1,8 @@
 import { colord, extend } from 'colord';
 import names from 'colord/plugins/names';
 import { MAX_LABEL_LENGTH, MAX_SPOKEN_LENGTH, type TileRow } from '../../catalog';
+import { actionsOf, keyActionsOf } from './actions';
 import type { ObfButton } from './format';
-import { actionsOf } from './links';
 import type { NoteOmission, Reason } from './omissions';
 import type { Sheet } from './sheets';
 import { cutTo } from './wording';
@@ -22,7 +22,6 @@ function colourOf({ ext_vireo_colour: name, background_color: written = '' }: Ob
 /** What a button that opens no board did in its own app, and will not do here. */
 function lostAction(button: ObfButton): Reason | undefined {
   const actions = actionsOf(button);
-  if (actions.some(action => action.startsWith('+'))) return 'spelling';
   if (!button.vocalization && actions.some(action => /^:(?!ext_)/.test(action))) return 'command';
   if (Object.values(button.load_board ?? {}).some(Boolean)) return 'deadLink';
   return actions.length > 0 ? 'customAction' : undefined;
@@ -34,11 +33,15 @@ export function tileFor(
   target: Sheet | undefined,
   omit: NoteOmission
 ): Omit<TileRow, 'id' | 'categoryId' | 'position' | 'pictureId'> | undefined {
-  const written = button.label || button.vocalization || target?.name;
+  const actions = keyActionsOf(button);
+  const letters = actions.find(action => action.startsWith('+'))?.slice(1);
+  // A button that has something to say stays a word, whatever command follows it.
+  const isKey = letters !== undefined || (actions.length > 0 && !button.vocalization);
+  const written = button.label || button.vocalization || target?.name || letters;
   if (!written) return undefined;
   const spoken = button.vocalization || written;
   const label = cutTo(MAX_LABEL_LENGTH, written);
-  const lost = target ? undefined : lostAction(button);
+  const lost = target || isKey ? undefined : lostAction(button);
   if (lost) omit(lost, label);
   if (label !== written || spoken.length > MAX_SPOKEN_LENGTH) omit('shortened', label);
   if (button.sound_id) omit('sound', label);
@@ -53,8 +56,9 @@ export function tileFor(
     label,
     spokenText: hasSpokenText ? cutTo(MAX_SPOKEN_LENGTH, spoken) : null,
     colour: colourOf(button),
-    // "Clear" must not say "clear" in the middle of a sentence.
+    // "Shift" must not say "shift" in the middle of a sentence.
     hidden: button.hidden === true || lost === 'command',
     opensCategoryId: target?.categoryId ?? null,
+    actions: isKey ? actions.join('\n') : null,
   };
 }

@@ -8,6 +8,8 @@ const normalTag = (tag: string): string => tag.toLowerCase().replaceAll('_', '-'
 /** Control characters and half emoji, which SQLite and voices stumble over. */
 const UNPRINTABLE = /[\p{Cc}\p{Cs}]/gu;
 
+export const printable = (text: string): string => tidy(text.replace(UNPRINTABLE, ' '));
+
 /** Reads a board's text from its string list for Vireo's language, or else from its own. */
 export function translatorFor({ strings = {}, locale = '' }: ObfBoard, to: Language): Translate {
   const tags = Object.keys(strings);
@@ -27,7 +29,7 @@ export function translatorFor({ strings = {}, locale = '' }: ObfBoard, to: Langu
     ...listFor([own, own.replace(/-.*/, '')].filter(tag => tags.map(normalTag).includes(tag))),
     ...(isSpoken ? [] : listFor([normalTag(to.code), ...to.voiceTags])),
   ]);
-  return (text = '') => tidy((texts.get(text) ?? text).replace(UNPRINTABLE, ' '));
+  return (text = '') => printable(texts.get(text) ?? text);
 }
 
 /** Never cuts an emoji in half. */

@@ -23,6 +23,9 @@ export function writeBoard(
     id: `${id}-${index + 1}`,
     label: cell.label,
     vocalization: cell.spokenText,
+    // The format asks for `action` beside `actions`, for apps that know only one.
+    action: cell.actions?.[0],
+    actions: cell.actions,
     image_id: imageId(cell.pictureId),
     load_board: cell.opens ? { id: cell.opens, path: boardPath(cell.opens) } : undefined,
     ext_vireo_colour: tileColours.find(colour => colour === cell.colour),

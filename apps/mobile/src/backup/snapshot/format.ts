@@ -6,7 +6,7 @@ import { LIMITS } from '../files';
 export const CONTENTS_FILE = 'vireo-backup.json';
 export const FORMAT = 'vireo-backup';
 /** Raise it with any change that an earlier release would restore wrongly or in part. */
-export const VERSION = 1;
+export const VERSION = 2;
 
 const id = z.string();
 const text = z.nullable(z.string());
@@ -42,6 +42,8 @@ export const KEPT_ROWS = {
     colour: text,
     hidden: z.nullable(bit),
     opensCategoryId: text,
+    // Version 1 has none.
+    actions: z._default(text, null),
   }),
   removedBuiltIn: z.object({ id }),
   phrase: z.object({

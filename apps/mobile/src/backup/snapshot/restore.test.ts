@@ -166,7 +166,7 @@ test('the app as it was cannot write over a restore, even while that is being st
 });
 
 test.each([
-  ['newer', contents => Object.assign(contents, { version: 2, tables: 'changed' })],
+  ['newer', contents => Object.assign(contents, { version: 99, tables: 'changed' })],
   ['newer', ({ tables }) => (tables.tile[0].wordId = 'a-later-word')],
   ['damaged', ({ tables }) => tables.category.pop()],
   ['damaged', ({ tables }) => (tables.schedule[0].repeatDays = 'often')],
@@ -195,6 +195,6 @@ test('a lost photo is reported, and does not stop the backup', async () => {
   const caregiver = await wellUsed();
   await caregiver.device.files.remove(caregiver.rows('picture')[0].localPath);
   const file = await caregiver.backUp();
-  expect(caregiver.stage()).toMatchObject({ is: 'saved', missingPictures: 1 });
+  expect(caregiver.stage()).toMatchObject({ is: 'saved', file: { missingPictures: 1 } });
   expect((await caregiver.chooseBackup(file)).backup.pictures).toHaveLength(2);
 });

@@ -11,6 +11,7 @@ const button = fc
     vocalization: sometimes(word),
     image_id: sometimes(fc.nat(2)),
     background_color: sometimes(fc.nat(255).map(red => `rgb(${red}, 90, 200)`)),
+    actions: fc.constantFrom(undefined, undefined, undefined, ['+a', ':space'], [':clear']),
     hidden: fc.nat(9).map(draw => draw === 0),
     opens: fc.nat(15),
   })

@@ -82,7 +82,7 @@ export async function startCaregiver(device = newDevice(), changes: Partial<Host
               tile =>
                 tile && {
                   look: [tile.label, tile.colour, picture(tile.pictureId), tile.sensitive],
-                  says: isWord(tile) && tile.spokenText,
+                  says: isWord(tile) ? tile.spokenText : tile.row.actions,
                   opens: shown.findIndex(other => other.id === tile.opensCategoryId),
                 }
             )

@@ -79,6 +79,7 @@ export function TileForm({ place, boardArea }: Props): ReactNode {
             autoCapitalize="none"
           />
           {opened && <Callout>{t('editor.opens', { name: opened.name })}</Callout>}
+          {tile?.row.actions && <Callout>{t('editor.isKey')}</Callout>}
           {(!tile || isWord(tile)) && (
             <TextField
               control={control}

@@ -88,6 +88,7 @@ export const saveTile =
       wordId: null,
       hidden: null,
       opensCategoryId: null,
+      actions: null,
     };
     return { tiles: [withValues(row, values, boards)] };
   };

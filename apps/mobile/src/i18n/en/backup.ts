@@ -83,7 +83,6 @@ export const backup = {
     wordless: 'Buttons with no words were left out.',
     deadLink: 'Buttons whose board did not come in now say their word.',
     command: 'Buttons that control the other app are hidden.',
-    spelling: 'Spelling buttons add separate words. Use the Keyboard to spell.',
     customAction: 'Buttons with a special action now only say their word.',
     shortened: 'Very long texts were shortened.',
     pictureElsewhere: 'Pictures kept online or in the other app were not fetched.',

@@ -30,6 +30,7 @@ export const editor = {
   spokenTextHint: 'Leave this empty to speak the label.',
   shown: 'Show on the board',
   opens: 'This tile opens “{{name}}”.',
+  isKey: 'This tile works like a keyboard key. A new label does not change what it does.',
   deleteTile: 'Delete tile',
   deleteQuestion: 'Delete “{{name}}”?',
   deleteTileAdvice: 'Its place stays empty, so no other word moves.',
