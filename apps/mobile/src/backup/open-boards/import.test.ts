@@ -1,5 +1,6 @@
 import { strToU8, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
+import { newDevice } from '../../../test/device';
 import { deleteImport } from '../../editor';
 import { applyEditOf, moveTile } from '../../editor/edits';
 import { jobsOf } from '../jobs';
@@ -129,6 +130,44 @@ test('pictures are judged by content, stored once under fresh names, and never f
   );
   expect(omitted).toEqual({ pictureElsewhere: 1, pictureUnreadable: 1 });
 });
+
+const unfetched = (...labels: string[]) => [labels.map(label => ({ label, image_id: 1 }))];
+const online = [{ id: 1, url: 'https://pictures.invalid/a.png' }];
+
+test('a picture that is not in the file gives way to the drawing of that very word', async () => {
+  const { tiles, category, summary, omitted } = await single(
+    [
+      ...unfetched('Thank You', 'want', "don't", 'orange', 'bottom', 'date', 'Niamh'),
+      ['dog', { label: 'I', action: '+i', image_id: 1 }, { label: 'cat', image_id: 'lost' }],
+    ],
+    { images: online }
+  );
+  expect(tiles.flatMap(({ pictureId }) => pictureId ?? [])).toEqual([
+    'thank-you',
+    'want',
+    'dont',
+    'cat',
+  ]);
+  expect(category('Mine').pictureId).toBe('thank-you');
+  expect(summary.pictured).toBe(0);
+  expect(omitted).toEqual({ pictureElsewhere: 8, pictureUnreadable: 1, pictureReplaced: 4 });
+});
+
+test.each([
+  ['en', 'de', [null, null]],
+  ['de', 'de-AT', [null, 'dog']],
+  ['de', 'en_US', ['want', null]],
+  ['de', undefined, ['want', 'dog']],
+])(
+  'in %s, a board in %s takes drawings only by its own language',
+  async (language, locale, ids) => {
+    const caregiver = await startCaregiver(newDevice({ languageTags: [language] }));
+    await caregiver.importBoards(
+      json(board('Mine', unfetched('want', 'Hund'), { locale, images: online }))
+    );
+    expect(caregiver.tilesOf('Mine').map(({ pictureId }) => pictureId)).toEqual(ids);
+  }
+);
 
 test('actions keep their places, and each one that Vireo lacks is reported', async () => {
   const actions = [':home', ':shift', '+a', ':ext_other_jump'];

@@ -31,10 +31,10 @@ export async function importBoards(
 
   function commit(storedIds: readonly string[]): Promise<boolean> {
     const idOf = new Map(files.map((picture, index) => [picture, storedIds[index]]));
-    function pictured<Row extends { id: string }>(row: Row): Row {
+    function pictured<Row extends { id: string; pictureId: string | null }>(row: Row): Row {
       const picture = pictures.get(row.id);
       const pictureId = typeof picture === 'object' ? idOf.get(picture) : picture;
-      return { ...row, pictureId: pictureId ?? null };
+      return { ...row, pictureId: pictureId ?? row.pictureId };
     }
     // A deleted built-in category's place is kept for its return.
     const first = Math.max(

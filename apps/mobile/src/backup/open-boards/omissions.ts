@@ -12,6 +12,7 @@ const REASONS = [
   'shortened',
   'pictureElsewhere',
   'pictureUnreadable',
+  'pictureReplaced',
   'sound',
 ] as const;
 

@@ -10,6 +10,7 @@ import { newOmissions, type Omission } from './omissions';
 import { pictureFinder, type FoundPicture } from './pictures';
 import { privacyTest } from './privateWords';
 import { laySheets } from './sheets';
+import { standInFinder } from './standIns';
 import { tileFor } from './tiles';
 
 export interface ImportPlan {
@@ -31,12 +32,14 @@ export async function planImport(host: Host, file: Bytes, progress: Progress): P
   const findTarget = targetFinder(sheets, opened.manifest);
   const findPicture = pictureFinder(opened, host.drawings);
   const privacyOn = privacyTest(locale.getState());
+  const standInsOn = standInFinder(locale.getState());
 
   const tiles: TileRow[] = [];
   const pictures = new Map<string, FoundPicture>();
   for (const [index, sheet] of sheets.entries()) {
     await progress(0.75 + (0.25 * index) / sheets.length);
     const isPrivate = privacyOn(sheet);
+    const findStandIn = standInsOn(sheet);
     let firstPicture: FoundPicture | undefined;
     for (const { slot, button } of sheet.placed) {
       const tile = tileFor(button, findTarget(button), omit);
@@ -45,11 +48,15 @@ export async function planImport(host: Host, file: Bytes, progress: Progress): P
         continue;
       }
       const id = `${tile.actions === null && isPrivate(button) ? 'safety/' : ''}${newId()}`;
-      tiles.push({ ...tile, id, categoryId: sheet.categoryId, position: slot, pictureId: null });
+      const label = tile.label ?? '';
       const { picture, lack } = findPicture(sheet, button.image_id);
+      const standIn = lack && tile.actions === null ? findStandIn(label) : undefined;
+      const { categoryId } = sheet;
+      tiles.push({ ...tile, id, categoryId, position: slot, pictureId: standIn ?? null });
       if (picture) pictures.set(id, picture);
-      if (lack) omit(lack, tile.label ?? '');
-      firstPicture ??= picture;
+      if (lack) omit(lack, label);
+      if (standIn) omit('pictureReplaced', label);
+      firstPicture ??= picture ?? standIn;
     }
 
     // The format gives a board no picture, and someone who cannot read needs one on its tab.

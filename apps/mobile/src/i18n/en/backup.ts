@@ -87,6 +87,7 @@ export const backup = {
     shortened: 'Very long texts were shortened.',
     pictureElsewhere: 'Pictures kept online or in the other app were not fetched.',
     pictureUnreadable: 'Missing or unreadable pictures were left out.',
+    pictureReplaced: 'Buttons whose picture did not come in now show one from Vireo.',
     sound: 'Recorded sounds were left out. The voice says the words.',
   },
 
