@@ -17,18 +17,25 @@ export interface TileFace {
   narrowing?: number;
 }
 
-/** Type that is at its smallest is narrowed, if that keeps its words whole. */
-function fitOrNarrow(
-  label: string,
-  box: TextBox,
-  narrowings: number[]
-): Pick<TileFace, 'fit' | 'narrowing'> {
+type LabelFit = Pick<TileFace, 'fit' | 'narrowing'>;
+
+/** Type that is at its smallest is narrowed, if that keeps its words whole or cuts fewer letters. */
+function fitOrNarrow(label: string, box: TextBox, narrowings: number[]): LabelFit {
   const usual = fitText(label, box);
-  for (const narrowing of usual.isWhole ? [] : narrowings) {
-    const fit = fitText(label, { ...box, width: box.width / narrowing, maxSize: box.minSize });
-    if (fit.isWhole) return { fit, narrowing };
-  }
-  return { fit: usual };
+  if (usual.isWhole) return { fit: usual };
+
+  const smallest = (narrowing = 1, height = box.height): Fit =>
+    fitText(label, { ...box, width: box.width / narrowing, height, maxSize: box.minSize });
+  const faces: LabelFit[] = [
+    { fit: usual },
+    ...narrowings.map(narrowing => ({ fit: smallest(narrowing), narrowing })),
+  ];
+  const showsEveryLetter = ({ fit, narrowing }: LabelFit): boolean =>
+    fit.lines === smallest(narrowing, Infinity).lines;
+  return (
+    faces.find(({ fit }) => fit.isWhole) ??
+    faces.reduce((best, narrower) => (showsEveryLetter(best) ? best : narrower))
+  );
 }
 
 /** Shares a tile between its picture and its label. */
