@@ -67,3 +67,9 @@ describe('while the way to a tile is lit, and a caregiver then', () => {
     expect(await stepAfter(move, 'food')).toEqual({ turn: 'previous' });
   });
 });
+
+it('two people of one name are both found, and a copy of a tile only once', () => {
+  const sam = { ...visibleWords(catalog)[0], label: 'Sam', altText: 'Sam', spokenText: 'Sam' };
+  const tiles = ['user-a', 'user-b', 'user-a'].map(pictureId => ({ ...sam, pictureId }));
+  expect(createTileSearch(tiles).find('sam')).toEqual(tiles.slice(0, 2));
+});

@@ -11,9 +11,12 @@ export interface TileSearch {
 }
 
 export function createTileSearch(tiles: readonly Tile[]): TileSearch {
-  // A word with tiles in several categories is found in the first of them.
+  // A word with tiles in several categories is found in the first of them. Two Sams are two words.
   const seen = new Set<string>();
-  const distinct = tiles.filter(({ altText }) => !seen.has(altText) && seen.add(altText));
+  const distinct = tiles.filter(({ altText, spokenText, pictureId }) => {
+    const word = [altText, spokenText, pictureId].join('\n');
+    return !seen.has(word) && seen.add(word);
+  });
   const entries = distinct.map(tile => ({
     tile,
     label: searchKey(tile.reading ?? tile.label),

@@ -29,6 +29,7 @@ export interface Board {
   open(categoryId: string): void;
   /** Returns to the page whose tile opened this category. */
   goBack(): void;
+  returnToCore(): void;
   turnTo(page: number): void;
   showPanel(panel: Panel | null): void;
   choose(tile: Tile): void;
@@ -90,6 +91,7 @@ export const boardOf = defineService<Board>(host => {
   return {
     state,
     open,
+    returnToCore,
     goBack() {
       const { trail } = state.getState();
       const last = trail.at(-1);

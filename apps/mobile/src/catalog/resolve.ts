@@ -1,6 +1,7 @@
 import type { TileColour } from '@vireo/design/tokens';
 import { categories, CORE_ID, words, type Lexicon, type WordClass } from '@vireo/vocabulary';
 import type { Grid } from '../controls';
+import { sameTextKey } from '../i18n';
 import { coreSlot } from './coreSlots';
 import { NO_PICTURE, type CategoryRow, type TileRow } from './rows';
 
@@ -25,6 +26,7 @@ export interface Tile {
   slot: number;
   label: string;
   spokenText: string;
+  /** For screen readers: the label, then its picture's sense where Vireo knows it. */
   altText: string;
   forms: readonly string[];
   /** Whether it shows the form that the message calls for. An edited word stays as it was written. */
@@ -85,11 +87,19 @@ export function resolveCategory(row: CategoryRow, { lexicon }: Viewpoint): Categ
   };
 }
 
+/** A drawing is named after its word, whose sense holds only under that word's own label. */
+function altOfPicture(pictureId: string | null, label: string, lexicon: Lexicon): string {
+  const text = lexicon.words[pictureId ?? ''];
+  const isItsWord = text?.label !== undefined && sameTextKey(text.label) === sameTextKey(label);
+  return isItsWord ? label + text.alt.slice(text.label.length) : label;
+}
+
 export function resolveTile(row: TileRow, { lexicon, grid, showMatureWords }: Viewpoint): Tile {
   const word = row.wordId === null ? undefined : words[row.wordId];
   // A relabelled word no longer has the built-in word's sense or forms.
   const text = word && row.label === null ? lexicon.words[word.id] : undefined;
   const label = row.label ?? text?.label ?? '';
+  const pictureId = pictureOf(row.pictureId, word && pictureOfWord(word.id, lexicon));
   return {
     id: row.id,
     categoryId: row.categoryId,
@@ -97,11 +107,11 @@ export function resolveTile(row: TileRow, { lexicon, grid, showMatureWords }: Vi
     slot: row.categoryId === CORE_ID ? coreSlot(row.position, grid) : row.position,
     label,
     spokenText: row.spokenText ?? text?.spoken ?? label,
-    altText: text?.alt ?? label,
+    altText: text?.alt ?? altOfPicture(pictureId, label, lexicon),
     forms: text?.forms ?? [],
     inflects: row.spokenText === null && (text?.grammar?.forms.length ?? 0) > 1,
     reading: text?.reading,
-    pictureId: pictureOf(row.pictureId, word && pictureOfWord(word.id, lexicon)),
+    pictureId,
     colour: row.colour ?? colourOfWord(row.wordId),
     hidden: row.hidden ?? (word?.mature === true && !showMatureWords),
     sensitive:

@@ -166,3 +166,15 @@ test('a swap that cannot be stored moves neither tile, and says so', async () =>
   for (const find of [tile, (await startEditing(device)).tile])
     expect([find(want.id), find(apple.id)]).toEqual([want, apple]);
 });
+
+test('a screen reader hears an own tile by its label, and by its drawing’s sense if that fits', async () => {
+  const { apply, tile } = await startEditing();
+  const altOf = async (label: string, pictureId: string | null) => {
+    await apply(saveTile('own', { categoryId: 'food', slot: 900 }, word(label, { pictureId })));
+    return tile('own').altText;
+  };
+  expect(await altOf('Orange', 'orange-fruit')).toMatch(/^Orange, .*fruit/);
+  expect(await altOf('orange', 'orange-colour')).toMatch(/^orange, .*color/);
+  for (const pictureId of ['orange-fruit', 'user-photo', null])
+    expect(await altOf('snack', pictureId)).toBe('snack');
+});
