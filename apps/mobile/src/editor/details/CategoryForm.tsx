@@ -84,7 +84,14 @@ export function CategoryForm({ categoryId }: { categoryId?: string }): ReactNode
         }
         onSave={save}
       >
-        {control => <TextField control={control} name="label" label={t('editor.name')} />}
+        {control => (
+          <TextField
+            control={control}
+            name="label"
+            label={t('editor.name')}
+            autoFocus={!category}
+          />
+        )}
       </DetailsPage>
     </Cover>
   );

@@ -90,8 +90,8 @@ export function DetailsPage({ title, defaultValues, reset, removal, ...props }: 
         />
         <View style={[styles.group, sideBySide && styles.fill]}>{props.children(control)}</View>
       </View>
+      <PictureField control={control} name="pictureId" searchHint={label} followsHint withCamera />
       <ColourField value={colour.value} onChange={colour.onChange} />
-      <PictureField control={control} name="pictureId" searchHint={label} withCamera />
       {props.whyAlwaysShown ? (
         <Callout>{props.whyAlwaysShown}</Callout>
       ) : (

@@ -13,21 +13,20 @@ interface Props {
   spokenText?: string;
   pictureId: string | null;
   colour: string;
-  /** On the board. A large tile is shown smaller. */
+  /** On the board. A tall tile is shown shorter but no narrower, so its label breaks as it will there. */
   size?: Size;
 }
 
 export function Preview({ label, spokenText = '', size = LARGEST, ...look }: Props): ReactNode {
   const { t } = useTranslation();
   const speech = useService(speechOf);
-  const scale = Math.min(1, LARGEST.width / size.width, LARGEST.height / size.height);
   return (
     <View style={styles.preview}>
       <PictureTile
         {...look}
         testID="preview"
-        width={size.width * scale}
-        height={size.height * scale}
+        width={Math.min(size.width, LARGEST.width)}
+        height={Math.min(size.height, LARGEST.height)}
         label={label}
         accessibleName={t('editor.preview', { label })}
         onSelect={() => speech.say(spokenText.trim() || label, 'word')}

@@ -76,6 +76,7 @@ export function TileForm({ place, boardArea }: Props): ReactNode {
             control={control}
             name="label"
             label={t('editor.label')}
+            autoFocus={!tile}
             autoCapitalize="none"
           />
           {opened && <Callout>{t('editor.opens', { name: opened.name })}</Callout>}

@@ -15,6 +15,7 @@ import {
   restore,
   saveCategory,
   saveTile,
+  toggleCategory,
 } from '.';
 
 const named = (name, rest = {}) => ({
@@ -56,10 +57,25 @@ test('Core cannot be deleted, hidden or put second', async () => {
   const tiles = tilesOf('core');
   await apply(deleteCategory('core', null));
   await apply(saveCategory('core', named('Home', { hidden: true })));
+  await apply(toggleCategory('core'));
   await apply(moveCategory('core', 1));
   await apply(moveCategory(boards().categories[1].id, -1));
   expect(boards().categories[0]).toMatchObject({ id: 'core', name: 'Home', hidden: false });
   expect(tilesOf('core')).toEqual(tiles);
+});
+
+test('a category goes to the front in one move, and back, and hides in its place', async () => {
+  const { boards, apply } = await startEditing();
+  const before = boards().categories;
+  const [core, ...others] = idsOf(before);
+  const last = others.pop();
+  await apply(moveCategory(last, -others.length));
+  expect(idsOf(boards().categories)).toEqual([core, last, ...others]);
+  await apply(moveCategory(last, others.length));
+  await apply(toggleCategory(last));
+  expect(boards().categories.at(-1)).toMatchObject({ id: last, hidden: true });
+  await apply(toggleCategory(last));
+  expect(boards().categories).toEqual(before);
 });
 
 test('a category is added last and reordered, and a built-in one is reset', async () => {

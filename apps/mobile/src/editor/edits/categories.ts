@@ -54,29 +54,32 @@ export const resetCategory =
     return row?.builtIn ? { categories: [{ ...row, ...UNEDITED }] } : {};
   };
 
-/** The tab with which a category can trade places. Core stays first. */
-export function neighbourOf(
-  categories: readonly Category[],
-  id: string,
-  step: 1 | -1
-): Category | undefined {
-  const movable = categories.filter(other => other.parentId === null && other.id !== CORE_ID);
-  const index = movable.findIndex(other => other.id === id);
-  return index < 0 ? undefined : movable[index + step];
-}
+/** The tabs that can be put in order. Core stays first. */
+export const movableTabs = (categories: readonly Category[]): Category[] =>
+  categories.filter(({ id, parentId }) => parentId === null && id !== CORE_ID);
 
+/** Moves a tab by some places. Each tab that it passes moves one place the other way. */
 export const moveCategory =
-  (id: string, step: 1 | -1): Edit =>
+  (id: string, steps: number): Edit =>
   boards => {
-    const moved = findCategory(boards, id)?.row;
-    const other = neighbourOf(boards.categories, id, step)?.row;
-    if (!moved || !other) return {};
+    const tabs = movableTabs(boards.categories).map(({ row }) => row);
+    const from = tabs.findIndex(row => row.id === id);
+    if (from < 0 || !tabs[from + steps]) return {};
+    const reordered = [...tabs];
+    reordered.splice(from + steps, 0, ...reordered.splice(from, 1));
     return {
-      categories: [
-        { ...moved, position: other.position },
-        { ...other, position: moved.position },
-      ],
+      categories: tabs.flatMap(({ position }, index) => {
+        const row = reordered[index];
+        return row && row.position !== position ? { ...row, position } : [];
+      }),
     };
+  };
+
+export const toggleCategory =
+  (id: string): Edit =>
+  boards => {
+    const row = findCategory(boards, id)?.row;
+    return row && id !== CORE_ID ? { categories: [{ ...row, hidden: !row.hidden }] } : {};
   };
 
 /** Deletes a category and the tiles that open it. Its tiles go to the end of `heirId`, or with it. */

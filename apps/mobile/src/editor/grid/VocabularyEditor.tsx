@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { dialogsOf, Loading, useLayout } from '../../controls';
 import { useHost, useServiceState } from '../../host';
-import { noticesOf } from '../../notices';
 import { editorOf } from '../state';
-import { applyEditOf, setTilesHidden, type Place } from '../edits';
+import { applyEditOf, type Place } from '../edits';
 import { useBoards } from '../useBoards';
 import { EditorGrid } from './EditorGrid';
+import { hidingsOf } from './hiding';
 import { Toolbar } from './Toolbar';
 import { editorView, type EditorView } from './view';
 
@@ -37,26 +37,19 @@ export function VocabularyEditor({
   // Whoever comes next must not move or hide a word with their first tap.
   useEffect(() => () => takeTool('edit'), [takeTool]);
 
-  async function offerMore({ category, cells }: EditorView): Promise<void> {
-    const tiles = cells.flatMap(({ tile, place }) => (tile && place ? tile : []));
-    const actions = [
-      ...(tiles.some(({ hidden }) => !hidden) ? (['hidePage'] as const) : []),
-      ...(tiles.some(({ row }) => row.hidden) ? (['showPage'] as const) : []),
-      ...(['editCategory', 'restore'] as const),
-    ];
+  async function offerMore(view: EditorView): Promise<void> {
+    const hidings = hidingsOf(view);
+    const actions = [...hidings.map(({ id }) => id), 'editCategory', 'restore'] as const;
     const action = await dialogsOf(host).ask({
-      title: category.name,
+      title: view.category.name,
       choices: actions.map(id => ({ id, label: t(`editor.${id}`) })),
     });
-    if (action === null) return;
-    if (action === 'editCategory') return onEditCategory(category.id);
+    if (action === 'editCategory') return onEditCategory(view.category.id);
     if (action === 'restore') return onRestore();
 
-    const ids = tiles.map(({ id }) => id);
-    const isStored = await applyEditOf(host)(setTilesHidden(ids, action === 'hidePage'));
-    if (!isStored || action === 'showPage') return;
-    takeTool('hide');
-    noticesOf(host).show('editor.pageHidden');
+    const hiding = hidings.find(({ id }) => id === action);
+    // The next taps show the words to start with.
+    if (hiding && (await applyEditOf(host)(hiding.edit)) && hiding.hides) takeTool('hide');
   }
 
   const view = boards && editorView(boards, categoryId, page);

@@ -26,6 +26,8 @@ export interface EditorView {
   page: number;
   pageCount: number;
   cells: Cell[];
+  /** Those of every page. */
+  tiles: readonly Tile[];
 }
 
 /** A page as the board lays it out, with its hidden tiles, and with an empty page after the last. */
@@ -51,5 +53,5 @@ export function editorView(
     row: Math.floor(index / grid.cols) + 1,
     column: (index % grid.cols) + 1,
   }));
-  return { category, core, grid, page, pageCount, cells };
+  return { category, core, grid, page, pageCount, cells, tiles };
 }
