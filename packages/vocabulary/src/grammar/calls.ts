@@ -78,5 +78,6 @@ export function calledForm(
   const word = lexicon.words[wordId]?.grammar;
   const speaker = word?.self ? lexicon.grammar?.speaker : undefined;
   const shown = word?.forms.filter(form => !form.hidden) ?? [];
-  return bestForm(shown, speaker ? [...calls, speaker] : calls)?.text;
+  const heard = calls.filter(tag => word?.answers?.includes(tag) ?? true);
+  return bestForm(shown, speaker ? [...heard, speaker] : heard)?.text;
 }

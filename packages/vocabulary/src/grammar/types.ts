@@ -23,6 +23,8 @@ export interface WordGrammar {
   absorbed: boolean;
   /** It takes the speaker's gender unless another is called for. */
   self: boolean;
+  /** The only calls that change its tile, where another tile shows the rest of its forms. */
+  answers?: readonly string[] | undefined;
 }
 
 /** Rewrites two neighbours, given as `left_right`. Dropping the `_` makes them one word. */

@@ -10,7 +10,7 @@ export interface Entry {
 
 export type Patterns = Readonly<Record<string, string>>;
 
-const OPTIONS = 'through stop absorbed self label sense say picture reading'.split(' ');
+const OPTIONS = 'through stop absorbed self answers label sense say picture reading'.split(' ');
 
 const tagsAfter = (sign: string, parts: readonly string[]): string[] =>
   parts.filter(part => part.startsWith(sign)).flatMap(part => part.slice(1).split('.'));

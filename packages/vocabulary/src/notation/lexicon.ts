@@ -38,6 +38,7 @@ function toWordText({ options, ...entry }: Entry): WordText {
       stop: 'stop' in options,
       absorbed: 'absorbed' in options,
       self: SELF in options,
+      answers: options.answers?.split('.'),
     },
   };
 }

@@ -66,6 +66,7 @@ const TAKES_PERSON =
   '(?:aim|ador|détest|aid|écout|regard|touch|cherch)es?|veu[xt]|voi[st]|(?:ent|att|compr)ends?';
 
 export const joins: Join[] = [
+  [/^(je|tu)_\1 /, '$1 '],
   [/^ne ([mts]e)_\1 /, 'ne_$1 '],
   [/^([mts]e)_\1 /, '$1 '],
   // The negator wraps the verb, whether it is tapped before it or after.

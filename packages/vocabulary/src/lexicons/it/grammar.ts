@@ -79,6 +79,7 @@ const IMPURE = '(?=s[^aeiouàèìòù]|z|gn|ps|y)';
 const KIN = 'fratello|sorella|figli[oa]|marito|moglie|nonn[oa]|zi[oa]|cugin[oa]|nipote';
 
 export const joins: Join[] = [
+  [/^io_io /, 'io '],
   [new RegExp(`^(?:il|la) ((?:mi|tu|su|nostr)[oa])_(?=(?:${KIN})$)`), '$1_'],
   [/^a_(?:la|il) (scuola|casa|letto)$/, 'a_$1'],
   withArticle,

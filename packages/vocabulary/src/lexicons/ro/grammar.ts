@@ -64,6 +64,7 @@ export const patterns = {
 export const far = ['self', 'm', 'f', 'one', 'many', 'past', 'told'];
 
 export const joins: Join[] = [
+  [/^(eu|tu)_\1 /, '$1 '],
   [/(mă (?:mai )?(?:doare|dor|mănâncă|ustură))_… \S+$/, '$1'],
   [/^… (\S+)_(.+)$/, '$2 $1'],
   [/ nevoie_(?!(?:să|de|la|acum|te rog)(?: |$))/, ' nevoie de_'],
