@@ -1,8 +1,8 @@
 export const core = `
 # core
-want = chtít | 1s.not.neg:chci >ipf | 2s.not.neg:chceš >ipf | 3s.not.neg:chce >ipf | 1p.not.neg:chceme >ipf | 2p.not.neg:chcete >ipf | 3p.not.neg:chtějí >ipf ; @v(chci,chce,chtějí,chtěl) >inf.pf.urge.kin.acc label(1s)
+want = chtít | 1s.not.neg:chci >ipf | 2s.not.neg:chceš >ipf | 3s.not.neg:chce >ipf | 1p.not.neg:chceme >ipf | 2p.not.neg:chcete >ipf | 3p.not.neg:chtějí >ipf ; @v(chci,chce,chtějí,chtěl) >wanted.inf.pf.urge.kin.acc label(1s)
 more = ještě | víc >gen.pl ; through
-help = pomáhat | need:pomoc | pomozte ; @at @pf(pomoct,pomůžu,pomoz,pomohl) >dat label(imp)
+help = pomáhat | need:pomoc | pomozte | wanted.ipf:pomoc ; @at @pf(pomoct,pomůžu,pomoz,pomohl) >dat label(imp)
 stop = stop | přestaň >ipf | inf:přestat >ipf
 no = ne | subj:ne >neg.not | V:(ne) | subj.V:(ne-+) >neg.not ; through
 what = co | gen:čeho | dat:čemu | loc:čem | ins:čím ; >ask stop
@@ -22,7 +22,7 @@ get = dostávat ; @at @pf(dostat,dostanu,dostaň,dostal) >acc
 where = kde | kam | odkud ; >nom.ask stop
 is = být ; @be label(3s)
 all = všechno | gen:všeho | všechny >pl | celý | celá ; through
-feel = cítit se | BARE:() ; @it-se >adv.nom through label(1s)
+feel = cítit se | BARE:() | DAT:(je) ; @it-se >adv.nom through label(1s)
 here = tady | goal:sem ; through
 a = už ; through
 who = kdo >3s.m | acc.gen:koho | dat.whom:komu | loc:kom | ins:kým ; stop
@@ -82,7 +82,7 @@ for = pro ; >acc.prep
 because = protože ; stop
 
 # helping-words
-dont = 1s:nechci | 2s.ask:nechceš | 3s:nechce | 1p:nechceme | 3p:nechtějí ; >ipf.inf.urge.acc
+dont = 1s:nechci | 2s.ask:nechceš | 3s:nechce | 1p:nechceme | 3p:nechtějí ; >wanted.ipf.inf.urge.acc
 cant = 1s:nemůžu | 2s.ask:nemůžeš | 3s:nemůže | 1p:nemůžeme | 3p:nemůžou ; >inf.pf
 did = dělal jsem ; @did >acc
 be = být ; >at.nom

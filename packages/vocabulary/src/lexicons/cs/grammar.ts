@@ -143,4 +143,6 @@ export const joins: Join[] = [
     /^(já|ty|my|vy|rád[ai]?|co|kde|kam|kdy|jak|proč|protože|že|když|dnes|včera|zítra|teď|už)_(\S+) ((?:js(?:em|i|me)(?: s[ei])?|s[ei]))$/i,
     '$1_$3 $2',
   ],
+  [/^chybí_ty$/, 'chybíš'],
+  [/^pomoc_(?=(?:mi|ti|mu|jí|nám|jim|mámě|tátovi)$)/, 'pomoct_'],
 ];

@@ -1,6 +1,6 @@
 export const core = `
 # core
-want = ask.VERB:vil | pres.VERB:vil >obj | HAVE:vil have | ville >obj.nom | vil gerne ; >needs.inf.way
+want = ask.VERB:vil | pres.VERB:vil >obj | HAVE:vil have | ville >obj.nom | vil gerne ; >goal.needs.inf.way
 more = mere | flere >pl | mest ; <HAVE
 help = hjælpe | needs.pres:hjælp >aid.obj.nom <HAVE ; @s(hjalp,hjulpet) label(imp)
 stop = stoppe | hold op ; @ede(stop) label(imp)
@@ -8,10 +8,10 @@ no = nej ; stop
 what = hvad ; >ask stop
 yes = ja | jo
 you = du | I >who.pres.many <ask | jer | aid:dig <inf ; @pronoun(dig,c.you)
-go = gå ; @v(går,gik,gået) >way
+go = gå ; @v(går,gik,gået) >goal.way
 i = jeg ; @pronoun(mig,c.i)
 that = T:det der >t | C:den der >c | PL:de der >many ; >pres.bare.weak <HAVE
-toilet = toilet ; @ter(toilett)
+toilet = toilet | goal:på toilettet <VERB ; @ter(toilett)
 it = det >t | den >c ; >pres <HAVE through
 not = ikke ; through
 in = i >def.obj | ind

@@ -53,4 +53,5 @@ export const joins: Join[] = [
   [/^er_(keder \S+)$/, '$1'],
   [/^til_hjem(?:met?)?$/, 'hjem'],
   [/^i_(?:i )?(skole|bad)(?:n|et)?$/, 'i_$1'],
+  [/^føler mig_(god|varm|kold)$/, 'har det_$1t'],
 ];

@@ -72,7 +72,7 @@ export const joins: Join[] = [
   [/^(zu)_der$/i, '$1r'],
   [/^(in|an)_das$/i, '$1s'],
   [/^(?:zu|nach)_((?:nach|zu) Hause)$/, '$1'],
-  [/^nicht_(ein(?:e[mnr]?)?)$/, 'k$1'],
+  [/^nicht_(ein(?:e[mnr]?)?)(?= |$)/, 'k$1'],
   [/^(im|am|zum|zur|in der)_([a-zäöü]\S*e)[mr]$/, '$1_$2n'],
   [/^ins_([a-zäöü]\S*e)s$/, 'ins_$1'],
   [/^Hilfe_(mir|uns|ihm|ihr)$/, 'hilf_$1'],
@@ -83,4 +83,7 @@ export const joins: Join[] = [
   // A verb's particle moves behind its object: mache auf + die + Tür gives mache die Tür auf.
   [new RegExp(`${SPLIT_VERB}(${PRONOUN}|${ARTICLE}|nicht|bitte|[A-ZÄÖÜ]\\S+)$`), '$1_$3 $2'],
   [new RegExp(`^(${ARTICLE}) (auf|zu|an|ein|mit|weg|aus)_(\\S+e[mnrs]?)$`), '$1_$3 $2'],
+  [/^brauche_(?=\S+ machen$|schlafen$|gehen$)/, 'muss_'],
+  [/^anschauen_fernsehen$/, 'fernsehen'],
+  [/^(angefasst|bedroht|eingesperrt)_mich$/, 'mich $1'],
 ];

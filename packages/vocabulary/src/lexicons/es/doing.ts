@@ -1,7 +1,7 @@
 export const doing = `
 # people
-mom = mamá ; @f
-dad = papá ; @m
+mom = mamá | wanted:a mamá ; @f
+dad = papá | wanted:a papá ; @m
 friend = amigo ; @mf
 family = familia ; @f
 brother = hermano ; @m

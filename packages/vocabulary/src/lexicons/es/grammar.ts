@@ -36,6 +36,8 @@ export const patterns = {
   fp: '* ; >3p.many.f <F.PL',
   person: `* >3s.one.m <M.SG | $1a >3s.one.f <F.SG | pl:$2s >3p.many.m <M.PL
     | $1as >3p.many.f <F.PL`,
+  al: '* | to:al *',
+  ala: '* | to:a la *',
   mf: '*o ; @person(*,*o)',
   either: '* >3s.one <SG | pl:*s >3p.many <PL',
 
@@ -61,4 +63,10 @@ export const joins: Join[] = [
   [/^(me|te|le|nos|les)_\1 /, '$1 '],
   [/ (a|de)_\1$/, ' $1'],
   [/^(quiero|quieres|necesito|tengo|hago|veo|sé)_(lo|la|los|las)$/, '$2 $1'],
+  [/^qué_eres$/, 'qué_es'],
+  [/^dónde_es$/, 'dónde_está'],
+  [/^(amo|extraño|odio|ayudo|escucho|veo|entiendo)_tú$/, 'te $1'],
+  [/^me gusta_tú$/, 'me gustas_tú'],
+  [/^((?:golpe|pate|acos|empuj|toc|bes|ayud)(?:a[sn]?|aste|ó|aron))_me$/, 'me $1'],
+  [/^(me .+)_me$/, '$1'],
 ];

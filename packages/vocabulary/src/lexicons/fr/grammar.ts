@@ -63,9 +63,11 @@ const beforeVowel = (words: string): RegExp => new RegExp(`(^|[ _'])${words}${VO
 const SUBJECT = '((?:je|tu|il|elle|on|ils|elles|ce|ça) )?';
 const VERB = "((?:(?:me|te|se|le|la|les|lui|nous|vous|y|en) |[mtsl]')*[^ _]+)";
 const TAKES_PERSON =
-  '(?:aim|ador|détest|aid|écout|regard|touch|cherch)es?|veu[xt]|voi[st]|(?:ent|att|compr)ends?';
+  '(?:aim|ador|détest|aid|écout|regard|touch|cherch|frapp|pouss|harcèl|embrass)es?|veu[xt]|voi[st]|(?:ent|att|compr)ends?';
 
 export const joins: Join[] = [
+  [/^quoi_est$/, "c'est quoi"],
+  [/^(m'a .+)_(?:moi|me)$/, '$1'],
   [/^(je|tu)_\1 /, '$1 '],
   [/^ne ([mts]e)_\1 /, 'ne_$1 '],
   [/^([mts]e)_\1 /, '$1 '],

@@ -58,6 +58,7 @@ const STEMS: Readonly<Record<string, readonly [oblique: string, owner: string]>>
   हम: ['हम', 'हमार'],
   हमें: ['हम', 'हमार'],
   आप: ['आप', 'आपक'],
+  आपको: ['आप', 'आपक'],
   तुम: ['तुम', 'तुम्हार'],
   यह: ['इस', 'इसक'],
   इसे: ['इस', 'इसक'],
@@ -95,4 +96,5 @@ export const joins: Join[] = [
   // A verb brings its own है, which था replaces and a second है does not double.
   [/(^| )(?:हूँ|हैं|है)_(था|थी|थे|थीं)$/, '$1$2'],
   [/((?:^| )(?:हूँ|हैं|है))_(?:हूँ|हैं|है)$/, '$1'],
+  [/^(आप|तुम)_(?=प्यार)/, '$1से_'],
 ];

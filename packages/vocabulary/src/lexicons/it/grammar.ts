@@ -100,5 +100,12 @@ export const joins: Join[] = [
   [/^(guarda|aspetta)_mi$/, '$1mi'],
   [/^(dammi|lasciami)_mi$/, '$1'],
   [/^(mi|ti|ci|si)_\1 /, '$1 '],
-  [/^(voglio|vuoi|vuole|vedo|so|faccio|prendo|amo|aiuti|capisco)_(lo|li|mi|ti)$/, '$2 $1'],
+  [
+    /^(voglio|vuoi|vuole|vedo|so|faccio|prendo|amo|aiuti|capisco|picchia|tocca|spinge|bullizza)_(lo|li|mi|ti)$/,
+    '$2 $1',
+  ],
+  [/^(mi (?:ha|hanno) .+)_mi$/, '$1'],
+  [/piace_ti$/, 'piaci_tu'],
+  [/manca_ti$/, 'manchi_tu'],
+  [/^((?:che )?cosa)_sei$/, '$1_è'],
 ];

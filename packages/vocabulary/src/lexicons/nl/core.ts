@@ -1,6 +1,6 @@
 export const core = `
 # core
-want = willen | YOU:wilt >obj | wilde >obj.nom | wilden >obj.nom ; @v(wil,wil,gewild) >needs.inf label(bare)
+want = willen | YOU:wilt >obj | wilde >obj.nom | wilden >obj.nom ; @v(wil,wil,gewild) >goal.needs.inf label(bare)
 more = meer
 help = helpen | needs.1s.2s.3s.many:hulp >obj.nom <DE.GEEN | whom:helpen | whom.part:geholpen ; @s(help,geholpen,hielp,hielpen) label(bare)
 stop = stoppen ; @t(stop) label(bare)
@@ -8,10 +8,10 @@ no = nee ; stop
 what = wat ; >ask stop
 yes = ja
 you = jij | je >YOU.2s <JIJ | u >YOU.2s | jullie >many <many ; @pronoun(YOU.2s,JIJ,jou)
-go = gaan | ging >obj.nom | gingen >obj.nom ; @v(ga,gaat,gegaan) >inf
+go = gaan | ging >obj.nom | gingen >obj.nom ; @v(ga,gaat,gegaan) >goal.inf
 i = ik ; @pronoun(1s,1s,mij)
 that = HET:dat | DE:die ; >3s.def
-toilet = wc | toilet <HET.GEEN ; @des(wc')
+toilet = wc | toilet <HET.GEEN ; @des(wc') @naarde
 it = het ; >3s.def
 not = niet | GEEN:geen ; through
 in = in | erin ; >obj

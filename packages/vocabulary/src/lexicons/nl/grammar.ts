@@ -26,6 +26,8 @@ export const patterns = {
   het: '* | pl:$1en >many <DE.GEEN.ARE ; @het1',
   des: '* | pl:$1s ; @de',
   hets: '* | pl:$1s ; @het',
+  naarde: '* | goal:naar de *',
+  naarhet: '* | goal:naar het *',
   name: "* >3s <DE | pl:*'s >many <DE.ARE",
   // An adjective takes -e before any noun but an indefinite het word.
   a: '* | def:* | DE:$1e | HET:* | HET.def:$1e ; through',
@@ -37,6 +39,8 @@ const PARTICLE = '(open|dicht|mee|op|uit|aan|af|vast|weg|nodig)';
 const DETERMINER = 'de|het|een|geen|mijn|jouw|deze|dit|die|dat';
 
 export const joins: Join[] = [
+  [/^heb nodig_wc$/, 'moet_naar de wc'],
+  [/^heb nodig_(?=(?:plassen|poepen|slapen|gaan)$)/, 'moet_'],
   [/^niet_een$/, 'geen'],
   [/^naar_thuis$/, 'naar huis'],
   [/^naar_naar /, 'naar '],
@@ -46,7 +50,7 @@ export const joins: Join[] = [
     '$1_$2 nodig',
   ],
   [/^(hou|houdt|houden|jij|hij|zij|wij|ze) van_geen$/, '$1_niet van'],
-  [/^ben_(koud|warm|heet)$/, 'heb_het $1'],
+  [/^(?:ben|voel me)_(koud|warm|heet)$/, 'heb_het $1'],
   [/^(\S+) (me|je|zich|ons|niet)_(ik|jij|hij|zij|wij|ze)$/, '$1_$3 $2'],
   [/^(\S+) niet_(het|dat|dit|mij|jou|hem)$/, '$1_$2 niet'],
   [/^(\S+) pijn_niet$/, '$1 geen pijn'],

@@ -1,19 +1,19 @@
 export const core = `
 # core
-want = chcieć | chciałbym | chciałabym ; @eć(chcę,chce,chcą) @refuse(chcę,chcesz,chce,chcemy,chcecie,chcą) >inf.pf.urge.part.obj label(1s)
+want = chcieć | chciałbym | chciałabym ; @eć(chcę,chce,chcą) @refuse(chcę,chcesz,chce,chcemy,chcecie,chcą) >wanted.inf.pf.urge.part.obj label(1s)
 more = więcej ; through >gen.pl
-help = pomagać | pomoc | need:pomocy ; @ać @partner(pomóc,pomogę,pomóż) >dat.to label(imp)
+help = pomagać | pomoc | need:pomocy | wanted.ipf:pomocy ; @ać @partner(pomóc,pomogę,pomóż) >dat.to label(imp)
 stop = stop | przestań >ipf | inf:przestać >ipf
 no = nie | adv:nie >adv ; through >nom.neg.not
 what = co | gen:czego | ins.loc:czym ; >ask stop
 yes = tak
-you = nom:ty >2s.subj | obj.acc.gen.ACC:ciebie | dat:ci >obj | ins:tobą | loc.DAT:tobie | dear:cię | goal.urge:do ciebie | wy >2p.vir.many | pan >3s.m | pani >3s.f
+you = nom:ty >2s.subj | obj.acc.gen.ACC:ciebie | dat:ci >obj | ins:tobą | loc.DAT:tobie | dear:cię | goal.urge:do ciebie | wy >2p.vir.many | pan >3s.m | pani >3s.f | miss:za tobą
 go = iść | pójść | chodzić | pójdę | chodźmy ; @present(idę,idzie,idą) @imp(idź) @past(poszed,posz,posz) >goal.inf
 i = nom:ja >1s.subj.self | obj.acc.gen.loc.ACC.DAT:mnie | dat:mi >obj | ins:mną | can:ja >inf.pf.self
 that = tamten | nom.n.N:tamto | acc.obj.N.after-n:tamto ; @adj(tamt,tamt,tamty) label(n)
 toilet = toaleta | goal.urge:do toalety ; @ta
 it = to >3s.n.nom | subj.obj.acc:to | gen.obj.neg:tego | ins.loc:tym | nom:to >3s.n.nom ; through
-not = nie ma | nie było ; >gen
+not = nie ma >gen | nie było >gen | subj:nie >nom.neg.not ; through
 in = w >at.loc | goal.urge:do >goal.gen
 finished = m.f:koniec | 1s.m:skończyłem | 1s.f:skończyłam | 3s.m:skończył | 3s.f:skończyła | 3s.n:koniec | 1p:skończyliśmy
 like = lubić ; @present(lubię,lubi,lubią) @past(lubi,lubi,lubi) >ipf.dear.obj label(1s)
@@ -82,7 +82,7 @@ for = dla ; >gen
 because = bo | ponieważ ; stop
 
 # helping-words
-dont = 1s:nie chcę | 2s.ask:nie chcesz | 3s:nie chce | 1p:nie chcemy | 3p:nie chcą ; >ipf.inf.urge.obj.neg
+dont = 1s:nie chcę | 2s.ask:nie chcesz | 3s:nie chce | 1p:nie chcemy | 3p:nie chcą ; >wanted.ipf.inf.urge.obj.neg
 cant = 1s:nie mogę | 2s.ask:nie możesz | 3s:nie może | 1p:nie możemy | 3p:nie mogą ; >inf.pf.neg
 did = zrobiłem ; @did >obj
 be = być ; >nom

@@ -116,4 +116,5 @@ export const joins: Join[] = [
   // A feeling that is a verb (BARE) leaves no text of być or czuć się.
   [/^_/, ''],
   [/^((?:chc|mog|moż|mus|lub|będ)\S+)_(\S+ć) się$/i, '$1_się $2'],
+  [/^pomocy_(?=(?:mi|ci|mu|jej|nam|im|mamie|tacie)$)/, 'pomóc_'],
 ];

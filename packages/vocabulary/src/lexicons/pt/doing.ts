@@ -152,8 +152,8 @@ pour = servir | 1s:sirvo ; @ir
 grow = crescer ; @cer
 
 # describe
-hot = quente | felt:com calor ; @e
-cold = frio | felt:com frio ; @o
+hot = quente | felt:com calor | have:calor ; @e
+cold = frio | felt:com frio | have:frio ; @o
 nice = agradável ; @two(agradáveis)
 great = ótimo ; @o
 new = novo ; @o

@@ -69,8 +69,16 @@ export const joins: Join[] = [
   [/^com_estou com /, 'com_'],
   [/^muito_com (?=fome|sede|dor|raiva|saudade|vergonha|coceira|febre|tosse)/, 'com muita_'],
   [/^muito_com (?=medo|sono|ciúme|calor|frio)/, 'com muito_'],
-  [/^(?:me|se|nos) (s[ie]nt\S+)_(?=dor\b|fome|sede|medo|sono|raiva|saudade|vergonha)/, '$1_'],
+  [
+    /^(?:me|se|nos) (s[ie]nt\S+)_(?=dor\b|frio|calor|fome|sede|medo|sono|raiva|saudade|vergonha)/,
+    '$1_',
+  ],
   [/^(ajud(?:a|ar|ou)|escutar?|esperar?|dar|levar?|limpar?|virar?|mostrar?)_(me|te)$/, '$2 $1'],
   [/^(me \S+)_me$/, '$1'],
   [/^(me|se|nos)_\1 /, '$1 '],
+  [/^(bateu?|(?:chut|empurr|toc)(?:a|ou))_me$/, 'me $1'],
+  [/( mim)_me$/, '$1'],
+  [/^onde_é$/, 'onde_está'],
+  [/^(lig(?:ar|a|o|ou|uei))_(?=[oa] (?:pai|mãe|av[óô]|irmã|ti[oa]$|polícia))/, '$1_para '],
+  [/saudade_(?=você|meu|minha)/, 'saudade_de '],
 ];

@@ -75,4 +75,7 @@ export const joins: Join[] = [
   [/^(dă-mi|lasă-mă)_mă$/, '$1'],
   [/^(mă|te|se|ne|îmi|îți)_\1 /, '$1 '],
   [/(^| )mai_(mă|te|se|ne|îmi|îți|îi|îl) /, '$1$2 mai '],
+  [/^(m-au? .+|mă hărțuiește)_mă$/, '$1'],
+  [/ e dor_(?!(?:să|de|și|foarte|mult|acum)(?: |$))/, ' e dor de_'],
+  [/ place_te$/, ' place_de tine'],
 ];

@@ -1,8 +1,8 @@
 export const core = `
 # core
-want = хотеть ; @persons(хочу,хочешь,хочет,хотим,хотите,хотят) @past(хотел,хотел) @refuse(хочу,хочешь,хочет,хотим,хотите,хотят) >inf.pf.urge.kin.part.acc label(1s)
+want = хотеть ; @persons(хочу,хочешь,хочет,хотим,хотите,хотят) @past(хотел,хотел) @refuse(хочу,хочешь,хочет,хотим,хотите,хотят) >wanted.inf.pf.urge.kin.part.acc label(1s)
 more = ещё | больше >gen.pl ; through
-help = помогать | need:помощь <F | помогите ; @е @partner(помочь,помогу,помоги) @past(помог,помогл) >dat label(imp)
+help = помогать | need:помощь <F | помогите | wanted.ipf:помощи ; @е @partner(помочь,помогу,помоги) @past(помог,помогл) >dat label(imp)
 stop = стоп | хватит >ipf | перестань >ipf | inf:остановиться
 no = нет
 what = что | gen:чего | dat:чему | ins:чем | loc:чём ; stop
@@ -82,7 +82,7 @@ for = для ; >gen.prep
 because = потому что ; stop
 
 # helping-words
-dont = 1s:не хочу | 2s:не хочешь | 3s:не хочет | 1p:не хотим | 3p:не хотят ; >ipf.inf.urge.acc
+dont = 1s:не хочу | 2s:не хочешь | 3s:не хочет | 1p:не хотим | 3p:не хотят ; >wanted.ipf.inf.urge.acc
 cant = 1s:не могу | 2s:не можешь | 3s:не может | 1p:не можем | 3p:не могут ; >inf.pf
 did = делал ; @did >acc
 be = быть ; >ins

@@ -1,6 +1,6 @@
 export const core = `
 # core
-want = ask.VERB:vill | pres.VERB:vill >obj | HA:vill ha | ville >obj.nom | pres.inf:vilja | pres.sup:velat ; >needs.inf.way
+want = ask.VERB:vill | pres.VERB:vill >obj | HA:vill ha | ville >obj.nom | pres.inf:vilja | pres.sup:velat ; >goal.needs.inf.way
 more = mer | fler >pl | mest ; <HA
 help = hjälpa | needs.pres:hjälp >aid.obj.nom <HA ; @te label(imp)
 stop = stopp | pres:slutar | pres.inf:sluta <VERB | to:sluta | slutade | pres.sup:slutat | stanna
@@ -8,10 +8,10 @@ no = nej ; stop
 what = vad ; >ask stop
 yes = ja | jo
 you = du | ni >who.pres.many <ask | er | aid:dig <inf ; @pronoun(dig,c.you)
-go = gå ; @v(går,gick,gått) >way
+go = gå ; @v(går,gick,gått) >goal.way
 i = jag ; @pronoun(mig,c.i)
 that = T:det där >t | C:den där >c | PL:de där >many ; >pres.def.weak <HA
-toilet = toalett | toa ; @cer
+toilet = toalett | toa | goal:på toaletten <VERB ; @cer
 it = det >t | den >c ; >pres <HA through
 not = inte ; through
 in = i >def.weak.obj | in

@@ -152,7 +152,7 @@ pour = hälla ; @de
 grow = växa ; @te
 
 # describe
-hot = het ; @a(het)
+hot = varm | het ; @are
 cold = kall | jag fryser ; @are
 nice = trevlig ; @are
 great = jättebra ; through
@@ -177,7 +177,7 @@ busy = upptagen ; @a(upptage,upptagn)
 awesome = grym ; @a(,grymm)
 wonderful = underbar ; @a
 pretty = fin ; @are
-warm = varm ; @are
+warm = ljummen | t.T:ljummet ; @a(ljumme,ljumn)
 fresh = färsk ; @a
 special = speciell ; @a
 dirty = smutsig ; @a

@@ -68,7 +68,8 @@ again = tekrar | bir daha
 him = ona
 was = -di ; <past absorbed through sense(geçmiş zaman eki)
 come = gelmek ; @mek(geli,gel,d,i) <dat
-with = -le | ile ; sense(annemle gibi)
+# Whoever opened the clause is company, not its subject: seninle oynamak istiyorum.
+with = -le | opens2s.opens3s.opens3p:-le >1s | opens1s.opens1p:-le >imp.2s | ile ; sense(annemle gibi)
 and = ve
 this = bu | acc.pron:bunu | dat:buna
 are = -den ; <abl absorbed sense(evden gibi)

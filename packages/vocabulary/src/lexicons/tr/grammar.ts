@@ -33,7 +33,9 @@ function verb(a: string, i: string): string {
 function noun(cased: string, placed: string, owned: string, its: string, isBeing = false): string {
   // A person or an animal that opens the clause is its subject, and takes no case from the verb.
   const forms = (tags: string, text: string): string =>
-    isBeing ? `${tags}.acc.dat.pron:${text} >3s.obj | obj.${tags}:${text}` : `obj.${tags}:${text}`;
+    isBeing
+      ? `${tags}.acc.dat.pron:${text} >3s.obj.opens3s | obj.${tags}:${text}`
+      : `obj.${tags}:${text}`;
   return [
     forms('plain.pron', '*'),
     `obj.plain.acc:${cased}$1 | obj.plain.dat:${cased}$2 | ${placed}$2 | ${placed}$2n`,
@@ -63,7 +65,7 @@ export const patterns = {
   state:
     'bare.3s.3p:* | 1s:$2$1m | 2s:*s$1n | 1p:$2$1z | neg.3s.3p:* değil <spent >neg | 1s.neg:* değilim <spent >neg | 2s.neg:* değilsin <spent >neg | 1p.neg:* değiliz <spent >neg | 3s.3p.past:(*$3$1) | 1s.past:*$3$1m | 2s.past:(*$3$1n) | 1p.past:(*$3$1k) | 3s.3p.past.neg:(* değildi) | 1s.past.neg:(* değildim) | 2s.past.neg:(* değildin) | 1p.past.neg:(* değildik) | 3s.3p.ask:(* m$1) | 1s.ask:(* m$1y$1m) | 2s.ask:(* m$1s$1n) | 1p.ask:(* m$1y$1z) | 3s.3p.ask.neg:(* değil mi) | 1s.ask.neg:(* değil miyim) | 2s.ask.neg:(* değil misin) | 1p.ask.neg:(* değil miyiz)',
   // Parts: the person, then the accusative, the dative and the genitive.
-  pronoun: 'acc.dat.pron:* >$1.obj | obj:* | obj.acc.pron:$2 | obj.dat.need:$3 | gen:$4',
+  pronoun: 'acc.dat.pron:* >$1.obj.opens$1 | obj:* | obj.acc.pron:$2 | obj.dat.need:$3 | gen:$4',
   past: '*m | 2s:*n | 3s.3p:* | 1p:*k',
 };
 
@@ -118,6 +120,7 @@ function harmonise(pair: string): string {
 }
 
 export const joins: Join[] = [
+  [/^tuvalet_(?=ist(?:em)?iyor)/, 'tuvalete gitmek_'],
   [/^_|^değil_(?=yapamıyor|olmayacak)/, ''],
   [/^(ben|benim)_benim$/, '$1'],
   [/([ıiuü]m)_-im$|(s[ıiuü]n)_-sin$/, '$1$2'],

@@ -1,8 +1,8 @@
 export const core = `
 # core
-want = хотіти ; @first(хочу,хоче) @refuse(хочу,хоче,хочуть,ipf) >inf.pf.urge.kin.part.acc label(1s)
+want = хотіти ; @first(хочу,хоче) @refuse(хочу,хоче,хочуть,ipf) >wanted.inf.pf.urge.kin.part.acc label(1s)
 more = ще | більше >gen.pl ; through
-help = допомагати | need:допомога <F | допоможіть ; @є @partner(допомогти,допоможу,допоможи) @past(допоміг,допомогл) >dat label(imp)
+help = допомагати | need:допомога <F | допоможіть | wanted.ipf:допомоги ; @є @partner(допомогти,допоможу,допоможи) @past(допоміг,допомогл) >dat label(imp)
 stop = стоп | досить >ipf | припини >ipf | inf:зупинитися
 no = ні
 what = що | gen:чого | ins:чим ; stop
@@ -82,7 +82,7 @@ for = для ; >gen.prep
 because = бо | тому що ; stop
 
 # helping-words
-dont = 1s:не хочу | 2s:не хочеш | 3s:не хоче | 1p:не хочемо | 3p:не хочуть ; >ipf.inf.urge.gen
+dont = 1s:не хочу | 2s:не хочеш | 3s:не хоче | 1p:не хочемо | 3p:не хочуть ; >wanted.ipf.inf.urge.gen
 cant = 1s:не можу | 2s:не можеш | 3s:не може | 1p:не можемо | 3p:не можуть ; >inf.pf
 did = робив ; @в >acc
 be = бути ; >at.ins

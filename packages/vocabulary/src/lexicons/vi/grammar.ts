@@ -20,4 +20,5 @@ export const joins: Join[] = [
   [/^không_có thể$/, 'không thể'],
   [/^có thể_không phải$/, 'không thể'],
   [/(mươi)_một$/, '$1_mốt'],
+  [/^lại đây_ở đây$/, 'lại đây'],
 ];

@@ -72,7 +72,7 @@ wine = rượu vang | rượu ; @c(ly)
 
 # home
 home = nhà ; @n
-bed = giường ; @cai
+bed = giường | go:ngủ ; @cai
 bathroom = phòng tắm ; @n
 tv = ti vi ; @cai
 phone = điện thoại ; @cai

@@ -1,7 +1,7 @@
 export const core = `
 # core
-want = 要 | 想要 | 唔要 | 唔想要 | 要唔要 ; reading(jiu)
-more = 仲要 | 多啲 | 再多啲 ; reading(zungjiu)
+want = 要 | 想要 | 唔要 | 唔想要 | 要唔要 | neg:要 >refused ; reading(jiu)
+more = 仲要 | refused:多啲 | 再多啲 ; reading(zungjiu)
 help = 幫手 | OBJ:幫 | OBJ:幫我 | OBJ:幫吓我 | OBJ:幫咗 ; reading(bongsau)
 stop = 停 | 停一停 | 唔好停 | 停咗 ; reading(ting)
 no = 唔要 | 唔係 | 唔好 | 唔得 | 唔使 ; reading(mjiu)
@@ -13,7 +13,7 @@ i = 我 ; @pronoun reading(ngo)
 that = 嗰個 ; @det reading(gogo)
 toilet = 廁所 | 去廁所 | 洗手間 ; reading(ciso)
 it = 啲 ; reading(di) picture(none)
-not = 唔 | 冇 | 未 | 唔好 ; reading(m)
+not = 唔 | 冇 | 未 | 唔好 ; reading(m) >neg
 in = 入面 | 入 | 入去 | 入嚟 ; reading(japmin)
 finished = 完咗 | 搞掂 | 做完 | 未完 ; reading(jyunzo)
 like = 鍾意 | 鍾唔鍾意 ; @state reading(zungji)

@@ -1,7 +1,7 @@
 export const core = `
 # core
-want = 要 | 想要 | 不要 | 不想要 | 要不要 ; reading(yao)
-more = 还要 | 更多 | 多一点 ; reading(haiyao)
+want = 要 | 想要 | 不要 | 不想要 | 要不要 | neg:要 >refused ; reading(yao)
+more = 还要 | refused:更多 | 多一点 ; reading(haiyao)
 help = 帮忙 | OBJ:帮 | OBJ:帮我 | OBJ:帮帮我 | OBJ:帮了 ; reading(bangmang)
 stop = 停 | 停下 | 停一下 | 别停 | 停了 ; reading(ting)
 no = 不要 | 不是 | 不行 | 不用 ; reading(buyao)
@@ -13,7 +13,7 @@ i = 我 ; @pronoun reading(wo)
 that = 那个 | 那 ; @det reading(nage)
 toilet = 厕所 | 上厕所 ; reading(cesuo)
 it = 它 | 它们 | 它的 ; @pronoun reading(ta)
-not = 不 | 没 | 别 ; reading(bu)
+not = 不 | 没 | 别 ; reading(bu) >neg
 in = 里面 | 里 | 进 | 进去 ; reading(limian)
 finished = 好了 | 完了 | 做完了 | 还没好 ; reading(haole)
 like = 喜欢 ; @state reading(xihuan)

@@ -1,7 +1,7 @@
 export const core = `
 # core
-want = 要 | 想要 | 不要 | 不想要 | 要不要 ; reading(ㄧㄠ)
-more = 還要 | 更多 | 多一點 ; reading(ㄏㄞㄧㄠ)
+want = 要 | 想要 | 不要 | 不想要 | 要不要 | neg:要 >refused ; reading(ㄧㄠ)
+more = 還要 | refused:更多 | 多一點 ; reading(ㄏㄞㄧㄠ)
 help = 幫忙 | OBJ:幫 | OBJ:幫我 | OBJ:幫我一下 | OBJ:幫了 ; reading(ㄅㄤㄇㄤ)
 stop = 停 | 停下來 | 停一下 | 不要停 | 停了 ; reading(ㄊㄧㄥ)
 no = 不要 | 不是 | 不行 | 不用 ; reading(ㄅㄨㄧㄠ)
@@ -13,7 +13,7 @@ i = 我 ; @pronoun reading(ㄨㄛ)
 that = 那個 | 那 ; @det reading(ㄋㄚㄍㄜ)
 toilet = 廁所 | 上廁所 | 洗手間 ; reading(ㄘㄜㄙㄨㄛ)
 it = 它 | 牠 | 它們 ; @pronoun reading(ㄊㄚ)
-not = 不 | 沒 | 不要 ; reading(ㄅㄨ)
+not = 不 | 沒 | 不要 ; reading(ㄅㄨ) >neg
 in = 裡面 | 裡 | 進去 | 進來 ; reading(ㄌㄧㄇㄧㄢ)
 finished = 好了 | 做完了 | 結束了 | 還沒好 ; reading(ㄏㄠㄌㄜ)
 like = 喜歡 ; @state reading(ㄒㄧㄏㄨㄢ)

@@ -17,6 +17,8 @@ export const sentences = [
   ['i need help', 'أنا أحتاج مساعدة'],
   ['want go home', 'أريد أن أذهب إلى البيت'],
   ['want call mom', 'أريد أن أتصل بماما'],
+  ['i want go outside', 'أنا أريد أن أذهب إلى الخارج'],
+  ['she hit', 'هي ضربتْني'],
 ];
 
 export const loanwords = '';

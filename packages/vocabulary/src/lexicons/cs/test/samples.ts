@@ -20,6 +20,11 @@ export const sentences = [
   ['like swim', 'rád plavu'],
   ['i was in school', 'já jsem byl ve škole'],
   ['i can not breathe', 'já nemůžu dýchat'],
+  ['i want help', 'já chci pomoc'],
+  ['i feel cold', 'mně je zima'],
+  ['i miss you', 'mně chybíš'],
+  ['i can help', 'já můžu pomoct'],
+  ['i want help you', 'já chci pomoct ti'],
 ];
 
 export const loanwords = `bar baseball deodorant hotel internet park partner penis pizza podcast

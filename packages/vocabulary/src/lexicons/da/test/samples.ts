@@ -18,6 +18,11 @@ export const sentences = [
   ['water the is cold', 'vandet er koldt'],
   ['i am not good', 'jeg har det ikke godt'],
   ['i need help', 'jeg har brug for hjælp'],
+  ['i want toilet', 'jeg vil på toilettet'],
+  ['i want not school', 'jeg vil ikke i skole'],
+  ['i want go park', 'jeg vil gå i parken'],
+  ['i feel hot', 'jeg har det varmt'],
+  ['i feel good', 'jeg har det godt'],
 ];
 
 export const loanwords = `

@@ -18,6 +18,15 @@ export const sentences = [
   ['i want you help', 'ich möchte dir helfen'],
   ['i like you', 'ich mag dich'],
   ['i need help', 'ich brauche Hilfe'],
+  ['i want toilet', 'ich möchte auf die Toilette'],
+  ['i need toilet', 'ich brauche die Toilette'],
+  ['i want not bed', 'ich möchte nicht ins Bett'],
+  ['we go school', 'wir gehen in die Schule'],
+  ['i feel hot', 'mir ist heiß'],
+  ['i want hug', 'ich möchte eine Umarmung'],
+  ['i need pee', 'ich muss Pipi machen'],
+  ['he have touched me', 'er hat mich angefasst'],
+  ['i want watch tv', 'ich möchte fernsehen'],
 ];
 
 export const loanwords = `

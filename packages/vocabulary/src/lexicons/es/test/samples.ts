@@ -15,6 +15,21 @@ export const sentences = [
   ['want my breakfast', 'quiero mi desayuno'],
   ['i am hot', 'yo tengo calor'],
   ['no want it', 'no lo quiero'],
+  ['i need help', 'yo necesito ayuda'],
+  ['i want toilet', 'yo quiero ir al baño'],
+  ['i want go park', 'yo quiero ir al parque'],
+  ['we go school', 'nosotros vamos a la escuela'],
+  ['i want go home', 'yo quiero ir a casa'],
+  ['i am cold', 'yo tengo frío'],
+  ['i feel good', 'yo me siento bien'],
+  ['what is that', 'qué es eso'],
+  ['where is mom', 'dónde está mamá'],
+  ['i love you', 'yo te amo'],
+  ['he hit me', 'él me golpea'],
+  ['he touched me', 'él me tocó'],
+  ['i want mom', 'yo quiero a mamá'],
+  ['i like you', 'a mí me gustas tú'],
+  ['i can help', 'yo puedo ayudar'],
 ];
 
 export const loanwords = `no me doctor hospital vulva vagina real pizza pasta cereal hot-dog chocolate

@@ -21,6 +21,15 @@ export const sentences = [
   ['can you help me', "peux-tu m'aider"],
   ['i like you', "je t'aime"],
   ['i need help', "j'ai besoin d'aide"],
+  ['i miss you', "je m'ennuie de toi"],
+  ['i miss home', "je m'ennuie de la maison"],
+  ['i feel scared', "j'ai peur"],
+  ['i feel hot', "j'ai chaud"],
+  ['what is that', "c'est quoi ça"],
+  ['he hit me', 'il me frappe'],
+  ['he touched me', "il m'a touché"],
+  ['i im tired', 'je suis fatigué'],
+  ['i feel sad', 'je me sens triste'],
 ];
 
 export const loanwords = `category-nature accident ambulance muscle anus massage long important pizza

@@ -18,6 +18,10 @@ export const sentences = [
   ['i go to the park', 'אני הולך לפארק'],
   ['you [את] eat', 'את אוכלת'],
   ['she feel good', 'היא מרגישה טוב'],
+  ['help me please', 'תעזרו לי בבקשה'],
+  ['i want that', 'אני רוצה את ההוא'],
+  ['he touched me', 'הוא נגע בי'],
+  ['i want watch tv', 'אני רוצה לצפות בטלוויזיה'],
 ];
 
 export const loanwords = '';

@@ -20,6 +20,8 @@ export const sentences = [
   ['he school go', 'वह स्कूल जा रहा है'],
   ['we he with go', 'हम उसके साथ जा रहे हैं'],
   ['my book in what is', 'मेरी किताब में क्या है'],
+  ['you with play want', 'आपके साथ खेलना है'],
+  ['i cold is', 'मुझे ठंड लग रही है'],
 ];
 
 export const loanwords = '';

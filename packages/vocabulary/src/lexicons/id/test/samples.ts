@@ -14,6 +14,12 @@ export const sentences = [
   ['help open door it', 'tolong buka pintunya'],
   ['this not mine', 'ini bukan punyaku'],
   ['you want to where', 'kamu mau ke mana'],
+  ['i need help', 'aku perlu bantuan'],
+  ['i want go park', 'aku mau pergi ke taman'],
+  ['i want go home', 'aku mau pulang'],
+  ['i not want milk', 'aku tidak mau susu'],
+  ['he touched me', 'dia menyentuh saya'],
+  ['i touched he', 'aku disentuh dia'],
 ];
 
 export const loanwords = `

@@ -21,6 +21,13 @@ export const sentences = [
   ['can you help me', 'puoi aiutarmi'],
   ['i am cold', 'io ho freddo'],
   ['not want it', 'non lo voglio'],
+  ['i feel scared', 'io ho paura'],
+  ['i feel hot', 'io ho caldo'],
+  ['he hit me', 'lui mi picchia'],
+  ['he touched me', 'lui mi ha toccato'],
+  ['i miss you', 'a me manchi tu'],
+  ['what is that', 'che cosa è quello'],
+  ['i feel good', 'io mi sento bene'],
 ];
 
 export const loanwords = `no vulva vagina shampoo banana pizza pasta pancake yogurt hot-dog cracker

@@ -18,6 +18,8 @@ export const sentences = [
   ['we book read doing', '私たちは本を読んでいる'],
   ['five minute wait for', '五分待って'],
   ['quiet please', '静かにしてください'],
+  ['i you like', '私はあなたが好き'],
+  ['i toilet want', '私はトイレに行きたい'],
 ];
 
 export const loanwords = '';

@@ -21,6 +21,9 @@ export const sentences = [
   ['today not study', '오늘 공부 안 해요'],
   ['i a do i-will', '제가 할게요'],
   ['now two minute wait please', '지금 2분 기다려 주세요'],
+  ['help please', '도와주세요'],
+  ['i you miss', '저는 네가 보고 싶어요'],
+  ['i toilet want', '저는 화장실에 가고 싶어요'],
 ];
 
 export const loanwords = '';

@@ -16,6 +16,15 @@ export const sentences = [
   ['i open the door', 'ik doe de deur open'],
   ['i need help', 'ik heb hulp nodig'],
   ['i like not cheese', 'ik hou niet van kaas'],
+  ['i want ice-cream', 'ik wil ijs'],
+  ['i want a ice-cream', 'ik wil een ijsje'],
+  ['i want ice', 'ik wil ijsblokjes'],
+  ['i need toilet', 'ik moet naar de wc'],
+  ['i need pee', 'ik moet plassen'],
+  ['i want not bed', 'ik wil niet naar bed'],
+  ['we go park', 'wij gaan naar het park'],
+  ['i feel hot', 'ik heb het heet'],
+  ['i love you', 'ik ben dol op jou'],
 ];
 
 export const loanwords = `

@@ -21,6 +21,11 @@ export const sentences = [
   ['yesterday she eat pizza', 'wczoraj ona jadła pizzę'],
   ['i can no breathe', 'ja nie mogę oddychać'],
   ['want one apple', 'chcę jedno jabłko'],
+  ['i want help', 'ja chcę pomocy'],
+  ['i not want milk', 'ja nie chcę mleka'],
+  ['i miss you', 'ja tęsknię za tobą'],
+  ['i can help', 'ja mogę pomóc'],
+  ['i want help you', 'ja chcę pomóc ci'],
 ];
 
 export const loanwords = `pizza burger hot-dog popcorn tablet park bank zoo hotel bar problem plan

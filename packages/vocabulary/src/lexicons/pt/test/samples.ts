@@ -18,6 +18,13 @@ export const sentences = [
   ['my sister am sick', 'minha irmã está doente'],
   ['want two apple and a cookie', 'quero duas maçãs e um biscoito'],
   ['yesterday i go school', 'ontem eu fui à escola'],
+  ['i feel hot', 'eu sinto calor'],
+  ['i not want milk', 'eu não quero leite'],
+  ['he hit me', 'ele me bate'],
+  ['he touched me', 'ele tocou em mim'],
+  ['where is mom', 'onde está a mãe'],
+  ['i want call dad', 'eu quero ligar para o pai'],
+  ['i miss you', 'eu estou com saudade de você'],
 ];
 
 export const loanwords = `me hospital vulva vagina real banana pizza cereal chocolate tablet volume

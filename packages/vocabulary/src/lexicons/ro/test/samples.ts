@@ -20,6 +20,14 @@ export const sentences = [
   ['he want go home', 'el vrea să meargă acasă'],
   ['she want sit', 'ea vrea să se așeze'],
   ['yesterday i go school', 'ieri eu am mers la școală'],
+  ['i feel scared', 'mie îmi e frică'],
+  ['i feel hot', 'mie îmi e cald'],
+  ['i miss you', 'mie îmi e dor de tine'],
+  ['i miss grandma', 'mie îmi e dor de bunica'],
+  ['i want mom', 'eu vreau la mama'],
+  ['he hit me', 'el m-a lovit'],
+  ['i like you', 'mie îmi place de tine'],
+  ['i feel good', 'eu mă simt bine'],
 ];
 
 export const loanwords = `secret sex calm doctor accident spasm dentist penis anus deodorant adult

@@ -20,6 +20,10 @@ export const sentences = [
   ['she want play with me', 'она хочет играть со мной'],
   ['want go in my room', 'хочу пойти в мою комнату'],
   ['i can not breathe', 'я не могу дышать'],
+  ['i want help', 'я хочу помощи'],
+  ['i not want help', 'я не хочу помощи'],
+  ['i can help', 'я могу помочь'],
+  ['i want help you', 'я хочу помочь тебе'],
 ];
 
 export const loanwords = '';

@@ -18,6 +18,11 @@ export const sentences = [
   ['water the is cold', 'vattnet är kallt'],
   ['i want help you', 'jag vill hjälpa dig'],
   ['i need help', 'jag behöver hjälp'],
+  ['i want toilet', 'jag vill på toaletten'],
+  ['i want not school', 'jag vill inte till skolan'],
+  ['i want go park', 'jag vill gå till parken'],
+  ['i feel hot', 'jag känner mig varm'],
+  ['i feel good', 'jag känner mig bra'],
 ];
 
 export const loanwords = `

@@ -19,6 +19,11 @@ export const sentences = [
   ['i apple eat', 'ben elma yiyorum'],
   ['i not can', 'ben yapamıyorum'],
   ['i cold water want', 'ben soğuk su istiyorum'],
+  ['you with play want', 'seninle oynamak istiyorum'],
+  ['mom with go want', 'anneyle gitmek istiyorum'],
+  ['i with play', 'benimle oyna'],
+  ['i toilet want', 'ben tuvalete gitmek istiyorum'],
+  ['you mom with go want is', 'sen anneyle gitmek istiyor musun'],
 ];
 
 export const loanwords =

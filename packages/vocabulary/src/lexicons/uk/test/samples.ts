@@ -16,6 +16,10 @@ export const sentences = [
   ['give me red cup', 'дай мені червону чашку'],
   ['she want play with me', 'вона хоче гратися зі мною'],
   ['i can not breathe', 'я не можу дихати'],
+  ['i want help', 'я хочу допомоги'],
+  ['i not want help', 'я не хочу допомоги'],
+  ['i can help', 'я можу допомогти'],
+  ['i want help you', 'я хочу допомогти тобі'],
 ];
 
 export const loanwords = '';

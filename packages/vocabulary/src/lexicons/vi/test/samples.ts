@@ -13,6 +13,9 @@ export const sentences = [
   ['i not can sleep', 'tôi không thể ngủ'],
   ['i like song this', 'tôi thích bài hát này'],
   ['me eat breakfast him', 'con ăn sáng rồi'],
+  ['i want help', 'tôi muốn được giúp'],
+  ['i want toilet', 'tôi muốn đi vệ sinh'],
+  ['i want go bed', 'tôi muốn đi ngủ'],
 ];
 
 export const loanwords = 'pizza email video podcast';

@@ -14,6 +14,14 @@ export const sentences = [
   ['he sleep doing', '佢瞓緊覺'],
   ['i think go home', '我想返屋企'],
   ['please wait two minute', '唔該等兩分鐘'],
+  ['i want more juice', '我仲要果汁'],
+  ['i not want more', '我唔要多啲'],
+  ['i want toilet', '我要去廁所'],
+  ['please help me', '唔該幫我'],
+  ['give me that', '畀我嗰個'],
+  ['he hit me', '佢打咗我'],
+  ['i want watch tv', '我要睇電視'],
+  ['please call dad', '唔該打電話畀爸爸'],
 ];
 
 export const loanwords = '';

@@ -15,6 +15,14 @@ export const sentences = [
   ['this is what', '这是什么'],
   ['child [孩子们] are play', '孩子们在玩'],
   ['please wait two minute', '请等两分钟'],
+  ['i want more juice', '我还要果汁'],
+  ['i not want more', '我不要更多'],
+  ['i want toilet', '我要上厕所'],
+  ['please help me', '请帮我'],
+  ['give me that', '给我那个'],
+  ['he hit me', '他打了我'],
+  ['i want watch tv', '我要看电视'],
+  ['please call dad', '请打电话给爸爸'],
 ];
 
 export const loanwords = '';

@@ -13,6 +13,14 @@ export const sentences = [
   ['i want go home was', '我要回家了'],
   ['this is what', '這是什麼'],
   ['friend [朋友們] are play', '朋友們在玩'],
+  ['i want more juice', '我還要果汁'],
+  ['i not want more', '我不要更多'],
+  ['i want toilet', '我要上廁所'],
+  ['please help me', '請幫我'],
+  ['give me that', '給我那個'],
+  ['he hit me', '他打了我'],
+  ['i want watch tv', '我要看電視'],
+  ['please call dad', '請打電話給爸爸'],
 ];
 
 export const loanwords = '';
