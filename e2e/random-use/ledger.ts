@@ -1,4 +1,5 @@
 import type { Field } from './controls';
+import type { Gesture } from './hand';
 
 declare global {
   var ledger: {
@@ -6,9 +7,11 @@ declare global {
     kept: Set<string>;
     saves: number;
     /** Selects a control, and notes what the app then confirms as saved or deleted. */
-    select(control: HTMLElement): Promise<void>;
+    select(control: HTMLElement, gesture: Gesture): Promise<void>;
     /** Notes the texts in the open form, which saving it may overwrite. */
     noteOpenForm(): void;
+    /** The open form is about to lock, and may be closed and opened again with its changes. */
+    noteLock(): void;
     /** Throws if anything kept has gone, unless `mayGo` allows it. */
     audit(mayGo?: (entry: string) => boolean): Promise<void>;
   };
@@ -30,6 +33,7 @@ export function installLedger() {
   const phraseCount = () => [...ledger.kept].filter(entry => entry.startsWith('phrase ')).length;
   /** By each form's Save button, the stamps that have stood in its fields. */
   const opened = new WeakMap<HTMLElement, Set<string>>();
+  const locked = new Set<string>();
 
   function noteOpenForm() {
     const stamps = formFields().flatMap(field => stampsIn(field.value));
@@ -44,7 +48,7 @@ export function installLedger() {
   }
 
   async function settle(control: HTMLElement, isBusy = () => false) {
-    control.click();
+    hand.press(control);
     do await database.quiet();
     while (isBusy());
   }
@@ -57,7 +61,8 @@ export function installLedger() {
       ledger.saves++;
       stamps.forEach(stamp => ledger.kept.add(stamp));
     }
-    await ledger.audit(entry => opened.get(save)?.has(entry) === true && !stamps.includes(entry));
+    const wasShown = (entry: string) => locked.has(entry) || opened.get(save)?.has(entry) === true;
+    await ledger.audit(entry => wasShown(entry) && !stamps.includes(entry));
   }
 
   async function savePhrase(save: HTMLElement) {
@@ -81,12 +86,16 @@ export function installLedger() {
     kept: new Set(),
     saves: 0,
     noteOpenForm,
-    async select(control) {
+    noteLock() {
+      const save = controls.named('save');
+      if (save) opened.get(save)?.forEach(stamp => locked.add(stamp));
+    },
+    async select(control, gesture) {
       noteOpenForm();
       if (confirmsDeletion(control)) await remove(control);
       else if (controls.is(control, 'save') && formFields().length > 0) await saveForm(control);
       else if (controls.is(control, 'savePhrase')) await savePhrase(control);
-      else control.click();
+      else gesture(control);
     },
     async audit(mayGo = () => false) {
       const rows = await database.query(RECORDS);

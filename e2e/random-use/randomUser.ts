@@ -21,6 +21,8 @@ export function installRandomUser(oddTexts: string[]) {
     '[role=main] :is([role=button], [role=checkbox], [role=radio], [role=switch], input, textarea)';
   const LINKS = ':is([role=navigation], [role=banner]) [role=button]';
   const KEYS = [' ', 'Enter', 'Escape', 'Backspace', 'ArrowLeft', 'ArrowDown', 'a'];
+  const { press, brush } = hand;
+  const GESTURES = [...Array(18).fill(press), ...Array(6).fill(brush), ...Object.values(hand)];
   const trail: string[] = [];
   let state = 1;
 
@@ -66,16 +68,29 @@ export function installRandomUser(oddTexts: string[]) {
       document.body.dispatchEvent(new KeyboardEvent(name, { key, bubbles: true }));
   }
 
-  async function actOnce(number: number) {
-    skippedMs += random() * 1000;
+  async function workControl(number: number) {
     const control = choose() ?? pick(controls.all(LINKS));
     if (!control || random() < 0.02) pressKey();
     else if (isField(control)) type(control, `zq${number}qz`);
     else {
-      trail.push(control.ariaLabel?.slice(0, 60) ?? '');
-      await ledger.select(control);
+      const gesture = pick(GESTURES);
+      trail.push(`${gesture.name} ${control.ariaLabel?.slice(0, 60)}`);
+      await ledger.select(control, gesture);
     }
+  }
+
+  async function actOnce(number: number) {
+    skippedMs += random() * 1000;
+    if (random() < 0.01) {
+      trail.push('another app');
+      ledger.noteLock();
+      pinPad.leaveApp();
+    } else if (pinPad.isShowing() && random() < 0.5) {
+      trail.push('the PIN');
+      await pinPad.enter();
+    } else await workControl(number);
     await controls.drawn();
+    await pinPad.audit();
     if (controls.shows('crashed')) throw new Error('The crash screen is showing');
     if (controls.shows('unopened')) throw new Error('The app has given up its database');
   }

@@ -4,26 +4,31 @@ import { driveApp } from '../support';
 import { driveCloudApp, recordClips } from '../support/cloudApp';
 import { installControls } from './controls';
 import { installFilePicker } from './filePicker';
+import { installHand } from './hand';
 import { installLedger } from './ledger';
+import { installPinPad } from './pinPad';
 import { installRandomUser, type Batch } from './randomUser';
 import { installWiretap } from './wiretap';
 import { labels, oddTexts } from './words';
 
 const EMAIL = 'subscribed@example.com';
 const SIGNED_IN = `SELECT * FROM setting
-  WHERE scope IN ('account', 'naturalVoices') OR name IN ('naturalVoice', 'language')`;
+  WHERE scope IN ('account', 'naturalVoices', 'pin') OR name IN ('naturalVoice', 'language')`;
 
-/** Signs in with the natural voice on, and follows the app from one page to the next. */
+/** Signs in with the natural voice on, sets a PIN, and follows the app from page to page. */
 export async function startRun(firstPage: Page, cloud: RemoteControl) {
   const context = firstPage.context();
   await context.addInitScript(recordClips);
   await context.addInitScript(installControls, labels);
+  await context.addInitScript(installHand);
   await context.addInitScript(installWiretap);
+  await context.addInitScript(installPinPad);
   await context.addInitScript(installLedger);
   await context.addInitScript(installFilePicker);
   await context.addInitScript(installRandomUser, oddTexts);
   context.on('dialog', dialog => dialog.accept());
   await driveCloudApp(driveApp(firstPage), cloud).startAs(EMAIL);
+  await firstPage.evaluate(() => pinPad.setPin());
 
   const signedIn = await firstPage.evaluate(text => database.query(text), SIGNED_IN);
   let kept: string[] = [];
@@ -54,7 +59,7 @@ export async function startRun(firstPage: Page, cloud: RemoteControl) {
         run.tally[name as keyof typeof run.tally] += count;
     },
 
-    /** Undoes a sign-out or a change of language, from the next launch on. */
+    /** Undoes a sign-out, a change of language or the PIN's removal, from the next launch on. */
     async signInAgain() {
       await cloud.dev('account', { email: EMAIL, plan: 'active' });
       const { token } = await cloud.dev('session', { email: EMAIL });
@@ -90,12 +95,14 @@ async function expectBoardToSpeak(page: Page) {
     page.waitForFunction(step, null, { polling: 100, timeout: 20_000 });
   await until(() => {
     if (controls.all('[data-testid=message-word]').length === 0) return true;
-    controls.named('clear')?.click();
+    const clear = controls.named('clear');
+    if (clear) hand.press(clear);
     return false;
   });
   await until(() => {
     if (controls.all('[data-testid=message-word]').length > 0) return true;
-    randomUser.pick(controls.all('[data-testid=tile], [data-testid=tab]'))?.click();
+    const choice = randomUser.pick(controls.all('[data-testid=tile], [data-testid=tab]'));
+    if (choice) hand.press(choice);
     return false;
   });
   const heard = () =>

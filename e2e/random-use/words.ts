@@ -27,6 +27,11 @@ export const labels = {
   phraseSaved: inEveryLanguage(text => text.message.saveOutcome.saved),
   discard: inEveryLanguage(text => text.common.discard),
   chooseHeir: inEveryLanguage(text => text.editor.moveTilesTo),
+  settings: inEveryLanguage(text => text.settings.title),
+  pin: inEveryLanguage(text => text.pin.title),
+  erase: inEveryLanguage(text => text.pin.erase),
+  unlock: inEveryLanguage(text => text.pin.unlock),
+  next: inEveryLanguage(text => text.common.next),
   restore: inEveryLanguage(text => text.backup.restore),
 };
 
