@@ -64,4 +64,6 @@ export interface Lexicon {
   words: Readonly<Record<string, WordText>>;
   /** Absent where tiles never change each other, as in English. */
   grammar?: Grammar;
+  /** Where "I" depends on who is speaking: its words. All text is written with the first. */
+  selfWords?: readonly string[] | undefined;
 }

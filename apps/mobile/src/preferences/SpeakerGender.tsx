@@ -2,26 +2,35 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceRow, Section } from '../forms';
 import { useService, useServiceState } from '../host';
-import { localeOf, settingsOf } from '../settings';
+import { localeOf, selfWordOf, settingsOf, useSetting } from '../settings';
 
-/** Shown only in a language where words about oneself have a gender. */
+/** Shown only in a language where words about oneself depend on who is speaking. */
 export function SpeakerGender(): ReactNode {
   const { t } = useTranslation();
-  const { update } = useService(settingsOf);
-  const speaker = useServiceState(localeOf, ({ lexicon }) => lexicon.grammar?.speaker);
+  const settings = useService(settingsOf);
+  const self = useService(selfWordOf);
+  const gender = useSetting('speakerGender');
+  const ownWord = useServiceState(selfWordOf, ({ selfWord }) => selfWord);
+  const { grammar, selfWords } = useServiceState(localeOf, ({ lexicon }) => lexicon);
+  if (!grammar?.speaker && !selfWords) return null;
+
+  const choices =
+    selfWords?.map(selfWord => ({
+      label: selfWord,
+      chosen: selfWord === (ownWord || selfWords[0]),
+      onSelect: () => void self.update({ selfWord }),
+    })) ??
+    (['f', 'm'] as const).map(speakerGender => ({
+      label: t(`settings.speakerGender.${speakerGender}`),
+      chosen: speakerGender === gender,
+      onSelect: () => void settings.update({ speakerGender }),
+    }));
   const title = t('settings.speakerGender.title');
   return (
-    speaker && (
-      <Section title={title} choiceOf={title}>
-        {(['f', 'm'] as const).map(speakerGender => (
-          <ChoiceRow
-            key={speakerGender}
-            label={t(`settings.speakerGender.${speakerGender}`)}
-            chosen={speakerGender === speaker}
-            onSelect={() => void update({ speakerGender })}
-          />
-        ))}
-      </Section>
-    )
+    <Section title={title} choiceOf={title}>
+      {choices.map(choice => (
+        <ChoiceRow key={choice.label} {...choice} />
+      ))}
+    </Section>
   );
 }

@@ -10,6 +10,7 @@ import {
   type Language,
 } from '../i18n';
 import { storageOf } from '../storage';
+import { inOwnWords, selfWordOf, type Wording } from './selfWord';
 import { settingsOf } from './settings';
 
 export interface LocaleState {
@@ -35,11 +36,20 @@ export const localeOf = defineService<Locale>(host => {
     lexicon: english,
   }));
   let wanted = state.getState().language;
+  let written: Wording = { lexicon: english, text: {} };
 
   function forSpeaker(lexicon: Lexicon): Lexicon {
     const speaker = settings.state.getState().speakerGender;
     const { grammar } = lexicon;
     return grammar?.speaker ? { ...lexicon, grammar: { ...grammar, speaker } } : lexicon;
+  }
+
+  function present(language: Language): void {
+    const { lexicon, text } = inOwnWords(written, selfWordOf(host).state.getState().selfWord);
+    translator.addResourceBundle(language.code, 'translation', text);
+    // With its text in memory this takes effect at once, so words and screens change together.
+    void translator.changeLanguage(language.code);
+    state.setState({ language, lexicon: forSpeaker(lexicon) });
   }
 
   async function show(code: string): Promise<'shown' | 'overtaken' | 'failed'> {
@@ -48,11 +58,9 @@ export const localeOf = defineService<Locale>(host => {
     const loading = Promise.all([loadLexicon(language.code), loadScreenText(language.code)]);
     const [lexicon, text] = await loading.catch(() => []);
     if (language !== wanted) return 'overtaken';
-    if (!lexicon) return 'failed';
-    translator.addResourceBundle(language.code, 'translation', text);
-    // With its text in memory this takes effect at once, so words and screens change together.
-    void translator.changeLanguage(language.code);
-    state.setState({ language, lexicon: forSpeaker(lexicon) });
+    if (!lexicon || !text) return 'failed';
+    written = { lexicon, text };
+    present(language);
     return 'shown';
   }
 
@@ -67,6 +75,7 @@ export const localeOf = defineService<Locale>(host => {
     if (now.speakerGender !== before.speakerGender)
       state.setState(({ lexicon }) => ({ lexicon: forSpeaker(lexicon) }));
   });
+  selfWordOf(host).state.subscribe(() => present(state.getState().language));
 
   return {
     state,

@@ -11,6 +11,7 @@ interface LexiconSource {
   patterns?: Patterns;
   far?: readonly string[];
   joins?: readonly Join[];
+  selfWords?: Lexicon['selfWords'];
 }
 
 const MENTIONS_SELF = new RegExp(`\\b${SELF}\\b`);
@@ -53,7 +54,7 @@ function parseLine(line: string, patterns: Patterns): WordText {
 
 /** Each word is worked out when it is first read, since start-up needs only a page of them. */
 export function defineLexicon(source: LexiconSource): Lexicon {
-  const { categories, patterns = {}, far = [], joins = [] } = source;
+  const { categories, selfWords, patterns = {}, far = [], joins = [] } = source;
   const words: Record<string, WordText> = {};
   for (const line of source.words.join('\n').match(/\S.*/g) ?? []) {
     if (line.startsWith('#')) continue;
@@ -70,5 +71,10 @@ export function defineLexicon(source: LexiconSource): Lexicon {
       const grammar = words[id]?.grammar;
       return grammar?.self || grammar?.forms.some(form => form.calls.includes(SELF));
     });
-  return { categories, words, grammar: { far, joins, ...(isGendered && { speaker: 'm' }) } };
+  return {
+    categories,
+    words,
+    selfWords,
+    grammar: { far, joins, ...(isGendered && { speaker: 'm' }) },
+  };
 }

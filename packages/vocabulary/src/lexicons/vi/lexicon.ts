@@ -35,4 +35,5 @@ export const lexicon = defineLexicon({
   words: [core, person, doing, things, world],
   patterns,
   joins,
+  selfWords: ['tôi', 'con', 'em', 'cháu', 'mình'],
 });
