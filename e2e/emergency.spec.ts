@@ -59,20 +59,35 @@ test('"Call my caregiver" speaks, and dials only after a question', async ({ app
     'Nobody has been called yet'
   );
   await expect.poll(app.heard).toEqual(['Call my caregiver']);
+  await expect(page.getByRole('alertdialog').locator('svg')).toHaveCount(2);
   await app.press('Cancel');
   expect(await dialled.jsonValue()).toEqual([]);
   await app.press('Call my caregiver', 'Dial');
   await expect.poll(() => dialled.jsonValue()).toEqual(['tel:+12125550142']);
 });
 
-test('a caregiver adds and deletes emergency messages', async ({ app, page }) => {
+test('a caregiver adds and deletes emergency messages, and no other moves', async ({
+  app,
+  page,
+}) => {
+  const places = () =>
+    Promise.all(['Call my caregiver', "I can't breathe"].map(text => app.tile(text).boundingBox()));
   await app.firstRun();
+  await app.press('Emergency');
+  const columns = (await places()).map(box => ({ x: box?.x, width: box?.width }));
   await app.press('Caregiver', 'Emergency setup', 'Add message');
   await page.getByRole('textbox', { name: 'Message' }).fill('I need my inhaler');
   await expect(app.button(/a photo$/)).toHaveText(['Choose a photo']);
-  await app.press('Save', 'I am in pain', 'Delete', 'Delete');
+  await app.press('Save');
+  await expect(app.button('I need my inhaler').locator('.drawing')).toBeVisible();
+  await app.press('Emergency');
+  const before = await places();
+  expect(before).toMatchObject(columns);
+
+  await app.press('Close', 'I am in pain', 'Delete', 'Delete');
   await expect(app.button('Bring back built-in messages')).toBeVisible();
   await app.press('Emergency', 'I need my inhaler');
   await expect.poll(app.heard).toEqual(['I need my inhaler']);
   await expect(app.tile('I am in pain')).toHaveCount(0);
+  expect(await places()).toEqual(before);
 });

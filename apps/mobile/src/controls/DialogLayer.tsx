@@ -1,4 +1,5 @@
 import { radius, space, Text, useTheme } from '@vireo/design';
+import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -25,11 +26,12 @@ function Dialog({ title, body, choices, cancelLabel }: Question): ReactNode {
           {title}
         </Text>
         {body !== undefined && <Text>{body}</Text>}
-        {choices.map(({ id, label, tone }) => (
-          <Button key={id} label={label} tone={tone} onSelect={() => answer(id)} />
+        {choices.map(({ id, ...choice }) => (
+          <Button key={id} {...choice} onSelect={() => answer(id)} />
         ))}
         <Button
           label={cancelLabel ?? t('common.cancel')}
+          icon={choices.some(choice => choice.icon) ? X : undefined}
           tone="quiet"
           onSelect={() => answer(null)}
         />

@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from './ActionButton';
-import { densestGrid, roomiestGrid } from './grids';
+import { densestGrid, roomiestGrid, type Grid } from './grids';
 import type { Size } from './layout';
 import { useLayout } from './LayoutProvider';
 import { PageTurner, pageTurnerWidth } from './PageTurner';
@@ -13,34 +13,48 @@ import { TileGrid } from './TileGrid';
 
 interface Props<Item> extends Size {
   title: string;
-  items: readonly Item[];
+  /** Null leaves a gap. */
+  items: readonly (Item | null)[];
   /** The page holds as many tiles of at least this size as fit. */
   minTile: Size;
   /** Lets a short list's tiles grow to fill the page. Not for a list that grows: it would move them. */
   enlarge?: boolean;
+  /** Keeps these columns whatever the list holds, and adds rows only as it needs them. */
+  leastGrid?: Grid;
   renderTile(item: Item, size: Size): ReactNode;
   /** The page that holds this item opens first. */
   startAt?: number;
+  /** While this item is on another page, the button that leads there is lit. */
+  pointTo?: number;
   /** Shown when there are no items. */
   empty?: ReactNode;
   onClose?(): void;
 }
 
+function gridFor<Item>(props: Props<Item>, area: Size, gap: number): Grid {
+  const { items, minTile, enlarge, leastGrid } = props;
+  const densest = densestGrid(area, minTile, gap);
+  if (!leastGrid) return enlarge ? roomiestGrid(area, densest, items.length) : densest;
+  const { rows, cols } = leastGrid;
+  return { cols, rows: Math.max(rows, Math.min(densest.rows, Math.ceil(items.length / cols))) };
+}
+
 /** A communicator's list: a title over pages of large tiles, so that nothing needs a scroll. */
 export function TilePages<Item>(props: Props<Item>): ReactNode {
-  const { title, items, minTile, renderTile, width, height, startAt = 0, empty, onClose } = props;
+  const { title, items, renderTile, width, height, startAt = 0, empty, onClose } = props;
   const { t } = useTranslation();
   const { theme, textScale } = useAppearance();
   const layout = useLayout();
   const { gap, rowHeight } = layout;
 
   const area = { width, height: height - rowHeight - gap };
-  const densest = densestGrid(area, minTile, gap);
-  const grid = props.enlarge ? roomiestGrid(area, densest, items.length) : densest;
+  const grid = gridFor(props, area, gap);
   const perPage = grid.rows * grid.cols;
   const pageCount = Math.max(1, Math.ceil(items.length / perPage));
   const [wanted, setPage] = useState(Math.floor(startAt / perPage));
   const page = Math.min(wanted, pageCount - 1);
+  const goal = props.pointTo === undefined ? page : Math.floor(props.pointTo / perPage);
+  const way = goal > page ? 'next' : 'previous';
 
   const closeWidth = width >= 600 ? 110 : 60;
   const titleWidth =
@@ -64,7 +78,14 @@ export function TilePages<Item>(props: Props<Item>): ReactNode {
             {title}
           </FittedText>
         </View>
-        {pageCount > 1 && <PageTurner page={page} pageCount={pageCount} onTurn={setPage} />}
+        {pageCount > 1 && (
+          <PageTurner
+            page={page}
+            pageCount={pageCount}
+            lit={goal === page ? undefined : way}
+            onTurn={setPage}
+          />
+        )}
         {onClose && (
           <ActionButton
             width={closeWidth}

@@ -1,12 +1,13 @@
 import type { Tone } from '@vireo/design';
 import { createStore, type StoreApi } from 'zustand';
 import { defineService } from '../host';
+import type { IconProps } from './Icon';
 
 export interface Question<Id extends string = string> {
   title: string;
   body?: string;
-  /** Cancel is added after these. */
-  choices: readonly { id: Id; label: string; tone?: Tone }[];
+  /** Cancel is added after these. A communicator, who may not read, needs an icon on each. */
+  choices: readonly { id: Id; label: string; tone?: Tone; icon?: IconProps['icon'] }[];
   cancelLabel?: string;
 }
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { PictureTile, TilePages, useLayout } from '../controls';
 import { useHost, useServiceState } from '../host';
 import { InfoCard } from './InfoCard';
-import { useEmergencyMessages } from './messages';
+import { emergencyMessagesOf } from './messages';
 import { shownPhone } from './phone';
 import { emergencyRecordOf } from './record';
 import { sayMessage } from './sayMessage';
@@ -12,7 +12,9 @@ import { sayMessage } from './sayMessage';
 /** Of the screen's longer side. */
 const CARD_SHARE = 0.37;
 /** Small enough that the built-in messages share one page with the card on a 320 pt phone. */
-const MIN_TILE = { width: 96, height: 96 };
+const MIN_TILE = { width: 96, height: 72 };
+/** On every screen, with or without a card, so that a message keeps its row and column. */
+const GRID = { rows: 3, cols: 2 };
 
 function useCardText(): string {
   const { t } = useTranslation();
@@ -25,7 +27,7 @@ export function EmergencyBoard({ onClose }: { onClose(): void }): ReactNode {
   const { t } = useTranslation();
   const host = useHost();
   const { width, height, gap } = useLayout();
-  const messages = useEmergencyMessages();
+  const slots = useServiceState(emergencyMessagesOf, state => state.slots);
   const cardText = useCardText();
 
   const screen = { width, height };
@@ -38,9 +40,9 @@ export function EmergencyBoard({ onClose }: { onClose(): void }): ReactNode {
       <TilePages
         {...tiles}
         title={t('frame.Emergency')}
-        items={messages}
+        items={slots}
         minTile={MIN_TILE}
-        enlarge
+        leastGrid={GRID}
         onClose={onClose}
         renderTile={(message, size) => (
           <PictureTile

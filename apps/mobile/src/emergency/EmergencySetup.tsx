@@ -6,7 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../controls';
 import { Callout, LinkRow, PictureRow, Section } from '../forms';
 import { useService } from '../host';
-import { emergencyMessagesOf, missingBuiltIns, useEmergencyMessages } from './messages';
+import { emergencyMessagesOf, useEmergencyMessages } from './messages';
+import { BUILT_IN_MESSAGES } from './record';
+import { missingFrom } from './slots';
 
 const MOST_MESSAGES = 12;
 
@@ -45,7 +47,7 @@ export function EmergencySetup({ onEditCard, onEditMessage }: Props): ReactNode 
       ) : (
         <Callout>{t('emergency.full', { max: MOST_MESSAGES })}</Callout>
       )}
-      {missingBuiltIns(messages).length > 0 && (
+      {missingFrom(messages, BUILT_IN_MESSAGES).length > 0 && (
         <Button icon={RotateCcw} label={t('emergency.restore')} onSelect={() => void restore()} />
       )}
     </>

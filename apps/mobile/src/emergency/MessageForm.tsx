@@ -38,7 +38,12 @@ export function MessageForm({ messageId }: { messageId?: string }): ReactNode {
     >
       {id === CALL_CAREGIVER && <Callout>{t('emergency.offersToDial')}</Callout>}
       <TextField control={form.control} name="text" label={t('emergency.message')} />
-      <PictureField control={form.control} name="pictureId" searchHint={form.watch('text')} />
+      <PictureField
+        control={form.control}
+        name="pictureId"
+        searchHint={form.watch('text')}
+        followsHint
+      />
     </FormPage>
   );
 }

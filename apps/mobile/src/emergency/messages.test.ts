@@ -12,7 +12,7 @@ it('has the built-in messages when the database will not open', async () => {
   expect(texts(host).slice(0, 3)).toEqual(['I need help', 'I am in pain', 'Call my caregiver']);
 });
 
-it('keeps edits over a restart, and brings back only what was deleted', async () => {
+it('keeps edits and gaps over a restart, and brings back only what was deleted', async () => {
   const device = newDevice();
   const before = emergencyMessagesOf(await device.launch());
   await before.put({ id: 'caregiver', text: 'Call Mom', pictureId: 'mom' });
@@ -20,9 +20,14 @@ it('keeps edits over a restart, and brings back only what was deleted', async ()
   await before.remove('pain');
 
   const host = await device.launch();
-  expect(texts(host).slice(0, 2)).toEqual(['I need help', 'Call Mom']);
+  const slots = () =>
+    emergencyMessagesOf(host)
+      .state.getState()
+      .slots.map(each => each?.text ?? null);
+  expect(slots().slice(0, 3)).toEqual(['I need help', null, 'Call Mom']);
   await emergencyMessagesOf(host).restore();
-  expect(texts(host).slice(5)).toEqual(['I need my inhaler', 'I am in pain']);
+  expect(slots().slice(0, 3)).toEqual(['I need help', 'I am in pain', 'Call Mom']);
+  expect(slots().slice(6)).toEqual(['I need my inhaler']);
 });
 
 it('relabels a built-in message in a new language, unless it was reworded', async () => {

@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 import { defineService, useServiceState } from '../host';
 import { localeOf } from '../settings';
 import { BUILT_IN_MESSAGES, emergencyRecordOf, storeRecord } from './record';
+import { placed, restored, without, type Slots } from './slots';
 
 export interface EmergencyMessage {
   id: string;
@@ -9,20 +10,21 @@ export interface EmergencyMessage {
   pictureId: string | null;
 }
 
+interface MessagesState {
+  slots: Slots<EmergencyMessage>;
+  /** The same without their gaps. */
+  messages: readonly EmergencyMessage[];
+}
+
 interface EmergencyMessages {
   /** In the user's language. Read it only after start-up, which opens the database. */
-  state: StoreApi<{ messages: readonly EmergencyMessage[] }>;
-  /** Changes a message in its place, or adds it at the end. */
+  state: StoreApi<MessagesState>;
+  /** Changes a message in its place, or adds it in the first free one. */
   put(message: EmergencyMessage): Promise<boolean>;
   remove(id: string): Promise<boolean>;
   /** Adds the built-in messages that were deleted. */
   restore(): Promise<boolean>;
 }
-
-export const missingBuiltIns = (
-  messages: readonly { id: string }[]
-): (typeof BUILT_IN_MESSAGES)[number][] =>
-  BUILT_IN_MESSAGES.filter(({ id }) => !messages.some(message => message.id === id));
 
 export const emergencyMessagesOf = defineService<EmergencyMessages>(host => {
   const record = emergencyRecordOf(host).state;
@@ -33,31 +35,26 @@ export const emergencyMessagesOf = defineService<EmergencyMessages>(host => {
     return builtIn ? translator.t(`emergency.messages.${builtIn.id}`) : '';
   }
 
-  const worded = (): EmergencyMessage[] =>
-    record.getState().messages.map(each => ({ ...each, text: each.text ?? builtInText(each.id) }));
+  function worded(): MessagesState {
+    const stored = record.getState().messages;
+    const slots = stored.map(each => each && { ...each, text: each.text ?? builtInText(each.id) });
+    return { slots, messages: slots.filter(each => each !== null) };
+  }
 
-  const state: EmergencyMessages['state'] = createStore(() => ({ messages: worded() }));
-  const refresh = (): void => state.setState({ messages: worded() });
+  const state = createStore(worded);
+  const refresh = (): void => state.setState(worded());
   record.subscribe((now, before) => now.messages !== before.messages && refresh());
   translator.on('languageChanged', refresh);
 
   return {
     state,
     put({ id, text, pictureId }) {
-      const { messages } = record.getState();
       const stored = { id, pictureId, text: text === builtInText(id) ? null : text };
-      return storeRecord(host, {
-        messages: messages.some(each => each.id === id)
-          ? messages.map(each => (each.id === id ? stored : each))
-          : [...messages, stored],
-      });
+      return storeRecord(host, { messages: placed(record.getState().messages, stored) });
     },
-    remove: id =>
-      storeRecord(host, { messages: record.getState().messages.filter(each => each.id !== id) }),
-    restore() {
-      const { messages } = record.getState();
-      return storeRecord(host, { messages: [...messages, ...missingBuiltIns(messages)] });
-    },
+    remove: id => storeRecord(host, { messages: without(record.getState().messages, id) }),
+    restore: () =>
+      storeRecord(host, { messages: restored(record.getState().messages, BUILT_IN_MESSAGES) }),
   };
 });
 

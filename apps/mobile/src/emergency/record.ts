@@ -22,7 +22,10 @@ const storedMessage = z.object({
 });
 
 const recordShape = z.object({
-  messages: z.catch(z.array(storedMessage).check(z.minLength(1)), [...BUILT_IN_MESSAGES]),
+  messages: z.catch(
+    z.array(z.nullable(storedMessage)).check(z.refine(slots => slots.some(Boolean))),
+    [...BUILT_IN_MESSAGES]
+  ),
   medicalNotes: z.catch(z.string(), ''),
   contactLabel: z.catch(z.string(), ''),
   /** As the caregiver wrote it. */

@@ -1,3 +1,4 @@
+import Phone from 'lucide-react-native/icons/phone';
 import { Linking } from 'react-native';
 import { dialogsOf } from '../controls';
 import type { Host } from '../host';
@@ -17,7 +18,7 @@ async function offerToDial(host: Host): Promise<void> {
   const choice = await dialogsOf(host).ask({
     title: t('emergency.dialQuestion', { contact: record.contactLabel || phone }),
     body: t('emergency.dialBody', { phone }),
-    choices: [{ id: 'dial', label: t('emergency.dial'), tone: 'primary' }],
+    choices: [{ id: 'dial', label: t('emergency.dial'), tone: 'primary', icon: Phone }],
   });
   if (choice === null) return;
   await Linking.openURL(`tel:${number}`).catch(() =>
