@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { expect, PHONE, test, type App } from './support';
+import { expect, PHONE, SMALL_PHONE, test, turned, type App } from './support';
 
 test.use({ viewport: PHONE });
 
@@ -28,7 +28,7 @@ test('a daily step speaks and is ticked, and the next morning it is not ticked',
   page,
 }) => {
   await typeSchedule(app, [
-    ['Bath', '7:3'],
+    ['Bath time', '7:3'],
     ['Breakfast', '0830'],
   ]);
   await app.press('Save');
@@ -50,6 +50,28 @@ test('a daily step speaks and is ticked, and the next morning it is not ticked',
 
   await comeBackAt(app, '2027-03-13T07:00-05:00');
   await expect(done).not.toBeChecked();
+});
+
+test('once a page of steps is done, the button that leads to the next step is lit', async ({
+  app,
+  page,
+}) => {
+  await typeSchedule(
+    app,
+    ['Wake up', 'Eat', 'Wash', 'Bus'].map((label, hour) => [label, `${hour + 6}`])
+  );
+  await app.press('Save');
+  await expect(app.button('My day')).toBeVisible();
+  await page.setViewportSize(turned(SMALL_PHONE));
+  await app.press('Schedule');
+  await expect(app.all('step')).toHaveCount(3);
+  const ring = () => app.all('next-page').evaluate(button => getComputedStyle(button).outlineStyle);
+  const unlit = await ring();
+  for (const done of await page.getByRole('checkbox').all()) await done.tap();
+  await expect.poll(ring).not.toBe(unlit);
+  await app.all('next-page').tap();
+  await expect(app.all('step')).toHaveText([/^Now.*Bus/]);
+  expect(await ring()).toBe(unlit);
 });
 
 test('a dated schedule shows on its date only, and can be edited and deleted', async ({

@@ -78,7 +78,7 @@ export function PhraseForm({ phraseId, folderId = SAVED_FOLDER, watchStatus }: P
       }
     >
       <TextField control={control} name="text" label={t('phrases.text')} multiline />
-      <PictureField control={control} name="pictureId" searchHint={watch('text')} />
+      <PictureField control={control} name="pictureId" searchHint={watch('text')} followsHint />
       <Section>
         <SwitchRow
           label={t('watch.onWatch')}

@@ -1,29 +1,36 @@
 import { space, Text, useAppearance } from '@vireo/design';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, PictureTile, share } from '../controls';
 import { SearchBox } from '../forms';
-import { createPictureSearch, type BundledPicture } from './search';
+import { createPictureSearch } from './search';
+import { createPictureSuggester } from './suggest';
+import { usePictures } from './usePictures';
 
 const LEAST_SIDE = 80;
 const FIRST_ROWS = 2;
 const MORE_ROWS = 4;
 
 interface Props {
-  pictures: readonly BundledPicture[];
   /** Searched for until something is typed. */
   hint: string;
   chosenId: string | null;
   onChoose(id: string): void;
+  /** Hears of the picture that best stands for the hint, as that changes. */
+  onSuggest?(id: string | null): void;
 }
 
-export function PictureSearch({ pictures, hint, chosenId, onChoose }: Props): ReactNode {
+export function PictureSearch({ hint, chosenId, onChoose, onSuggest }: Props): ReactNode {
   const { t } = useTranslation();
   const { textScale } = useAppearance();
   const [typed, setTyped] = useState('');
   const [rows, setRows] = useState(FIRST_ROWS);
   const [width, setWidth] = useState(0);
+  const pictures = usePictures();
+
+  const suggest = useMemo(() => createPictureSuggester(pictures), [pictures]);
+  useEffect(() => void onSuggest?.(suggest(hint)), [onSuggest, suggest, hint]);
 
   const query = typed.trim() || hint.trim();
   const search = useMemo(() => createPictureSearch(pictures), [pictures]);

@@ -1,3 +1,3 @@
 export { photosOf, PICTURE_HOLDERS, type PictureFile } from './photos';
 export { PictureField } from './PictureField';
-export { bundledPictures } from './search';
+export { bundledPictures } from './pictures';

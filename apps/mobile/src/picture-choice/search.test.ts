@@ -1,6 +1,7 @@
 import { english } from '@vireo/vocabulary';
 import { expect, test } from 'vitest';
-import { bundledPictures, createPictureSearch } from './search';
+import { bundledPictures } from './pictures';
+import { createPictureSearch } from './search';
 
 const idsIn = (lexicon, query, has = () => true) =>
   createPictureSearch(bundledPictures(lexicon, { has }))(query).map(({ id }) => id);

@@ -1,31 +1,13 @@
-import { categories, words, type Lexicon, type WordText } from '@vireo/vocabulary';
-import type { Drawings } from '../host';
 import { searchKey } from '../i18n';
-
-export interface BundledPicture extends WordText {
-  id: string;
-}
-
-/** Vireo's own pictures, under their names in one language. */
-export function bundledPictures(lexicon: Lexicon, drawings: Drawings): BundledPicture[] {
-  const ofWords = Object.values(words).flatMap(({ id, pictureId }) => {
-    const text = lexicon.words[id];
-    return text && pictureId ? [{ ...text, id: pictureId }] : [];
-  });
-  const ofCategories = categories.flatMap(({ id, pictureId }) => {
-    const label = lexicon.categories[id];
-    return label ? [{ id: pictureId, label, alt: label, forms: [] }] : [];
-  });
-  return [...ofWords, ...ofCategories].filter(({ id }) => drawings.has(id));
-}
+import type { NamedPicture } from './pictures';
 
 /** Enough for any sentence that a picture could stand for. */
 const MOST_QUERY_WORDS = 12;
 
 /** Finds pictures by label, form or sense, best first. A sentence also finds its words' pictures. */
 export function createPictureSearch(
-  pictures: readonly BundledPicture[]
-): (query: string) => BundledPicture[] {
+  pictures: readonly NamedPicture[]
+): (query: string) => NamedPicture[] {
   const entries = pictures.map(picture => ({
     picture,
     label: searchKey(picture.label),
@@ -55,8 +37,9 @@ export function createPictureSearch(
     // For compounds, and for scripts that are written without spaces.
     const inside: Test = ({ label, sense }) =>
       sense.includes(key) || (!/^[a-z0-9]{0,3}$/.test(label) && key.includes(label));
-    return [...new Set(found.length > 0 ? found : entries.filter(inside))].map(
-      ({ picture }) => picture
-    );
+    const byId = new Map<string, NamedPicture>();
+    for (const { picture } of found.length > 0 ? found : entries.filter(inside))
+      if (!byId.has(picture.id)) byId.set(picture.id, picture);
+    return [...byId.values()];
   };
 }

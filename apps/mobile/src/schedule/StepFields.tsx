@@ -2,8 +2,8 @@ import { space } from '@vireo/design';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Trash from 'lucide-react-native/icons/trash';
-import { useEffect, useRef, type ReactNode } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../controls';
@@ -30,14 +30,7 @@ export function StepFields({ control, index, isOpen, onToggle, onDelete }: Props
   const label = useWatch({ control, name: `steps.${index}.label` });
   const typedTime = useWatch({ control, name: `steps.${index}.time` });
   const pictureName = `steps.${index}.pictureId` as const;
-  const { value: pictureId, onChange } = useController({ control, name: pictureName }).field;
-
-  // By the time a photo is ready, this step may have moved up or gone.
-  const setPicture = useRef<typeof onChange>(undefined);
-  useEffect(() => {
-    setPicture.current = onChange;
-    return () => (setPicture.current = undefined);
-  }, [onChange]);
+  const pictureId = useWatch({ control, name: pictureName });
 
   const parsed = parseTime(typedTime, conventions);
   const time = parsed === null ? undefined : formatTime(parsed, conventions);
@@ -60,39 +53,41 @@ export function StepFields({ control, index, isOpen, onToggle, onDelete }: Props
         icon={isOpen ? ChevronUp : ChevronDown}
         onSelect={onToggle}
       />
-      {isOpen && (
-        <View style={styles.fields}>
-          <TextField
-            control={control}
-            name={`steps.${index}.label`}
-            label={t('schedule.stepLabel')}
-          />
-          <TextField
-            control={control}
-            name={`steps.${index}.time`}
-            label={t('schedule.time')}
-            hint={time ? t('schedule.timeReadAs', { time }) : t('schedule.timeExample', examples)}
-            keyboardType="numbers-and-punctuation"
-            autoCapitalize="none"
-            autoCorrect={false}
-          />
-          <PictureField
-            control={control}
-            name={pictureName}
-            searchHint={label}
-            followsHint
-            onChoose={id => setPicture.current?.(id)}
-          />
-          {onDelete && (
-            <Button
-              icon={Trash}
-              tone="quiet"
-              label={t('schedule.deleteStep')}
-              onSelect={() => void remove()}
+      <View style={isOpen && styles.fields}>
+        {isOpen && (
+          <>
+            <TextField
+              control={control}
+              name={`steps.${index}.label`}
+              label={t('schedule.stepLabel')}
             />
-          )}
-        </View>
-      )}
+            <TextField
+              control={control}
+              name={`steps.${index}.time`}
+              label={t('schedule.time')}
+              hint={time ? t('schedule.timeReadAs', { time }) : t('schedule.timeExample', examples)}
+              keyboardType="numbers-and-punctuation"
+              autoCapitalize="none"
+              autoCorrect={false}
+            />
+          </>
+        )}
+        <PictureField
+          control={control}
+          name={pictureName}
+          searchHint={label}
+          followsHint
+          folded={!isOpen}
+        />
+        {isOpen && onDelete && (
+          <Button
+            icon={Trash}
+            tone="quiet"
+            label={t('schedule.deleteStep')}
+            onSelect={() => void remove()}
+          />
+        )}
+      </View>
     </>
   );
 }

@@ -96,6 +96,7 @@ export function Today({ plan: { schedules, today, doneIds } }: { plan: Plan }): 
       title={steps.length > 0 && currentIndex < 0 ? t('schedule.allDone') : date}
       items={steps}
       startAt={Math.max(0, currentIndex)}
+      pointTo={currentIndex < 0 ? undefined : currentIndex}
       minTile={{ width, height: device === 'tablet' ? 110 : 78 }}
       empty={
         <EmptyState
