@@ -8,9 +8,10 @@ test('find the word speaks, meets a miss gently, and records the score', async (
   await app.press('Games', 'Find the word');
   await expect(app.all('choice')).toHaveCount(4);
   const word = await clueWord(app);
+  await expect.poll(app.heard).toHaveLength(2);
+  const asked = await app.heard();
   await app.press('Hear it again');
-  const [asked, repeated] = (await app.speech()).slice(-2);
-  expect(repeated.text).toBe(asked.text);
+  await expect.poll(app.heard).toEqual([...asked, ...asked]);
 
   const [other] = (await app.all('choice').allInnerTexts()).filter(label => label !== word);
   await app.named('choice')(other).tap();

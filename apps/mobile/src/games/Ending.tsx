@@ -15,9 +15,11 @@ export function Ending({ game, round }: Session): ReactNode {
   const { start, leave } = useService(playOf);
   const total = round.questions.length;
   const wasPlayed = total > 0;
+  const buttonHeight = Math.min(160, Math.round(height / 4));
   const button = {
     width: share(width, wasPlayed ? 2 : 1, gap),
-    height: Math.min(160, Math.round(height / 4)),
+    height: buttonHeight,
+    iconSize: buttonHeight * 0.4,
     fontSize: 20,
   };
   return (

@@ -78,6 +78,7 @@ export function Prompt({ round, question, height }: QuestionProps): ReactNode {
         {...action}
         width={buttonWidth}
         height={height}
+        iconSize={Math.min(buttonWidth, height) * 0.45}
         directional
         tone={isSolved ? 'primary' : 'plain'}
         fontSize={isTablet ? 20 : 15}

@@ -7,6 +7,8 @@ import { sensitiveTestOf } from '../usage';
 
 /** The other built-in categories are abstract, or about illness and being cared for. */
 const EVERYDAY = ['core', 'food', 'nature', 'home', 'clothes', 'fun', 'places', 'numbers-colours'];
+/** Needed on a board, but not for a game to call out in a classroom. */
+const UNDERCLOTHES = ['bra', 'underwear'];
 const ENOUGH_WORDS = 12;
 
 /** The visible words with a picture. None is sensitive or mature, whoever made its tile. */
@@ -26,6 +28,7 @@ export function gameWords(host: Host): Tile[] {
     ({ pictureId, sensitive, wordId, row }) =>
       pictureId !== null &&
       !sensitive &&
+      !UNDERCLOTHES.includes(pictureId) &&
       !words[wordId ?? '']?.mature &&
       ![row.label, row.spokenText].some(isUnfit)
   );

@@ -1,5 +1,6 @@
-import { expect, it } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 import { newDevice } from '../../test/device';
+import { fakeVoices, voice } from '../../test/fakeVoices';
 import { settingsOf } from '../settings';
 import { gameWords } from './gameWords';
 import { playOf } from './play';
@@ -13,7 +14,15 @@ it('leaves out hidden, sensitive and mature words, whoever made the tile', async
       ('a', 'food', 90, 'dosa', NULL, 'pancake'), ('b', 'food', 91, 'Cold BEER', NULL, 'cup'),
       ('c', 'home', 90, 'there', 'my vagina', 'down'), ('d', 'safety', 90, 'shed', NULL, 'house')`);
   const ids = gameWords(await device.launch()).map(tile => tile.id);
-  const barred = ['food/apple', 'nature/dog', 'food/wine', 'body/penis', 'safety/hit', ...'bcd'];
+  const barred = [
+    'food/apple',
+    'nature/dog',
+    'food/wine',
+    'body/penis',
+    'safety/hit',
+    'clothes/bra',
+    ...'bcd',
+  ];
   expect(ids).toContain('a');
   expect(ids.filter(id => barred.includes(id))).toEqual([]);
 });
@@ -38,4 +47,27 @@ it('ends a round when the grid changes', async () => {
   await playOf(host).start('match');
   await settingsOf(host).update({ gridRows: 2, gridCols: 2 });
   expect(playOf(host).state.getState().session).toBeNull();
+});
+
+it('can be followed by ear: the task, each word, praise for the right one, and the end', async () => {
+  vi.useFakeTimers();
+  onTestFinished(() => void vi.useRealTimers());
+  const voices = fakeVoices([voice('ada', 'en-US')]);
+  const play = playOf(await newDevice({ voices }).launch());
+  async function heardAfter(act) {
+    const before = voices.log.length;
+    await act();
+    await vi.advanceTimersByTimeAsync(10_000);
+    return voices.log.slice(before).map(({ text }) => text);
+  }
+
+  const word = expect.any(String);
+  expect(await heardAfter(() => play.start('match'))).toEqual(['Find the same picture', word]);
+  const questions = play.state.getState().session?.round.questions ?? [];
+  for (const [index, { answers, choices }] of questions.entries()) {
+    const wrong = choices.find(tile => tile !== answers[0]);
+    expect(await heardAfter(() => play.choose(wrong))).toEqual([word]);
+    expect(await heardAfter(() => play.choose(answers[0]))).toEqual([word, 'That’s it!']);
+    expect(await heardAfter(play.next)).toEqual([index < 4 ? word : 'Well done!']);
+  }
 });

@@ -31,19 +31,25 @@ export const playOf = defineService<Play>(host => {
   const state = createStore<{ session: Session | null }>(() => ({ session: null }));
   const leave = (): void => state.setState({ session: null });
 
-  // As a word, because anything else that cannot be heard would cover the game.
-  function say(text: string): void {
+  const { t } = localeOf(host).translator;
+
+  // As words, because anything else that cannot be heard would cover the game.
+  function say(...texts: string[]): void {
     speech.stop();
-    speech.say(text, 'word');
+    for (const text of texts) speech.say(text, 'word');
   }
 
+  /** A player who cannot read hears what to do as a round begins, and hears that it is over. */
   function sayQuestion(): void {
     const round = state.getState().session?.round;
-    const question = round?.questions[round.index];
-    if (!question) return;
+    if (!round || round.questions.length === 0) return;
+    const question = round.questions[round.index];
+    if (!question) return say(t('games.finished'));
+    const task = t(`games.asks.${question.ask}`);
     const [answer, ...later] = question.answers;
-    if (answer && later.length === 0) say(answer.spokenText);
-    else say(localeOf(host).translator.t(`games.asks.${question.ask}`));
+    if (!answer || later.length > 0) say(task);
+    else if (round.index === 0) say(task, answer.spokenText);
+    else say(answer.spokenText);
   }
 
   function pose(session: Session): void {
@@ -72,8 +78,10 @@ export const playOf = defineService<Play>(host => {
       const round = choose(before, tile);
       if (round === before) return;
       state.setState({ session: { ...played, round } });
+      if (wantedIn(round)) return;
+      speech.say(t('games.right'), 'word');
       const total = round.questions.length;
-      if (round.index < total - 1 || wantedIn(round)) return;
+      if (round.index < total - 1) return;
       void recordScore(host, { ...played, correct: round.correct, total });
     },
     next() {
