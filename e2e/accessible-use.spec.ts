@@ -103,6 +103,19 @@ test.describe('at 200% text on a 320 pt screen', () => {
     }
   }
 
+  async function expectWholePlaceholder({ page }: App) {
+    const field = page.locator('[placeholder]').filter({ visible: true });
+    const spare = () =>
+      field.evaluate((input: HTMLInputElement) => {
+        const { font, paddingLeft } = getComputedStyle(input);
+        const pen = Object.assign(new OffscreenCanvas(1, 1).getContext('2d') ?? {}, { font });
+        return (
+          input.clientWidth - 2 * parseFloat(paddingLeft) - pen.measureText(input.placeholder).width
+        );
+      });
+    await expect.poll(spare).toBeGreaterThanOrEqual(0);
+  }
+
   test.describe('in German', () => {
     test.use({ locale: 'de-DE', voice: { voices: [{ name: 'Anna', lang: 'de-DE' }] } });
 
@@ -111,6 +124,7 @@ test.describe('at 200% text on a 320 pt screen', () => {
       await expect(page.locator('html')).toHaveCSS('font-size', '32px');
       await expectWholeEitherWayUp(app, 'Sprechen', 'Notfall');
       await app.press('Tastatur');
+      await expectWholePlaceholder(app);
       await page.getByRole('textbox').fill('Guten Tag');
       await expectWholeEitherWayUp(app, 'Sprechen', 'Notfall');
       await app.press('Sprechen');
@@ -120,9 +134,13 @@ test.describe('at 200% text on a 320 pt screen', () => {
     });
   });
 
-  test('the question about dialling needs no scroll', async ({ app, page }) => {
+  test('placeholders and the question about dialling are whole', async ({ app, page }) => {
     await app.firstRun();
-    await app.press('Caregiver', 'Emergency setup', 'Info card');
+    await app.press('Tools', 'Find');
+    await expectWholePlaceholder(app);
+    await app.press('Caregiver', 'Emergency setup', 'Add message');
+    await expectWholePlaceholder(app);
+    await app.press('Back', 'Info card');
     await page.getByRole('textbox', { name: 'Phone number' }).fill('2125550142');
     await app.press('Save');
     await expect(app.button('Info card')).toBeVisible();
