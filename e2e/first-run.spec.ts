@@ -55,6 +55,17 @@ test.describe('on a phone', () => {
   });
 });
 
+test('a new install starts in the device’s dark scheme, and keeps it', async ({ app, page }) => {
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await page.goto('/');
+  await expect(page.getByText('Welcome to Vireo')).toHaveCSS('color', /^rgb\((2\d\d(, )?){3}\)$/);
+  await app.firstRun();
+  await page.emulateMedia({ colorScheme: 'light' });
+  await page.reload();
+  await app.press('Caregiver', 'Settings');
+  await expect(page.getByRole('radio', { name: 'Dark' })).toBeChecked();
+});
+
 test('a double tap on Next does not skip the PIN', async ({ app, page }) => {
   await page.clock.install();
   await page.goto('/');

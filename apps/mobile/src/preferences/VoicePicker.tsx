@@ -6,6 +6,7 @@ import { Callout, ChoiceRow, Section } from '../forms';
 import { useHost, useServiceState, type Voice } from '../host';
 import { settingsOf, useLanguage, useSetting } from '../settings';
 import { speechOf, voiceListOf, voicesFor, voicesToTry } from '../speech';
+import { accentOf } from './accent';
 import { SpeakerGender } from './SpeakerGender';
 
 export function VoicePicker(): ReactNode {
@@ -43,7 +44,7 @@ export function VoicePicker(): ReactNode {
             <ChoiceRow
               key={voice.id}
               label={voice.name || t('settings.numberedVoice', { number: index + 1 })}
-              hint={voice.language}
+              hint={accentOf(voice)}
               chosen={voice === inUse}
               onSelect={() => choose(voice)}
             />

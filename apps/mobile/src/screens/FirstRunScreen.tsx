@@ -29,7 +29,10 @@ export default function FirstRunScreen({ navigation }: ScreenProps<'FirstRun'>):
     const pin = newPin.untouched ? null : await newPin.submit();
     if (pin === undefined) return;
     await pinOf(host).set(pin);
-    await settingsOf(host).update({ gridRows: grid.rows, gridCols: grid.cols, firstRunDone: true });
+    const settings = settingsOf(host);
+    // Once stored, the theme stops following the device, so the tiles look the same at night.
+    const { theme } = settings.state.getState();
+    await settings.update({ gridRows: grid.rows, gridCols: grid.cols, theme, firstRunDone: true });
     navigation.reset({ routes: [{ name: 'Board' }] });
   }
 

@@ -1,4 +1,5 @@
 import { themeNames } from '@vireo/design/tokens';
+import { Appearance } from 'react-native';
 import * as z from 'zod/mini';
 import { useServiceState } from '../host';
 import { defineStoredState } from '../storage';
@@ -38,7 +39,9 @@ const shape = z.object({
   gridRows: numberIn(ranges.gridRows, 4),
   gridCols: numberIn(ranges.gridCols, 4),
   tileSpacing: numberIn(ranges.tileSpacing, 8),
-  theme: z.catch(z.enum(themeNames), 'light'),
+  theme: z.catch(z.enum(themeNames), () =>
+    Appearance.getColorScheme() === 'dark' ? 'dark' : 'light'
+  ),
   returnToCore: onOrOff(false),
   boardSuggestions: onOrOff(true),
   showMatureWords: onOrOff(false),
