@@ -24,13 +24,20 @@ test('the strip builds, speaks, clears, undoes and outlives a reload', async ({ 
   await expect(app.words).toHaveText(['I', 'want', 'more']);
 });
 
-test('pages turn both ways, and a tab opens at page 1', async ({ app }) => {
+test('pages turn both ways, a tab opens at page 1, and Board leads home', async ({ app }) => {
   await app.firstRun();
   await app.press('Back a page');
   await expect(app.button(/next page/)).toHaveText('Page 4/4');
   await app.press(/next page/, /next page/);
   await expect(app.button(/next page/)).toHaveText('Page 2/4');
   await app.tab('Core').tap();
+  await expect(app.button(/next page/)).toHaveText('Page 1/4');
+
+  await app.tab('Food').tap();
+  await app.press('Tools', 'Games', 'Board');
+  await expect(app.tile('water')).toBeVisible();
+  await app.press(/next page/, 'Find', 'Board');
+  await expect(app.tab('Core')).toHaveAttribute('aria-current', 'true');
   await expect(app.button(/next page/)).toHaveText('Page 1/4');
 });
 

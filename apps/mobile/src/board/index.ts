@@ -1,3 +1,4 @@
 export { Board } from './Board';
 export { boardLayout } from './boardLayout';
+export { boardOf } from './state';
 export { StripBar } from './StripBar';

@@ -7,6 +7,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useAppearance } from '@vireo/design';
 import { useMemo, useState, type ComponentType, type ReactNode } from 'react';
 import { shallow } from 'zustand/shallow';
+import { boardOf } from '../board';
 import { DialogLayer, dialogsOf } from '../controls';
 import { destinations, Frame, type Destination } from '../frame';
 import { HandsFreeLayer, useInputMode, usePauseControl } from '../hands-free';
@@ -56,6 +57,11 @@ export function Navigator({ first }: { first: RouteName }): ReactNode {
     dialogsOf(host).answer(null);
     speechOf(host).show(null);
     if (name === 'Emergency') return navigation.navigate(name);
+    if (name === 'Board') {
+      // Whoever is lost has one button to learn: it shows the tiles and, once there, their first page.
+      boardOf(host).showPanel(null);
+      if (current === 'Board') boardOf(host).returnToCore();
+    }
     const state = navigation.getRootState();
     if (!state) return;
     const depth = state.routes.findIndex(route => route.name === name);
