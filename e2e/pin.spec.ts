@@ -115,5 +115,8 @@ test("the device's owner can remove a forgotten PIN, after a written task", asyn
   const digits = words.map(word => NUMBERS.indexOf(word)).filter(digit => digit >= 0);
   await app.press(...digits.reverse().join(''), 'Unlock');
   await expect(app.notice).toContainText('The PIN is removed');
-  await expect(app.button('Settings')).toBeVisible();
+  const { y = Infinity, height = 0 } = (await app.notice.boundingBox()) ?? {};
+  await app.press('Notes');
+  const button = await app.button('New note').boundingBox();
+  expect(button?.y, 'a notice covers no page’s main button').toBeGreaterThan(y + height);
 });

@@ -88,7 +88,7 @@ export function Frame({
       )}
       <View role="main" style={[styles.fill, hasRail && { marginBottom: insets.bottom }]}>
         {children}
-        <NoticeBanner />
+        <NoticeBanner raised={current === 'Caregiver' || emergencyOnly} />
       </View>
       {!(emergencyOnly && device === 'phone') && (
         <View

@@ -7,7 +7,8 @@ import { noticesOf } from './notices';
 
 const readingMs = (text: string): number => 2500 + text.length * 70;
 
-export function NoticeBanner(): ReactNode {
+/** `raised` keeps it clear of the buttons at the foot of a caregiver's page. */
+export function NoticeBanner({ raised }: { raised: boolean }): ReactNode {
   const { t } = useTranslation();
   const { fill, edge, ink } = useTheme().notice;
   const { dismiss } = useService(noticesOf);
@@ -22,7 +23,7 @@ export function NoticeBanner(): ReactNode {
   }, [notice, text, dismiss]);
 
   return (
-    <View role="status" style={styles.place}>
+    <View role="status" style={[styles.place, raised && styles.raised]}>
       {text !== null && (
         <View style={[styles.banner, { backgroundColor: fill, borderColor: edge }]}>
           <Text variant="label" color={ink} centred>
@@ -43,6 +44,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'none',
   },
+  raised: { bottom: 80 },
   banner: {
     maxWidth: 560,
     paddingVertical: space.sm,
