@@ -32,6 +32,7 @@ function Dialog({ title, body, choices, cancelLabel }: Question): ReactNode {
         <Button
           label={cancelLabel ?? t('common.cancel')}
           icon={choices.some(choice => choice.icon) ? X : undefined}
+          kind="cancel"
           tone="quiet"
           onSelect={() => answer(null)}
         />

@@ -37,6 +37,7 @@ export function PageTurner({ page, pageCount, onTurn, lit, exit }: Props): React
     fontSize: 12,
     disabled: pageCount < 2,
     directional: true,
+    kind: 'repeat' as const,
   };
   const place = { page: page + 1, pages: pageCount };
   return (
@@ -52,6 +53,7 @@ export function PageTurner({ page, pageCount, onTurn, lit, exit }: Props): React
         {...(exit &&
           page === 0 && {
             disabled: false,
+            kind: undefined,
             tone: 'soft',
             icon: CornerUpLeft,
             accessibleName: exit.name,
