@@ -42,8 +42,6 @@ test('keyboard focus shows, enters a panel or dialog, and returns to its opener'
 });
 
 test.describe('motion', () => {
-  test.use({ serviceWorkers: 'block' });
-
   for (const reducedMotion of ['reduce', 'no-preference'] as const) {
     test(`the ring and the loading mark follow “${reducedMotion}”`, async ({ app, page }) => {
       const moves = reducedMotion !== 'reduce';
@@ -144,7 +142,9 @@ test.describe('at 200% text on a 320 pt screen', () => {
     await page.getByRole('textbox', { name: 'Phone number' }).fill('2125550142');
     await app.press('Save');
     await expect(app.button('Info card')).toBeVisible();
-    await app.press('Emergency', 'Call my caregiver');
+    await app.press('Emergency');
+    await expect(app.all('info-card')).toContainText(/^Contact:\s\W?2125550142/);
+    await app.press('Call my caregiver');
     await expectWholeEitherWayUp(app, 'Dial', 'Cancel');
   });
 });

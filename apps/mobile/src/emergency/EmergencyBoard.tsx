@@ -19,8 +19,10 @@ const GRID = { rows: 3, cols: 2 };
 function useCardText(): string {
   const { t } = useTranslation();
   const { contactLabel, phone, medicalNotes } = useServiceState(emergencyRecordOf, all => all);
-  const contact = contactLabel && t('emergency.cardContact', { contact: contactLabel });
-  return [contact, shownPhone(phone), medicalNotes].filter(Boolean).join('\n');
+  const contact = [contactLabel, shownPhone(phone)].filter(Boolean).join('\n');
+  return [contact && t('emergency.cardContact', { contact }), medicalNotes]
+    .filter(Boolean)
+    .join('\n');
 }
 
 export function EmergencyBoard({ onClose }: { onClose(): void }): ReactNode {

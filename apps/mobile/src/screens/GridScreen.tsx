@@ -35,7 +35,9 @@ export default function GridScreen({ navigation }: ScreenProps<'Grid'>): ReactNo
         />
       }
     >
-      <Callout warning={changed}>{t('settings.gridMovesWords', { ...inUse })}</Callout>
+      <Callout warning={changed}>
+        {t('settings.gridMovesWords', { ...inUse }).replace(' × ', '\u00a0×\u00a0')}
+      </Callout>
       <GridPicker grid={grid} area={boardLayout(useLayout(), grid).gridArea} onChange={setGrid} />
     </Page>
   );
