@@ -86,7 +86,7 @@ test('settings apply at once: rate, return to Core, theme and grid', async ({ ap
   await app.tab('Food').tap();
   await app.tap('water');
   await expect(app.tab('Core')).toHaveAttribute('aria-current', 'true');
-  expect(await app.speech()).toMatchObject([{ text: 'water', rate: 1.1 }]);
+  await expect.poll(app.speech).toMatchObject([{ text: 'water', rate: 1.1 }]);
 });
 
 test.describe('on a phone', () => {
@@ -141,10 +141,9 @@ test.describe('with a slow voice', () => {
       await app.tap('I', 'want', 'more');
       await app.press('Speak');
       await pressDeliberately(app, control);
-      expect(await app.speech()).toMatchObject([
-        { outcome: 'cancelled' },
-        { text: 'I want more', outcome: 'cancelled' },
-      ]);
+      await expect
+        .poll(app.speech)
+        .toMatchObject([{ outcome: 'cancelled' }, { text: 'I want more', outcome: 'cancelled' }]);
     });
   }
 });

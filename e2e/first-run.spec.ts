@@ -1,29 +1,34 @@
 import { expect, PHONE, test } from './support';
 import { doubleTap } from './support/fingers';
 
-test.use({ serviceWorkers: 'allow' });
+test.describe('installed', () => {
+  test.use({ serviceWorkers: 'allow' });
 
-test('check 1: first run works offline, and a tile speaks with the device voice', async ({
-  app,
-}) => {
-  await app.installAndGoOffline();
-  await app.firstRun();
-  await expect(app.all('tab')).toHaveCount(22);
-  await expect(app.all('tile')).toHaveCount(20);
-  await app.tap('want');
-  expect(await app.speech()).toMatchObject([{ text: 'want', voice: 'Ada' }]);
-});
+  test('check 1: first run works offline, and a tile speaks with the device voice', async ({
+    app,
+  }) => {
+    await app.installAndGoOffline();
+    await app.firstRun();
+    await expect(app.all('tab')).toHaveCount(22);
+    await expect(app.all('tile')).toHaveCount(20);
+    await app.tap('want');
+    await expect.poll(app.speech).toMatchObject([{ text: 'want', voice: 'Ada' }]);
+  });
 
-test('check 2: "I want water" is saved, and speaks from Phrases offline', async ({ app, page }) => {
-  await app.installAndGoOffline();
-  await app.firstRun();
-  await app.tab('Food').tap();
-  await app.tap('I', 'want', 'water');
-  await app.press('Save');
-  await expect(app.notice).toHaveText('Saved to Phrases');
-  await page.reload();
-  await app.press('Phrases', 'I want water');
-  await expect.poll(app.heard).toEqual(['I want water']);
+  test('check 2: "I want water" is saved, and speaks from Phrases offline', async ({
+    app,
+    page,
+  }) => {
+    await app.installAndGoOffline();
+    await app.firstRun();
+    await app.tab('Food').tap();
+    await app.tap('I', 'want', 'water');
+    await app.press('Save');
+    await expect(app.notice).toHaveText('Saved to Phrases');
+    await page.reload();
+    await app.press('Phrases', 'I want water');
+    await expect.poll(app.heard).toEqual(['I want water']);
+  });
 });
 
 test.describe('on a phone', () => {
@@ -48,7 +53,7 @@ test.describe('on a phone', () => {
 
     await app.press('Emergency', 'I need help', 'Close', 'Next', 'Skip');
     await expect(app.all('tile')).toHaveText(['want', 'more', 'help', 'stop']);
-    expect(await app.speech()).toMatchObject([
+    await expect.poll(app.speech).toMatchObject([
       { text: 'Hello, this is my voice.', voice: 'Bo' },
       { text: 'I need help', voice: 'Bo' },
     ]);

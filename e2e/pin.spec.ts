@@ -1,31 +1,33 @@
 import { expect, test } from './support';
 
-test.use({ serviceWorkers: 'allow' });
-
 const PIN = '2468';
 const NUMBERS = 'zero one two three four five six seven eight nine'.split(' ');
 
-test('check 4: five wrong PINs lock entry for 60 s, and never stop speech', async ({
-  app,
-  page,
-}) => {
-  await page.clock.install();
-  await app.installAndGoOffline();
-  await app.firstRun({ pin: PIN });
-  await app.press('Caregiver');
-  for (let tries = 0; tries < 5; tries++) await app.press(...'1111', 'Unlock');
-  await expect(page.getByRole('alert')).toHaveText(/Locked. Try again in (60|5\d) seconds/);
-  await expect(app.button('2')).toBeDisabled();
-  await app.press('Emergency', 'I need help');
-  await expect.poll(app.heard).toEqual(['I need help']);
+test.describe('installed', () => {
+  test.use({ serviceWorkers: 'allow' });
 
-  await page.reload();
-  await app.press('Caregiver');
-  await page.clock.fastForward(30_000);
-  await expect(app.button('2')).toBeDisabled();
-  await page.clock.fastForward(30_000);
-  await app.press(...PIN, 'Unlock');
-  await expect(app.button('Settings')).toBeVisible();
+  test('check 4: five wrong PINs lock entry for 60 s, and never stop speech', async ({
+    app,
+    page,
+  }) => {
+    await page.clock.install();
+    await app.installAndGoOffline();
+    await app.firstRun({ pin: PIN });
+    await app.press('Caregiver');
+    for (let tries = 0; tries < 5; tries++) await app.press(...'1111', 'Unlock');
+    await expect(page.getByRole('alert')).toHaveText(/Locked. Try again in (60|5\d) seconds/);
+    await expect(app.button('2')).toBeDisabled();
+    await app.press('Emergency', 'I need help');
+    await expect.poll(app.heard).toEqual(['I need help']);
+
+    await page.reload();
+    await app.press('Caregiver');
+    await page.clock.fastForward(30_000);
+    await expect(app.button('2')).toBeDisabled();
+    await page.clock.fastForward(30_000);
+    await app.press(...PIN, 'Unlock');
+    await expect(app.button('Settings')).toBeVisible();
+  });
 });
 
 test('caregiver mode ends on leaving it, on leaving the app, and when idle', async ({
