@@ -1,10 +1,10 @@
 import { countCharacters } from '@vireo/contracts/allowance';
 import * as z from 'zod/mini';
 import { createStore, type StoreApi } from 'zustand';
-import { defineService } from '../host';
+import { defineService, takeTurns } from '../host';
 import { noticesOf } from '../notices';
 import { speechOf } from '../speech';
-import { defineStoredState } from '../storage';
+import { defineStoredState, storageOf } from '../storage';
 import { draftShape, EMPTY_DRAFT, MAX_MESSAGE_LENGTH, type Draft } from './draft';
 
 /** A second press this soon after the first is a shaky hand, not a change of mind. */
@@ -42,15 +42,27 @@ function isTooLong({ text }: Draft): boolean {
 export const messageOf = defineService<Message>(host => {
   const stored = storedDraftOf(host);
   const state = createStore<MessageState>(() => ({ ...stored.state.getState(), cleared: null }));
+  const inTurn = takeTurns();
+  let isWriteWaiting = false;
   let clearedAt = -Infinity;
   let undoneAt = -Infinity;
   let undoTimer: ReturnType<typeof setTimeout> | undefined;
 
   const isJustAfter = (time: number): boolean => host.clock.elapsed() - time < DOUBLE_TAP_MS;
 
+  /** Keys may come faster than a slow disk takes them, so each write takes the newest text. */
+  function store(): void {
+    if (isWriteWaiting) return;
+    isWriteWaiting = true;
+    void inTurn(() => {
+      isWriteWaiting = false;
+      return storageOf(host).write(stored.statements({ draft: state.getState().draft }));
+    });
+  }
+
   function set(draft: Draft, cleared: Draft | null): void {
     state.setState({ draft, cleared });
-    void stored.update({ draft });
+    store();
   }
 
   return {

@@ -1,6 +1,7 @@
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 import { newDevice } from '../../test/device';
 import { catalogOf, visibleWords } from '../catalog';
+import { takeTurns } from '../host';
 import { noticesOf } from '../notices';
 import { phrasebookOf } from '../phrasebook';
 import { settingsOf } from '../settings';
@@ -31,6 +32,22 @@ it('brings the sentence back, pictures too, after the app is killed', async () =
   tap('I', 'want');
   const { message } = await start(device);
   expect(message.state.getState().draft.marks.map(mark => mark.pictureId)).toEqual(['i', 'want']);
+});
+
+it('keeps a slow disk at most two writes behind fast typing', async () => {
+  const { device, type } = await start();
+  const { transact } = device.database;
+  const inTurn = takeTurns();
+  device.database.transact = statements =>
+    inTurn(() => new Promise(wake => setTimeout(wake, 100)).then(() => transact(statements)));
+  const sentence = 'Please move my left arm a little higher';
+  for (const letter of sentence) {
+    type(letter);
+    await vi.advanceTimersByTimeAsync(10);
+  }
+  await vi.advanceTimersByTimeAsync(200);
+  device.database.transact = transact;
+  expect((await start(device)).text()).toBe(sentence);
 });
 
 it('stays quiet on a tap when speak on tap is off', async () => {
