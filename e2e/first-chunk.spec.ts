@@ -12,8 +12,8 @@ const CAN_WAIT = [
 
 const read = (file: string) => readFileSync(new URL(file, ASSETS), 'utf8');
 
-/** The libraries in the chunk that holds a source file, and in all that must load with it. */
-function librariesLoadedWith(source: string) {
+/** The chunk that holds a source file and all that must load with it, and their libraries. */
+function loadedWith(source: string) {
   const maps = readdirSync(ASSETS).filter(file => file.endsWith('.js.map'));
   const sources = new Map<string, string[]>(
     maps.map(file => [file.replace(/\.map$/, ''), JSON.parse(read(file)).sources])
@@ -24,15 +24,18 @@ function librariesLoadedWith(source: string) {
       chunks.add(imported);
   }
   const paths = [...chunks].flatMap(chunk => sources.get(chunk) ?? []);
-  return [...new Set(paths.flatMap(path => /.*node_modules\/([^/]+)/.exec(path)?.[1] ?? []))];
+  const libraries = paths.flatMap(path => /.*node_modules\/([^/]+)/.exec(path)?.[1] ?? []);
+  return { chunks, libraries: [...new Set(libraries)] };
 }
 
 test('the database opens without waiting for the app to load', () => {
-  expect(librariesLoadedWith('../../src/main.ts')).toEqual(['comlink']);
+  expect(loadedWith('../../src/main.ts').libraries).toEqual(['comlink']);
 });
 
 test('the Board waits for no library that only other screens need', () => {
-  const libraries = librariesLoadedWith('../../src/mount.tsx');
+  const { chunks, libraries } = loadedWith('../../src/mount.tsx');
+  // One changed import can make the bundler split the Board into dozens of files.
+  expect(chunks.size).toBeLessThanOrEqual(4);
   expect(libraries).toEqual(expect.arrayContaining(['react-dom', 'react-native-web', 'i18next']));
   expect(libraries.filter(name => CAN_WAIT.includes(name))).toEqual([]);
 });
