@@ -22,7 +22,7 @@ export function Chip({ label, pictureId, pill, onSelect, width, height }: Props)
   const { t } = useTranslation();
   const paint = useTheme().tones[pill ? 'plain' : 'current'];
   const picture = useShownPicture(pictureId);
-  const inset = pill ? height / 12 : 0;
+  const inset = pill ? height / 12 : 3;
   const fontSize = Math.max(16, Math.min(height * 0.35, width / 6.5));
   return (
     <Selectable
