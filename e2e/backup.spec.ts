@@ -4,8 +4,6 @@ import { unzipSync } from 'fflate';
 import { board, dataUri, linkTo, obz, svg } from '../apps/mobile/src/backup/test/boards.mts';
 import { expect, test, type App } from './support';
 
-test.use({ serviceWorkers: 'allow' });
-
 const scripted = svg('</desc><script>top.document.title = "ran"</script><desc>');
 
 const PICNIC = obz([
@@ -83,32 +81,36 @@ test('a file of no known type imports, and its boards speak, link and lead back'
   await expect(app.tile('want')).toBeVisible();
 });
 
-test('offline, a backup brings back boards and pictures that were deleted', async ({
-  app,
-  page,
-}) => {
-  await app.installAndGoOffline();
-  await app.firstRun();
-  await app.press('Caregiver', 'Backup and boards');
-  await choose(app, 'Import boards', PICNIC);
-  await app.press('Close');
-  await save(app, 'Save a backup', 'No, it is not there');
-  await expect(app.button('Save a backup')).toContainText('No backup has been made yet');
-  const backup = await save(app, 'Save a backup');
-  await app.press('Back');
-  await expect(app.button('Backup and boards')).toContainText('Last backup');
+test.describe('installed', () => {
+  test.use({ serviceWorkers: 'allow' });
 
-  await app.press('Backup and boards', 'Delete Picnic', 'Delete');
-  await expect(app.button('Delete Picnic')).toBeHidden();
-  await choose(app, 'Restore a backup', backup);
-  await expect(app.all('count').first()).toHaveText('Categories24');
-  await app.press('Restore');
-  await expect(app.notice).toHaveText('The backup is restored.');
-  await openPicnic(app);
-  await app.tap('Niamh');
-  await expect.poll(app.heard).toEqual(['Neev']);
-  await page.reload();
-  await openPicnic(app);
+  test('offline, a backup brings back boards and pictures that were deleted', async ({
+    app,
+    page,
+  }) => {
+    await app.installAndGoOffline();
+    await app.firstRun();
+    await app.press('Caregiver', 'Backup and boards');
+    await choose(app, 'Import boards', PICNIC);
+    await app.press('Close');
+    await save(app, 'Save a backup', 'No, it is not there');
+    await expect(app.button('Save a backup')).toContainText('No backup has been made yet');
+    const backup = await save(app, 'Save a backup');
+    await app.press('Back');
+    await expect(app.button('Backup and boards')).toContainText('Last backup');
+
+    await app.press('Backup and boards', 'Delete Picnic', 'Delete');
+    await expect(app.button('Delete Picnic')).toBeHidden();
+    await choose(app, 'Restore a backup', backup);
+    await expect(app.all('count').first()).toHaveText('Categories24');
+    await app.press('Restore');
+    await expect(app.notice).toHaveText('The backup is restored.');
+    await openPicnic(app);
+    await app.tap('Niamh');
+    await expect.poll(app.heard).toEqual(['Neev']);
+    await page.reload();
+    await openPicnic(app);
+  });
 });
 
 test('an export holds Vireo’s drawings as files that open on their own', async ({ app, page }) => {

@@ -137,7 +137,7 @@ const online = [{ id: 1, url: 'https://pictures.invalid/a.png' }];
 test('a picture that is not in the file gives way to the drawing of that very word', async () => {
   const { tiles, category, summary, omitted } = await single(
     [
-      ...unfetched('Thank You', 'want', "don't", 'orange', 'bottom', 'date', 'Niamh'),
+      ...unfetched('Thank You!', 'want...', "don't", 'orange', 'bottom', 'date', 'Niamh'),
       ['dog', { label: 'I', action: '+i', image_id: 1 }, { label: 'cat', image_id: 'lost' }],
     ],
     { images: online }
