@@ -5,7 +5,7 @@ import type { Size } from './layout';
 const MIN_LARGE_TYPE = 24;
 const MAX_LARGE_TYPE = 96;
 const MIN_LABEL = 8;
-const NARROWINGS = { largeType: [0.9, 0.8, 0.7, 0.6], label: [0.9, 0.8] };
+const NARROWINGS = { largeType: [0.9, 0.8, 0.7, 0.6, 0.5], label: [0.9, 0.8] };
 /** A tile this many times wider than it is tall puts its picture beside its label. */
 const WIDE = 2.3;
 
@@ -19,7 +19,7 @@ export interface TileFace {
 
 type LabelFit = Pick<TileFace, 'fit' | 'narrowing'>;
 
-/** Type that is at its smallest is narrowed, if that keeps its words whole or cuts fewer letters. */
+/** Type that is at its smallest is narrowed, if that keeps its words whole or breaks them less. */
 function fitOrNarrow(label: string, box: TextBox, narrowings: number[]): LabelFit {
   const usual = fitText(label, box);
   if (usual.isWhole) return { fit: usual };
@@ -34,7 +34,9 @@ function fitOrNarrow(label: string, box: TextBox, narrowings: number[]): LabelFi
     fit.lines === smallest(narrowing, Infinity).lines;
   return (
     faces.find(({ fit }) => fit.isWhole) ??
-    faces.reduce((best, narrower) => (showsEveryLetter(best) ? best : narrower))
+    faces.reduce((best, narrower) =>
+      showsEveryLetter(best) && best.fit.lines <= narrower.fit.lines ? best : narrower
+    )
   );
 }
 
