@@ -145,4 +145,6 @@ export const joins: Join[] = [
   ],
   [/^chybí_ty$/, 'chybíš'],
   [/^pomoc_(?=(?:mi|ti|mu|jí|nám|jim|mámě|tátovi)$)/, 'pomoct_'],
+  [/^je_(?=[sj]e )/, ''],
+  [/^já se_(?=mám )/, 'já_'],
 ];

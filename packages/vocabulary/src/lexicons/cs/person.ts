@@ -145,7 +145,7 @@ stim = stimovat ; @ovat
 laugh = smát se ; @v-se(směju,směje,smějí,smál)
 
 # health
-pain = bolest ; @st @pl(bolesti,bolestí)
+pain = bolest | adv:mám bolesti <BARE ; @st @pl(bolesti,bolestí)
 sick = nemocný ; @mood
 cant-breathe = nemůžu dýchat | 3s:nemůže dýchat
 choking = dusit se ; @it-se label(1s)

@@ -50,8 +50,9 @@ export const joins: Join[] = [
   [/^føler [mds]ig_jeg$/, 'føler_jeg mig'],
   [/^føler [mds]ig_du$/, 'føler_du dig'],
   [/^har det_(jeg|du|han|hun|vi|I|de)$/, 'har_$1 det'],
-  [/^er_(keder \S+)$/, '$1'],
+  [/^(?:er|føler mig)_(keder \S+)$/, '$1'],
   [/^til_hjem(?:met?)?$/, 'hjem'],
   [/^i_(?:i )?(skole|bad)(?:n|et)?$/, 'i_$1'],
   [/^føler mig_(god|varm|kold)$/, 'har det_$1t'],
+  [/^føler mig_(?=smerte|kvalme)/, 'føler_'],
 ];

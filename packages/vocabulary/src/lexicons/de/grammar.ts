@@ -86,4 +86,5 @@ export const joins: Join[] = [
   [/^brauche_(?=\S+ machen$|schlafen$|gehen$)/, 'muss_'],
   [/^anschauen_fernsehen$/, 'fernsehen'],
   [/^(angefasst|bedroht|eingesperrt)_mich$/, 'mich $1'],
+  [/^fühle mich_(?=Angst|Fieber|\S*[Ss]chmerzen)/, 'habe_'],
 ];

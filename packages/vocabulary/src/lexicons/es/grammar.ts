@@ -65,8 +65,10 @@ export const joins: Join[] = [
   [/^(quiero|quieres|necesito|tengo|hago|veo|sé)_(lo|la|los|las)$/, '$2 $1'],
   [/^qué_eres$/, 'qué_es'],
   [/^dónde_es$/, 'dónde_está'],
-  [/^(amo|extraño|odio|ayudo|escucho|veo|entiendo)_tú$/, 'te $1'],
+  [/^(amo|extraño|necesito|odio|ayudo|escucho|veo|entiendo)_tú$/, 'te $1'],
   [/^me gusta_tú$/, 'me gustas_tú'],
   [/^((?:golpe|pate|acos|empuj|toc|bes|ayud)(?:a[sn]?|aste|ó|aron))_me$/, 'me $1'],
   [/^(me .+)_me$/, '$1'],
+  [/^me siento_(?=dolor)/, 'siento_'],
+  [/^(amo|extraño|llamar?|ver)_(?=(?:mamá|papá)$)/, '$1_a '],
 ];

@@ -71,7 +71,7 @@ beer = cerveza ; @f
 wine = vino ; @m sense(la bebida)
 
 # home
-home = casa | to:a casa ; @f1 sense(donde vivo)
+home = casa | to:a casa | wanted:ir a casa ; @f1 sense(donde vivo)
 bed = cama ; @f @ala
 bathroom = cuarto de baño ; @m1 @al
 tv = tele ; @f

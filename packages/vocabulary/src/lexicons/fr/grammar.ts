@@ -66,6 +66,8 @@ const TAKES_PERSON =
   '(?:aim|ador|détest|aid|écout|regard|touch|cherch|frapp|pouss|harcèl|embrass)es?|veu[xt]|voi[st]|(?:ent|att|compr)ends?';
 
 export const joins: Join[] = [
+  [/^me sens_douleur$/, 'sens_une douleur'],
+  [/^me sens_m'ennuyer$/, "m'ennuie"],
   [/^quoi_est$/, "c'est quoi"],
   [/^(m'a .+)_(?:moi|me)$/, '$1'],
   [/^(je|tu)_\1 /, '$1 '],
@@ -85,7 +87,10 @@ export const joins: Join[] = [
   [new RegExp(`^(${TAKES_PERSON})_([mt])(?:e|oi)$`), '$2e $1'],
   [new RegExp(`^j'(${TAKES_PERSON})_te$`), 'je te $1'],
   [/^(?!encore)([^ ']+(?:er|ir|re))_(me|te|lui)$/, '$2 $1'],
-  [/besoin_(?=(?:[mts]e |[mts]')?(?!pour$|encore$|sur$)[^ ']+(?:er|ir|re)$|faire )/, 'besoin de_'],
+  [
+    /besoin_(?=(?:[mts]e |[mts]')?(?!pour$|encore$|sur$)[^ ']+(?:er|ir|re)$|faire |rentrer )/,
+    'besoin de_',
+  ],
   [/besoin_(?=(?:une?|l[ea]s?|[mts](?:on|a|es)|ça|ce|cette|ces|maman|papa)(?: |$))/, 'besoin de_'],
   [/((?:ai|as?|fait) mal)_(?:mon|le)$/, '$1_au'],
   [/((?:ai|as?|fait) mal)_[ml]a$/, '$1_à la'],

@@ -71,7 +71,7 @@ beer = bière ; @f
 wine = vin ; @mu
 
 # home
-home = to:à la maison | def:la maison | noun:maison <F.SG | chez moi
+home = to:à la maison | def:la maison | noun:maison <F.SG | chez moi | wanted:rentrer à la maison
 bed = lit ; @m
 bathroom = salle de bain ; @fx(salles de bain)
 tv = télé | some:la télé ; @f

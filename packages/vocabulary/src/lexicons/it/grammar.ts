@@ -108,4 +108,5 @@ export const joins: Join[] = [
   [/piace_ti$/, 'piaci_tu'],
   [/manca_ti$/, 'manchi_tu'],
   [/^((?:che )?cosa)_sei$/, '$1_è'],
+  [/ di_ti$/, ' di_te'],
 ];

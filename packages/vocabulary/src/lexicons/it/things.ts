@@ -71,7 +71,7 @@ beer = birra ; @fa
 wine = vino ; @mu
 
 # home
-home = to:a casa | noun.def:casa <F.SG | casa mia
+home = to:a casa | noun.def:casa <F.SG | casa mia | wanted:andare a casa
 bed = letto | to:a letto ; @mo
 bathroom = bagno | to:in bagno ; @mo
 tv = televisione ; @fu

@@ -58,4 +58,5 @@ export const joins: Join[] = [
   // A verb's particle moves behind its object: doe open + de + deur gives doe de deur open.
   [new RegExp(`^(\\S+) ${PARTICLE}_(${DETERMINER}|jij|hij|zij|wij|mij|niet)$`), '$1_$3 $2'],
   [new RegExp(`^(${DETERMINER}) ${PARTICLE}_(?!(?:en|maar|want|of|ik)$)(\\S+)$`), '$1_$3 $2'],
+  [/^voel me_(?=(?:honger|dorst|jeuk|koorts|\S*pijn)$)/, 'heb_'],
 ];

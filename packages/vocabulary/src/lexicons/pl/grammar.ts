@@ -117,4 +117,5 @@ export const joins: Join[] = [
   [/^_/, ''],
   [/^((?:chc|mog|moż|mus|lub|będ)\S+)_(\S+ć) się$/i, '$1_się $2'],
   [/^pomocy_(?=(?:mi|ci|mu|jej|nam|im|mamie|tacie)$)/, 'pomóc_'],
+  [/^czuję się_(?=ból)/, 'czuję_'],
 ];

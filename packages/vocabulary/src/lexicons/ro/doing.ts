@@ -1,7 +1,7 @@
 export const doing = `
 # people
-mom = mama | noun:mamă | mine:mama <PF | mami | wanted:la mama ; >owned.3s.f.one <F.SG
-dad = tata | noun:tată | DEF:tatăl | mine:tatăl <PM | tati | wanted:la tata ; >owned.3s.m.one <M.SG
+mom = mama | noun:mamă | mine:mama <PF | mami | asked:la mama ; >owned.3s.f.one <F.SG
+dad = tata | noun:tată | DEF:tatăl | mine:tatăl <PM | tati | asked:la tata ; >owned.3s.m.one <M.SG
 friend = prieten | prietenă >f <F | prietena >f ; @m(prietenul,prieteni,prietenii)
 family = familie ; @f(familia,familii,familiile)
 brother = frate ; @m(fratele,frați,frații)

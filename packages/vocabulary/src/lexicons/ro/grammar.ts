@@ -78,4 +78,5 @@ export const joins: Join[] = [
   [/^(m-au? .+|mă hărțuiește)_mă$/, '$1'],
   [/ e dor_(?!(?:să|de|și|foarte|mult|acum)(?: |$))/, ' e dor de_'],
   [/ place_te$/, ' place_de tine'],
+  [/^mă simt_durerea$/, 'simt_durere'],
 ];

@@ -48,4 +48,5 @@ export const joins: Join[] = [
   [/^känner [mds]ig_jag$/, 'känner_jag mig'],
   [/^känner [mds]ig_du$/, 'känner_du dig'],
   [/^till_hem(?:ma|met)?$/, 'hem'],
+  [/^känner mig_(?=smärta)/, 'känner_'],
 ];

@@ -71,7 +71,7 @@ beer = bia ; @coc
 wine = rượu vang | rượu ; @c(ly)
 
 # home
-home = nhà ; @n
+home = nhà | wanted:về nhà ; @n
 bed = giường | go:ngủ ; @cai
 bathroom = phòng tắm ; @n
 tv = ti vi ; @cai

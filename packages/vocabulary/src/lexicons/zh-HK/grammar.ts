@@ -19,6 +19,7 @@ export const patterns = {
 
 export const joins: Join[] = [
   [/^唔_有(?!趣)/, '冇'],
+  [/^要_屋企$/, '要_返屋企'],
   [/^去_屋企$/, '返_屋企'],
   // A question repeats only the first syllable: 可以 + 唔 + 可以 gives 可唔可以.
   [/^(可以|鍾意|需要|開心|記得|舒服)_唔$/, '$1唔'],

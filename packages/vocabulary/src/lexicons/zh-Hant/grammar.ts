@@ -17,6 +17,7 @@ export const patterns = {
 
 export const joins: Join[] = [
   [/^不_(?=有(?!趣))/, '沒_'],
+  [/^要_家$/, '要_回家'],
   [/^去_家$/, '回_家'],
   [/^([這那])個_(?=不?是)/, '$1_'],
   ...numberJoins('兩'),

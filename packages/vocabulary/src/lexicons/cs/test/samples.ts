@@ -25,6 +25,10 @@ export const sentences = [
   ['i miss you', 'mně chybíš'],
   ['i can help', 'já můžu pomoct'],
   ['i want help you', 'já chci pomoct ti'],
+  ['i feel pain', 'já mám bolesti'],
+  ['i feel hungry', 'já mám hlad'],
+  ['i feel dizzy', 'mně se točí hlava'],
+  ['i feel nauseous', 'mně je na zvracení'],
 ];
 
 export const loanwords = `bar baseball deodorant hotel internet park partner penis pizza podcast

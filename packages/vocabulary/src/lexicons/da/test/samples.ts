@@ -23,6 +23,8 @@ export const sentences = [
   ['i want go park', 'jeg vil gå i parken'],
   ['i feel hot', 'jeg har det varmt'],
   ['i feel good', 'jeg har det godt'],
+  ['i feel pain', 'jeg føler smerte'],
+  ['i feel bored', 'jeg keder mig'],
 ];
 
 export const loanwords = `

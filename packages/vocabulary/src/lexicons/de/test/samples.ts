@@ -27,6 +27,8 @@ export const sentences = [
   ['i need pee', 'ich muss Pipi machen'],
   ['he have touched me', 'er hat mich angefasst'],
   ['i want watch tv', 'ich möchte fernsehen'],
+  ['i feel pain', 'ich habe Schmerzen'],
+  ['i feel scared', 'ich habe Angst'],
 ];
 
 export const loanwords = `

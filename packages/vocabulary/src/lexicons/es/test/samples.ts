@@ -30,6 +30,10 @@ export const sentences = [
   ['i want mom', 'yo quiero a mamá'],
   ['i like you', 'a mí me gustas tú'],
   ['i can help', 'yo puedo ayudar'],
+  ['i feel pain', 'yo siento dolor'],
+  ['i want home', 'yo quiero ir a casa'],
+  ['i need you', 'yo te necesito'],
+  ['i love mom', 'yo amo a mamá'],
 ];
 
 export const loanwords = `no me doctor hospital vulva vagina real pizza pasta cereal hot-dog chocolate

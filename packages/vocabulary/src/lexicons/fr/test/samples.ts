@@ -30,6 +30,9 @@ export const sentences = [
   ['he touched me', "il m'a touché"],
   ['i im tired', 'je suis fatigué'],
   ['i feel sad', 'je me sens triste'],
+  ['i feel pain', 'je sens une douleur'],
+  ['i feel bored', "je m'ennuie"],
+  ['i want home', 'je veux rentrer à la maison'],
 ];
 
 export const loanwords = `category-nature accident ambulance muscle anus massage long important pizza

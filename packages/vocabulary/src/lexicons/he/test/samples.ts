@@ -22,6 +22,7 @@ export const sentences = [
   ['i want that', 'אני רוצה את ההוא'],
   ['he touched me', 'הוא נגע בי'],
   ['i want watch tv', 'אני רוצה לצפות בטלוויזיה'],
+  ['i feel scared', 'אני מפחד'],
 ];
 
 export const loanwords = '';

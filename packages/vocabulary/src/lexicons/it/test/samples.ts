@@ -28,6 +28,8 @@ export const sentences = [
   ['i miss you', 'a me manchi tu'],
   ['what is that', 'che cosa è quello'],
   ['i feel good', 'io mi sento bene'],
+  ['i want home', 'io voglio andare a casa'],
+  ['i need you', 'io ho bisogno di te'],
 ];
 
 export const loanwords = `no vulva vagina shampoo banana pizza pasta pancake yogurt hot-dog cracker

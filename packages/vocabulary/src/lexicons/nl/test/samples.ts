@@ -25,6 +25,7 @@ export const sentences = [
   ['we go park', 'wij gaan naar het park'],
   ['i feel hot', 'ik heb het heet'],
   ['i love you', 'ik ben dol op jou'],
+  ['i feel pain', 'ik heb pijn'],
 ];
 
 export const loanwords = `

@@ -26,6 +26,7 @@ export const sentences = [
   ['i miss you', 'ja tęsknię za tobą'],
   ['i can help', 'ja mogę pomóc'],
   ['i want help you', 'ja chcę pomóc ci'],
+  ['i feel pain', 'ja czuję ból'],
 ];
 
 export const loanwords = `pizza burger hot-dog popcorn tablet park bank zoo hotel bar problem plan

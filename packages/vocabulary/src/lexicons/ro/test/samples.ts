@@ -28,6 +28,8 @@ export const sentences = [
   ['he hit me', 'el m-a lovit'],
   ['i like you', 'mie îmi place de tine'],
   ['i feel good', 'eu mă simt bine'],
+  ['i feel pain', 'eu simt durere'],
+  ['i need mom', 'eu am nevoie de mama'],
 ];
 
 export const loanwords = `secret sex calm doctor accident spasm dentist penis anus deodorant adult

@@ -24,6 +24,7 @@ export const sentences = [
   ['i not want help', 'я не хочу помощи'],
   ['i can help', 'я могу помочь'],
   ['i want help you', 'я хочу помочь тебе'],
+  ['i feel pain', 'я чувствую боль'],
 ];
 
 export const loanwords = '';

@@ -23,6 +23,7 @@ export const sentences = [
   ['i want go park', 'jag vill gå till parken'],
   ['i feel hot', 'jag känner mig varm'],
   ['i feel good', 'jag känner mig bra'],
+  ['i feel pain', 'jag känner smärta'],
 ];
 
 export const loanwords = `

@@ -20,6 +20,7 @@ export const sentences = [
   ['i not want help', 'я не хочу допомоги'],
   ['i can help', 'я можу допомогти'],
   ['i want help you', 'я хочу допомогти тобі'],
+  ['i feel pain', 'я відчуваю біль'],
 ];
 
 export const loanwords = '';

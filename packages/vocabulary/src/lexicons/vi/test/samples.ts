@@ -16,6 +16,7 @@ export const sentences = [
   ['i want help', 'tôi muốn được giúp'],
   ['i want toilet', 'tôi muốn đi vệ sinh'],
   ['i want go bed', 'tôi muốn đi ngủ'],
+  ['i want home', 'tôi muốn về nhà'],
 ];
 
 export const loanwords = 'pizza email video podcast';

@@ -22,6 +22,7 @@ export const sentences = [
   ['he hit me', '佢打咗我'],
   ['i want watch tv', '我要睇電視'],
   ['please call dad', '唔該打電話畀爸爸'],
+  ['i want home', '我要返屋企'],
 ];
 
 export const loanwords = '';

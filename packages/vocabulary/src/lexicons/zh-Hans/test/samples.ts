@@ -23,6 +23,7 @@ export const sentences = [
   ['he hit me', '他打了我'],
   ['i want watch tv', '我要看电视'],
   ['please call dad', '请打电话给爸爸'],
+  ['i want home', '我要回家'],
 ];
 
 export const loanwords = '';

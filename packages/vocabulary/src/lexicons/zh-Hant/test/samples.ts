@@ -21,6 +21,7 @@ export const sentences = [
   ['he hit me', '他打了我'],
   ['i want watch tv', '我要看電視'],
   ['please call dad', '請打電話給爸爸'],
+  ['i want home', '我要回家'],
 ];
 
 export const loanwords = '';
