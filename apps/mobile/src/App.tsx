@@ -28,6 +28,7 @@ function Started({ first }: { first: RouteName }): ReactNode {
 
   useRefreshOnReturn(host);
   useEffect(() => {
+    host.keepAwake();
     const timer = setTimeout(
       () => void finishStartup(host).then(() => preloadScreens(host)),
       SETTLE_MS

@@ -19,10 +19,8 @@ const LANGUAGE_WAIT_MS = 5000;
 /** Removing thousands of old files can carry on behind the Board. */
 const PURGE_WAIT_MS = 2000;
 
-/** Reads what the first screen needs, and names that screen. It never rejects. */
-export const startupOf = defineService(async (host): Promise<RouteName> => {
+const openingOf = defineService(async (host): Promise<void> => {
   const storage = storageOf(host);
-  const notices = noticesOf(host);
   const showLanguage = (): Promise<unknown> => within(LANGUAGE_WAIT_MS, localeOf(host).open());
   voiceListOf(host);
   try {
@@ -35,14 +33,22 @@ export const startupOf = defineService(async (host): Promise<RouteName> => {
     await showLanguage();
     await catalogOf(host).open();
   }
+});
 
+/**
+ * Reads what the first screen needs, and names that screen. It never rejects. Android gives a
+ * running app a new window after a change of text size or language, so the name is never kept.
+ */
+export async function startupOf(host: Host): Promise<RouteName> {
+  await openingOf(host);
+  const storage = storageOf(host);
   if (host.takeOver) {
-    notices.dismiss();
+    noticesOf(host).dismiss();
     return 'Elsewhere';
   }
   const isNew = storage.state.getState().usable && !settingsOf(host).state.getState().firstRunDone;
   return isNew ? 'FirstRun' : 'Board';
-});
+}
 
 /** The record stays out of the web app's first chunk, and hears of what is said while it loads. */
 async function startUsageRecord(host: Host): Promise<void> {
@@ -62,9 +68,8 @@ async function startUsageRecord(host: Host): Promise<void> {
   void (await loading)?.prune();
 }
 
-/** The work that can wait until the first screen is up. */
-export async function finishStartup(host: Host): Promise<void> {
-  host.keepAwake();
+/** The work that can wait until the first screen is up. It is done once. */
+export const finishStartup = defineService(async (host): Promise<void> => {
   pinOf(host);
   keepPinned(host, emergencyMessagesOf(host).state);
   void refreshAccount(host);
@@ -75,4 +80,4 @@ export async function finishStartup(host: Host): Promise<void> {
   // Imported late, because its forms must stay out of the web app's first chunk.
   const choice = await import('./picture-choice').catch(() => null);
   await choice?.photosOf(host).removeUnused();
-}
+});

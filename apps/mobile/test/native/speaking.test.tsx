@@ -9,6 +9,7 @@ import { fakeFs } from '../../src/native/test/fakeFs';
 import { fakeNitroSqlite } from '../../src/native/test/fakeNitroSqlite';
 import { fakeTts, USUAL_VOICE } from '../../src/native/test/fakeTts';
 import { createVoices } from '../../src/native/voices';
+import { usageOf } from '../../src/usage';
 import { fakeHost } from '../fakeHost';
 import { touch } from './touch';
 
@@ -24,15 +25,20 @@ function newPhone(parts = {}) {
   const engine = fakeTts(Platform.OS);
   const fs = fakeFs().library;
   const sqlite = fakeNitroSqlite(globalThis.newSqlite()).library;
+  let host;
 
   async function launch() {
-    const host = {
+    host = {
       ...fakeHost(),
       openDatabase: () => openDatabase(sqlite, fs),
       files: createFiles(fs),
       voices: createVoices(engine.library, AppState, Platform.OS),
       ...parts,
     };
+    await openWindow();
+  }
+
+  async function openWindow() {
     render(<App host={host} />);
     const insets = { top: 47, bottom: 34, left: 0, right: 0 };
     await act(async () => fireEvent(screen.root, 'insetsChange', { nativeEvent: { insets } }));
@@ -45,7 +51,7 @@ function newPhone(parts = {}) {
       await jest.advanceTimersByTimeAsync(500);
     });
   }
-  return { engine, launch, tap };
+  return { engine, host: () => host, launch, openWindow, tap };
 }
 
 test('after first run, tapping "I want water" speaks it, and it survives a restart', async () => {
@@ -68,6 +74,21 @@ test('after first run, tapping "I want water" speaks it, and it survives a resta
   await tap('Speak');
   expect(engine.spoken.slice(4)).toMatchObject([{ text: 'I want water' }]);
   expect(complaints.flatMap(spy => spy.mock.calls)).toEqual([]);
+});
+
+test('a new window for the running app repeats no first run, and counts a word once', async () => {
+  const { host, launch, openWindow, tap } = newPhone({ keepAwake: jest.fn() });
+  await launch();
+  for (let step = 0; step < 4; step++) await next();
+  await tap('Food');
+
+  screen.unmount();
+  await openWindow();
+  for (const name of ['Core', 'more']) await tap(name);
+  await usageOf(host()).settle();
+  const uses = { text: 'SELECT uses FROM usageDay', params: [] };
+  expect(await (await host().openDatabase()).query(uses)).toEqual([{ uses: 1 }]);
+  expect(host().keepAwake).toHaveBeenCalledTimes(2);
 });
 
 test('a refused camera gives a notice, and leaves the words without a picture', async () => {
