@@ -8,8 +8,8 @@ import { Button } from '../controls';
 import { Callout, Section, useConfirmDelete } from '../forms';
 import { useHost, useService, useServiceState } from '../host';
 import { CACHE_BYTES, speechCacheOf } from './cache';
-import { clipsOf } from './clips';
-import { preparationOf, type Essentials } from './preparation';
+import { clipsOf } from './natural/clips';
+import { preparationOf, type Essentials } from './natural/preparation';
 import { useChosenVoice } from './useChosenVoice';
 import { usePreparation } from './usePreparation';
 

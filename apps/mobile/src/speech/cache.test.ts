@@ -5,8 +5,8 @@ import { sessionOf } from '../account/session';
 import { startCloud, until } from '../account/test/cloud';
 import { emergencyMessagesOf } from '../emergency';
 import { CACHE_BYTES, speechCacheOf } from './cache';
-import { clipsOf } from './clips';
-import { preparationOf } from './preparation';
+import { clipsOf } from './natural/clips';
+import { preparationOf } from './natural/preparation';
 import type { Clip } from './wav';
 
 const EMAIL = 'subscribed@example.com';

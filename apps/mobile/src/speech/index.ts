@@ -1,12 +1,12 @@
 export { chime } from './chime';
-export { asWord } from './deviceVoice';
+export { asWord } from './device/deviceVoice';
 export { NaturalVoiceLink } from './NaturalVoiceLink';
 export { NaturalVoicePicker } from './NaturalVoicePicker';
 export { sentencesOf } from './passages';
-export { keepPinned } from './pins';
+export { keepPinned } from './natural/pins';
 export { SavedSpeech } from './SavedSpeech';
 export { ShownTextLayer } from './ShownText';
 export { speechOf } from './speech';
-export { voicesFor, voicesToTry } from './voiceChoice';
-export { voiceListOf } from './voiceList';
+export { voicesFor, voicesToTry } from './device/voiceChoice';
+export { voiceListOf } from './device/voiceList';
 export { WhatIsSent } from './WhatIsSent';

@@ -2,10 +2,10 @@ import { MAX_TEXT_CHARACTERS } from '@vireo/contracts/allowance';
 import { createStore, type StoreApi } from 'zustand';
 import { defineService } from '../host';
 import { noticesOf } from '../notices';
-import { deviceVoiceOf } from './deviceVoice';
+import { deviceVoiceOf } from './device/deviceVoice';
 import { createLoudness } from './loudness';
 import type { SpeechKind } from './kinds';
-import { naturalVoiceOf, type Recital } from './naturalVoice';
+import { naturalVoiceOf, type Recital } from './natural/naturalVoice';
 import { passagesOf } from './passages';
 
 interface Job {

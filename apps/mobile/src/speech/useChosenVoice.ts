@@ -1,6 +1,6 @@
 import { useHost, useServiceState } from '../host';
 import { settingsOf } from '../settings';
-import { chosenVoice } from './lines';
+import { chosenVoice } from './natural/lines';
 
 /** The id of the natural voice in use, if there is one. */
 export function useChosenVoice(): string | undefined {

@@ -1,6 +1,6 @@
 import { useService, useServiceState } from '../host';
 import { speechCacheOf } from './cache';
-import { preparationOf, type Essentials, type PreparationState } from './preparation';
+import { preparationOf, type Essentials, type PreparationState } from './natural/preparation';
 import { useChosenVoice } from './useChosenVoice';
 
 interface View extends PreparationState {

@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand';
-import { defineService, within, type Voice } from '../host';
+import { defineService, within, type Voice } from '../../host';
 
 const LIST_TIMEOUT_MS = 2000;
 

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { startCloud, until, WREN } from '../account/test/cloud';
-import { noticesOf } from '../notices';
-import { sentencesOf } from './passages';
+import { startCloud, until, WREN } from '../../account/test/cloud';
+import { noticesOf } from '../../notices';
+import { sentencesOf } from '../passages';
 
 const SUBSCRIBED = 'subscribed@example.com';
 const AT_LIMIT = 'limit@example.com';

@@ -1,10 +1,10 @@
 import { countCharacters } from '@vireo/contracts/allowance';
-import { entitlementOf, failed, type Reply } from '../account';
-import { defineService } from '../host';
-import { noticesOf } from '../notices';
+import { entitlementOf, failed, type Reply } from '../../account';
+import { defineService } from '../../host';
+import { noticesOf } from '../../notices';
 import { chosenVoice, keyOf, type Line } from './lines';
 import { createRestraint } from './restraint';
-import { durationMs, type Clip } from './wav';
+import { durationMs, type Clip } from '../wav';
 
 /** Half of what the server runs for one account, which leaves room for its other devices. */
 const MOST_IN_FLIGHT = 4;

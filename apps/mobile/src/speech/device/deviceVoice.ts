@@ -1,5 +1,5 @@
-import { defineService, LATE, within, type Voice } from '../host';
-import { localeOf, settingsOf } from '../settings';
+import { defineService, LATE, within, type Voice } from '../../host';
+import { localeOf, settingsOf } from '../../settings';
 import { voicesToTry } from './voiceChoice';
 import { voiceListOf } from './voiceList';
 

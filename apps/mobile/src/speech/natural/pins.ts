@@ -1,7 +1,7 @@
 import type { StoreApi } from 'zustand';
-import type { Host } from '../host';
-import { localeOf, settingsOf } from '../settings';
-import { speechCacheOf } from './cache';
+import type { Host } from '../../host';
+import { localeOf, settingsOf } from '../../settings';
+import { speechCacheOf } from '../cache';
 import { keyOf, linesOf } from './lines';
 
 type Messages = StoreApi<{ messages: readonly { text: string }[] }>;

@@ -1,5 +1,5 @@
-import type { Voice } from '../host';
-import { normalTag, tagStartsWith, type Language } from '../i18n';
+import type { Voice } from '../../host';
+import { normalTag, tagStartsWith, type Language } from '../../i18n';
 
 /** Languages whose voices can at least sound out each other's letters. */
 const LATIN_SCRIPT = /^(en|es|fr|de|it|pt|nl|pl|ro|tr|id|in|sv|cs|da|nb|no|fi)(-|$)/;

@@ -1,10 +1,10 @@
-import { defineService, LATE, within } from '../host';
-import { settingsOf } from '../settings';
+import { defineService, LATE, within } from '../../host';
+import { settingsOf } from '../../settings';
 import { clipsOf, type Keeper } from './clips';
 import { generatorOf } from './generator';
-import type { SpeechKind } from './kinds';
+import type { SpeechKind } from '../kinds';
 import { keyOf, linesOf, type Line } from './lines';
-import { durationMs, type Clip } from './wav';
+import { durationMs, type Clip } from '../wav';
 
 type NaturalKind = Exclude<SpeechKind, 'sample'>;
 

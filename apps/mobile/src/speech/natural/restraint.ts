@@ -1,5 +1,5 @@
-import { entitlementOf, type Reply } from '../account';
-import type { Host } from '../host';
+import { entitlementOf, type Reply } from '../../account';
+import type { Host } from '../../host';
 
 const REFUSAL_HOLDS_MS = 10 * 60_000;
 const BUSY_REST_MS = 2000;

@@ -1,8 +1,8 @@
 import { countCharacters } from '@vireo/contracts/allowance';
 import { createStore, type StoreApi } from 'zustand';
-import type { Failure } from '../account';
-import { defineService } from '../host';
-import { speechCacheOf } from './cache';
+import type { Failure } from '../../account';
+import { defineService } from '../../host';
+import { speechCacheOf } from '../cache';
 import { generatorOf } from './generator';
 import { chosenVoice, keyOf, linesOf, type Line } from './lines';
 

@@ -1,10 +1,10 @@
 import { countCharacters } from '@vireo/contracts/allowance';
-import { catalogOf } from '../catalog';
-import { defineService, type Host } from '../host';
-import { settingsOf } from '../settings';
-import { speechCacheOf } from './cache';
+import { catalogOf } from '../../catalog';
+import { defineService, type Host } from '../../host';
+import { settingsOf } from '../../settings';
+import { speechCacheOf } from '../cache';
 import { keyOf, type Line } from './lines';
-import type { Clip } from './wav';
+import type { Clip } from '../wav';
 
 /** Enough for the longest message, at about 3 kB a character. */
 const MEMORY_BYTES = 16_000_000;
@@ -25,7 +25,7 @@ interface Clips {
 
 async function isSensitive(host: Host, text: string): Promise<boolean> {
   // Imported late, to stay out of the web app's first chunk.
-  const { sensitiveTestOf } = await import('../usage');
+  const { sensitiveTestOf } = await import('../../usage');
   await catalogOf(host).loadAll();
   return sensitiveTestOf(host)(text);
 }

@@ -2,10 +2,10 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import type { SpeechRequest } from '@vireo/contracts';
 import { MAX_TEXT_CHARACTERS } from '@vireo/contracts/allowance';
-import type { Host } from '../host';
-import { tidy } from '../i18n';
-import { localeOf, settingsOf } from '../settings';
-import { sentencesOf } from './passages';
+import type { Host } from '../../host';
+import { tidy } from '../../i18n';
+import { localeOf, settingsOf } from '../../settings';
+import { sentencesOf } from '../passages';
 
 /** Beyond this a message goes by the sentence: it starts sooner, and an edit costs one sentence. */
 const LONGEST_SENT_WHOLE = 160;
