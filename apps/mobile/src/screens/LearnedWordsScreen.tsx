@@ -3,8 +3,8 @@ import Sprout from 'lucide-react-native/icons/sprout';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, dialogsOf, EmptyState, Loading } from '../controls';
-import { Page } from '../forms';
+import { Button, EmptyState, Loading } from '../controls';
+import { Page, useConfirmDelete } from '../forms';
 import { useService } from '../host';
 import { LearnedWords } from '../keyboard';
 import { suggestionsOf } from '../suggestions';
@@ -12,14 +12,13 @@ import type { ScreenProps } from './routeParams';
 
 export default function LearnedWordsScreen({ navigation }: ScreenProps<'LearnedWords'>): ReactNode {
   const { t } = useTranslation();
-  const { ask } = useService(dialogsOf);
+  const confirmForget = useConfirmDelete('learnedWords.forget');
   const { learnedWords, forget, forgetAll } = useService(suggestionsOf);
   const [words, setWords] = useState<LearnedWord[] | null>();
   useEffect(() => void learnedWords().then(setWords), [learnedWords]);
 
   async function confirm(title: string, body: string, action: () => Promise<void>): Promise<void> {
-    const choices = [{ id: 'forget', label: t('learnedWords.forget'), tone: 'danger' }] as const;
-    if (!(await ask({ title, body, choices }))) return;
+    if (!(await confirmForget(title, body))) return;
     await action();
     setWords(await learnedWords());
   }

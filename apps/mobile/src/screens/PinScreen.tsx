@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, dialogsOf } from '../controls';
-import { Page } from '../forms';
+import { Button } from '../controls';
+import { Page, useConfirmDelete } from '../forms';
 import { useHost, useServiceState } from '../host';
 import { noticesOf } from '../notices';
 import { pinOf, pinRecordOf, useNewPin } from '../pin';
@@ -11,6 +11,7 @@ export default function PinScreen({ navigation }: ScreenProps<'Pin'>): ReactNode
   const { t } = useTranslation();
   const host = useHost();
   const newPin = useNewPin();
+  const confirmRemoval = useConfirmDelete('pin.remove');
   const hasPin = useServiceState(pinRecordOf, record => record.pinHash !== null);
 
   async function next(): Promise<void> {
@@ -21,11 +22,7 @@ export default function PinScreen({ navigation }: ScreenProps<'Pin'>): ReactNode
   }
 
   async function remove(): Promise<void> {
-    const confirmed = await dialogsOf(host).ask({
-      title: t('pin.removeQuestion'),
-      body: t('pin.removeWarning'),
-      choices: [{ id: 'remove', label: t('pin.remove'), tone: 'danger' }],
-    });
+    const confirmed = await confirmRemoval(t('pin.removeQuestion'), t('pin.removeWarning'));
     if (confirmed && (await pinOf(host).set(null))) navigation.goBack();
   }
 
