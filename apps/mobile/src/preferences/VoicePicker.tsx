@@ -7,7 +7,7 @@ import { useHost, useServiceState, type Voice } from '../host';
 import { settingsOf, useLanguage, useSetting } from '../settings';
 import { speechOf, voiceListOf, voicesFor, voicesToTry } from '../speech';
 import { accentOf } from './accent';
-import { SpeakerGender } from './SpeakerGender';
+import { SpeakerWords } from './SpeakerWords';
 
 export function VoicePicker(): ReactNode {
   const { t } = useTranslation();
@@ -36,7 +36,7 @@ export function VoicePicker(): ReactNode {
       {own.length === 0 && (
         <Callout warning>{t('speech.installVoice', { language: language.name })}</Callout>
       )}
-      <SpeakerGender />
+      <SpeakerWords />
       {inUse && <Button icon={Volume} label={t('settings.hearSample')} onSelect={saySample} />}
       {listed.length > 0 && (
         <Section choiceOf={t('settings.voice')}>

@@ -5,7 +5,7 @@ import { useService, useServiceState } from '../host';
 import { localeOf, selfWordOf, settingsOf, useSetting } from '../settings';
 
 /** Shown only in a language where words about oneself depend on who is speaking. */
-export function SpeakerGender(): ReactNode {
+export function SpeakerWords(): ReactNode {
   const { t } = useTranslation();
   const settings = useService(settingsOf);
   const self = useService(selfWordOf);
