@@ -134,6 +134,8 @@ test.describe('at 200% text on a 320 pt screen', () => {
 
   test('placeholders and the question about dialling are whole', async ({ app, page }) => {
     await app.firstRun();
+    const hint = page.getByText('Tap pictures to talk');
+    expect(await hint.evaluate(text => text.scrollWidth - text.clientWidth)).toBe(0);
     await app.press('Tools', 'Find');
     await expectWholePlaceholder(app);
     await app.press('Caregiver', 'Emergency setup', 'Add message');

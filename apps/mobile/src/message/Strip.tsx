@@ -1,4 +1,13 @@
-import { BORDER, FittedText, LINE_HEIGHT, radius, space, Text, useAppearance } from '@vireo/design';
+import {
+  BORDER,
+  FittedText,
+  fitText,
+  LINE_HEIGHT,
+  radius,
+  space,
+  Text,
+  useAppearance,
+} from '@vireo/design';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -33,6 +42,28 @@ const StripWord = memo(function StripWord({ text, pictureId, height }: WordProps
   );
 });
 
+function Hint({ width, height }: Size): ReactNode {
+  const { t } = useTranslation();
+  const { theme, textScale } = useAppearance();
+  const text = t('message.hint');
+  const { fontSize, lines } = fitText(text, {
+    width: width - 2 * BORDER - space.lg - space.sm,
+    height: height - 2 * BORDER,
+    minSize: 11,
+    maxSize: 16 * textScale,
+  });
+  return (
+    <Text
+      aria-hidden
+      numberOfLines={lines}
+      color={theme.mutedText}
+      style={[styles.hint, { fontSize, lineHeight: fontSize * LINE_HEIGHT }]}
+    >
+      {text}
+    </Text>
+  );
+}
+
 /** The message as words with their pictures. The newest stays in view. */
 export function Strip({ width, height }: Size): ReactNode {
   const { t } = useTranslation();
@@ -41,11 +72,7 @@ export function Strip({ width, height }: Size): ReactNode {
   const text = draft.text.trim();
   return (
     <View style={[styles.box, painted(theme.tones.plain), { width, height }]}>
-      {!text && (
-        <Text aria-hidden numberOfLines={1} color={theme.mutedText} style={styles.hint}>
-          {t('message.hint')}
-        </Text>
-      )}
+      {!text && <Hint {...{ width, height }} />}
       <View
         testID="message"
         accessible
@@ -72,7 +99,7 @@ export function Strip({ width, height }: Size): ReactNode {
 
 const styles = StyleSheet.create({
   box: { borderRadius: radius.lg, justifyContent: 'center', overflow: 'hidden' },
-  hint: { position: 'absolute', start: space.lg, end: space.sm },
+  hint: { position: 'absolute', start: space.lg, end: space.sm, paddingVertical: space.xs },
   // Packed at the end, so that a row too long for the window overflows at its start.
   window: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end' },
   words: { flexGrow: 1, flexDirection: 'row', gap: space.sm, paddingHorizontal: space.md },
