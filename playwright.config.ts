@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { launchOptions } from './e2e/support/chromium';
+import { leanLaunchOptions } from './e2e/support/leanChromium';
 import { TABLET } from './e2e/support/screens';
 
 export default defineConfig({
@@ -12,7 +12,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
-    launchOptions,
+    launchOptions: leanLaunchOptions,
     viewport: TABLET,
     hasTouch: true,
     // Installing copies the whole app, which only a test that goes offline needs.

@@ -5,7 +5,7 @@ import type { Page } from '@playwright/test';
 import { writeFaceVideo } from './hands-free/faceVideo';
 import { chooseMode } from './hands-free/users';
 import { expect, PHONE, test } from './support';
-import { launchOptions } from './support/chromium';
+import { leanLaunchOptions } from './support/leanChromium';
 
 test.use({ serviceWorkers: 'allow' });
 
@@ -14,9 +14,9 @@ const video = path.join(tmpdir(), `vireo-face-${process.pid}.y4m`);
 test.use({
   viewport: PHONE,
   launchOptions: {
-    ...launchOptions,
+    ...leanLaunchOptions,
     args: [
-      ...launchOptions.args,
+      ...leanLaunchOptions.args,
       '--use-fake-device-for-media-stream',
       `--use-file-for-fake-video-capture=${video}`,
       '--deny-permission-prompts',
