@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 import { reactNativeWeb } from './apps/web/vite.shared.ts';
 
@@ -10,6 +11,10 @@ export default defineConfig({
   define: { __DEV__: define?.__DEV__ },
   test: {
     include: ['{apps,packages,dev,bench}/**/*.test.ts'],
+    // All state hangs from a host that each test makes, so files can share the loaded modules.
+    isolate: false,
+    // By default one core is left to the main process, which on two cores is half the machine.
+    maxWorkers: Math.min(availableParallelism(), 4),
     server: {
       deps: {
         inline: [/react-native-(?!web)/, /lucide-react-native/, /flash-list/, /@react-navigation/],
