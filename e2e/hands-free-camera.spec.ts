@@ -7,8 +7,6 @@ import { chooseMode } from './hands-free/users';
 import { expect, PHONE, test } from './support';
 import { leanLaunchOptions } from './support/leanChromium';
 
-test.use({ serviceWorkers: 'allow' });
-
 const video = path.join(tmpdir(), `vireo-face-${process.pid}.y4m`);
 
 test.use({
@@ -36,37 +34,41 @@ async function expectPointerToSweep(page: Page) {
   await expect.poll(sweep, { intervals: [100], timeout: 60_000 }).toBeGreaterThan(PHONE.width / 4);
 }
 
-test('the real detector moves the pointer, from files that the app serves and then keeps', async ({
-  app,
-  page,
-  context,
-  baseURL,
-}) => {
-  test.slow();
-  const requested: string[] = [];
-  context.on('request', request => requested.push(request.url()));
-  await context.grantPermissions(['camera']);
-  await app.firstRun();
-  await page.waitForFunction(() => navigator.serviceWorker.controller);
-  expect(requested.filter(url => url.includes('/face-detector/'))).toEqual([]);
+test.describe('installed', () => {
+  test.use({ serviceWorkers: 'allow' });
 
-  await chooseMode(app, 'Head tracking');
-  await expectPointerToSweep(page);
-  expect(requested.filter(url => !url.startsWith(baseURL ?? ''))).toEqual([]);
+  test('the real detector moves the pointer, from files that the app serves and then keeps', async ({
+    app,
+    page,
+    context,
+    baseURL,
+  }) => {
+    test.slow();
+    const requested: string[] = [];
+    context.on('request', request => requested.push(request.url()));
+    await context.grantPermissions(['camera']);
+    await app.firstRun();
+    await page.waitForFunction(() => navigator.serviceWorker.controller);
+    expect(requested.filter(url => url.includes('/face-detector/'))).toEqual([]);
 
-  const policy = 'meta[http-equiv=Content-Security-Policy]';
-  await expect(page.locator(policy)).not.toHaveAttribute('content', /'unsafe-eval'/);
-  await expect(page.frameLocator('iframe').locator(policy)).toHaveAttribute(
-    'content',
-    /^default-src 'none';.* connect-src 'self';/
-  );
+    await chooseMode(app, 'Head tracking');
+    await expectPointerToSweep(page);
+    expect(requested.filter(url => !url.startsWith(baseURL ?? ''))).toEqual([]);
 
-  await (await context.newCDPSession(page)).send('Network.clearBrowserCache');
-  await app.installAndGoOffline();
-  await expectPointerToSweep(page);
+    const policy = 'meta[http-equiv=Content-Security-Policy]';
+    await expect(page.locator(policy)).not.toHaveAttribute('content', /'unsafe-eval'/);
+    await expect(page.frameLocator('iframe').locator(policy)).toHaveAttribute(
+      'content',
+      /^default-src 'none';.* connect-src 'self';/
+    );
 
-  await chooseMode(app, 'Touch only');
-  await expect(page.locator('iframe')).toHaveCount(0);
+    await (await context.newCDPSession(page)).send('Network.clearBrowserCache');
+    await app.installAndGoOffline();
+    await expectPointerToSweep(page);
+
+    await chooseMode(app, 'Touch only');
+    await expect(page.locator('iframe')).toHaveCount(0);
+  });
 });
 
 test('a saved mode that cannot start says why, and touch still speaks', async ({ app, page }) => {

@@ -1,7 +1,9 @@
 import type { Page } from '@playwright/test';
+import { themes } from '@vireo/design/tokens';
 import axeCore from 'axe-core';
 
 declare const axe: typeof axeCore;
+declare const showTheme: (name: string) => Promise<void>;
 
 const ENHANCED_CONTRAST = 'color-contrast-enhanced';
 
@@ -15,10 +17,20 @@ const allRules = axeCore
 
 /** A theme changes only colours, so the other rules run once. */
 export const rulesByTheme = {
-  Light: allRules.filter(rule => rule !== ENHANCED_CONTRAST && rule !== NAME_MISMATCH),
-  Dark: ['color-contrast'],
-  'High contrast': ['color-contrast', ENHANCED_CONTRAST],
+  light: allRules.filter(rule => rule !== ENHANCED_CONTRAST && rule !== NAME_MISMATCH),
+  dark: ['color-contrast'],
+  highContrast: ['color-contrast', ENHANCED_CONTRAST],
 };
+
+/** Changes the theme in place, through the dev entry point, and waits until it is drawn. */
+export async function recolour(page: Page, theme: string) {
+  await page.evaluate(name => showTheme(name), theme);
+  await page.waitForFunction(background => {
+    const { color } = Object.assign(new Option().style, { color: background });
+    const frame = document.querySelector('main').closest('[style*=background-color]');
+    return getComputedStyle(frame).backgroundColor === color;
+  }, themes[theme].background);
+}
 
 export async function violations(page: Page, rules: string[]) {
   if (await page.evaluate(() => !('axe' in window))) await page.evaluate(axeCore.source);

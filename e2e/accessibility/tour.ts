@@ -30,8 +30,8 @@ async function takeOverInAnotherTab({ page }: CloudApp) {
   await other.getByRole('button', { name: 'Use Vireo here' }).tap();
 }
 
-/** These have no settings to read, so they are always light. */
-export const unthemed: Stop[] = [
+/** These come before there are settings to read, and follow the device: light or dark. */
+export const beforeSettings: Stop[] = [
   ['FirstRun', 'Welcome to Vireo', app => app.page.goto('/')],
   ['FirstRun', 'Ada', tap('next')],
   ['FirstRun', 'Choose a grid size', tap('next')],

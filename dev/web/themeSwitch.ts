@@ -1,0 +1,12 @@
+import type { Host } from '@vireo/mobile/host';
+import type { Settings } from '../../apps/mobile/src/settings';
+
+/** Puts `showTheme` in the console. It recolours whatever is on screen, and stores nothing. */
+export function withThemeSwitch(host: Host): Host {
+  async function showTheme(theme: Settings['theme']): Promise<void> {
+    const { settingsOf } = await import('../../apps/mobile/src/settings');
+    settingsOf(host).state.setState({ theme });
+  }
+  Object.assign(window, { showTheme });
+  return host;
+}
