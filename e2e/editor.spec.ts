@@ -3,8 +3,6 @@ import sharp from 'sharp';
 import { expect, test, type App } from './support';
 import { whileClosed } from './support/database';
 
-test.use({ serviceWorkers: 'allow' });
-
 const field = (app: App, name: string) => app.page.getByRole('textbox', { name, exact: true });
 const editorTile = (app: App, label: string) => app.named('editor-tile')(label);
 const typeSize = (app: App, label: string) =>
@@ -32,10 +30,14 @@ test('check 3: a tile added with no picture shows its label in large type', asyn
   page,
 }) => {
   await openEditor(app);
-  await app.press('Back a page', 'Add a word, row 2, column 3', 'Save');
+  await app.press('Back a page', 'Add a word, row 2, column 3');
+  await expect(field(app, 'Label')).toBeFocused();
+  await app.press('Save');
   await expect(page.getByText('This cannot be empty.')).toBeVisible();
   await field(app, 'Label').fill('n'.repeat(41));
   await expect(page.getByText('This has 41 characters. The most is 40.')).toBeVisible();
+  await field(app, 'Label').fill('dog');
+  await expect(app.all('preview').locator('svg')).toBeVisible();
   await field(app, 'Label').fill('Niamh');
   await field(app, 'Spoken text').fill('Neev');
   await expect(app.all('preview')).toHaveText('Niamh');
@@ -49,30 +51,34 @@ test('check 3: a tile added with no picture shows its label in large type', asyn
   await expect.poll(app.heard).toContain('Neev');
 });
 
-test('a photo is resized, loses its location, and shows offline once the original is gone', async ({
-  app,
-  page,
-}, info) => {
-  const original = info.outputPath('gran.jpg');
-  await sharp({ create: { width: 2000, height: 1500, channels: 3, background: 'teal' } })
-    .withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 3230/100' } })
-    .toFile(original);
-  await openEditor(app);
-  await editorTile(app, 'want').tap();
-  await choosePhoto(app, 'package.json');
-  await expect(page.getByText('That could not be opened as a photo.')).toBeVisible();
-  await choosePhoto(app, original);
-  await expect(app.all('preview').locator('img')).toBeVisible();
-  await app.press('Save');
-  await expect(editorTile(app, 'want').locator('img')).toBeVisible();
+test.describe('installed', () => {
+  test.use({ serviceWorkers: 'allow' });
 
-  await rm(original);
-  const stored = await whileClosed(page, async ({ listFiles, readFile }) =>
-    readFile((await listFiles())[0])
-  );
-  expect((await sharp(stored).metadata()).exif).toBeUndefined();
-  await app.installAndGoOffline();
-  await expect(app.tile('want').locator('img')).toHaveJSProperty('naturalWidth', 640);
+  test('a photo is resized, loses its location, and shows offline once the original is gone', async ({
+    app,
+    page,
+  }, info) => {
+    const original = info.outputPath('gran.jpg');
+    await sharp({ create: { width: 2000, height: 1500, channels: 3, background: 'teal' } })
+      .withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 3230/100' } })
+      .toFile(original);
+    await openEditor(app);
+    await editorTile(app, 'want').tap();
+    await choosePhoto(app, 'package.json');
+    await expect(page.getByText('That could not be opened as a photo.')).toBeVisible();
+    await choosePhoto(app, original);
+    await expect(app.all('preview').locator('img')).toBeVisible();
+    await app.press('Save');
+    await expect(editorTile(app, 'want').locator('img')).toBeVisible();
+
+    await rm(original);
+    const stored = await whileClosed(page, async ({ listFiles, readFile }) =>
+      readFile((await listFiles())[0])
+    );
+    expect((await sharp(stored).metadata()).exif).toBeUndefined();
+    await app.installAndGoOffline();
+    await expect(app.tile('want').locator('img')).toHaveJSProperty('naturalWidth', 640);
+  });
 });
 
 test('a photo whose file is missing or damaged gives way to large type', async ({
@@ -120,12 +126,20 @@ test('tiles are swapped, deleted and brought back, and no other moves', async ({
   );
 });
 
-test('a page is hidden at once and revealed word by word', async ({ app }) => {
+test('a page is hidden at once and revealed word by word, and tabs are hidden and moved', async ({
+  app,
+}) => {
   await app.firstRun();
   const place = await app.tile('want').boundingBox();
   await app.press('Caregiver', 'Vocabulary', 'More', 'Hide this page', /^want.*, hidden$/, 'Board');
   await expect(app.all('tile')).toHaveText(['want']);
   expect(await app.tile('want').boundingBox()).toEqual(place);
+
+  await app.tab('Food').tap();
+  await app.press('Caregiver', 'Vocabulary', 'Food, change category', 'Hide Chat', 'Reorder');
+  await app.press('Feelings', 'Core', 'Done', 'Board');
+  await expect(app.all('tab').nth(1)).toHaveText('Feelings');
+  await expect(app.tab('Chat')).toHaveCount(0);
 });
 
 test('a category is made, takes a moved tile, and hands it on when deleted', async ({

@@ -6,9 +6,12 @@ import { defineService } from '../host';
 /** What a tap on the grid does. */
 export type Tool = 'edit' | 'move' | 'hide';
 
-interface EditorState {
+export interface PageOfCategory {
   categoryId: string;
   page: number;
+}
+
+interface EditorState extends PageOfCategory {
   tool: Tool;
   /** The tile that has been picked up. It is carried across pages and categories. */
   carried: Tile | null;
@@ -18,6 +21,8 @@ interface Editor {
   state: StoreApi<EditorState>;
   open(categoryId: string): void;
   turnTo(page: number): void;
+  /** Goes to the Board's page, unless the Board has not moved since the last visit. */
+  followBoard(boardAt: PageOfCategory): void;
   takeTool(tool: Tool): void;
   carry(tile: Tile | null): void;
 }
@@ -30,8 +35,14 @@ export const editorOf = defineService<Editor>(() => {
     tool: 'edit',
     carried: null,
   }));
+  let followed: PageOfCategory | undefined;
   return {
     state,
+    followBoard({ categoryId, page }) {
+      if (followed?.categoryId === categoryId && followed.page === page) return;
+      followed = { categoryId, page };
+      state.setState(followed);
+    },
     open: categoryId => state.setState({ categoryId, page: 0 }),
     turnTo: page => state.setState({ page }),
     takeTool: tool => state.setState({ tool, carried: null }),

@@ -1,10 +1,10 @@
 import { space, Text, useTextStyle } from '@vireo/design';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { dialogsOf, Loading, useLayout } from '../../controls';
 import { useHost, useServiceState } from '../../host';
-import { editorOf } from '../state';
+import { editorOf, type PageOfCategory } from '../state';
 import { applyEditOf, type Place } from '../edits';
 import { useBoards } from '../useBoards';
 import { EditorGrid } from './EditorGrid';
@@ -13,6 +13,8 @@ import { Toolbar } from './Toolbar';
 import { editorView, type EditorView } from './view';
 
 interface Props {
+  /** What the Board shows. */
+  boardAt: PageOfCategory;
   onEditTile(place: Place): void;
   onEditCategory(id: string): void;
   onCategories(): void;
@@ -21,6 +23,7 @@ interface Props {
 
 /** The board's own grid, on which a tap edits, moves or hides a tile. */
 export function VocabularyEditor({
+  boardAt,
   onEditTile,
   onEditCategory,
   onCategories,
@@ -32,7 +35,8 @@ export function VocabularyEditor({
   const { lineHeight = 0 } = useTextStyle('caption');
   const boards = useBoards();
   const { categoryId, page, tool, carried } = useServiceState(editorOf, state => state);
-  const { takeTool } = editorOf(host);
+  const { takeTool, followBoard } = editorOf(host);
+  useLayoutEffect(() => followBoard(boardAt), [followBoard, boardAt]);
 
   // Whoever comes next must not move or hide a word with their first tap.
   useEffect(() => () => takeTool('edit'), [takeTool]);
