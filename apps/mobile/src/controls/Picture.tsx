@@ -1,7 +1,8 @@
 import { useTheme } from '@vireo/design';
 import { lazy, Suspense, type ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
-import { useHost, useServiceState, type DrawingProps } from '../host';
+import { useHost, useService, useServiceState, type DrawingProps } from '../host';
 import { userPicturesOf } from './userPictures';
 
 const UserPicture = lazy(() => import('./UserPicture'));
@@ -17,22 +18,28 @@ export function useShownPicture(id: string | null | undefined): string | null {
   return id && (drawings.has(id) || id.startsWith(USER_PICTURE_PREFIX)) ? id : null;
 }
 
+/** If the code that draws it cannot be fetched, the picture is lost and not the screen. */
+function StoredPicture({ id, size }: DrawingProps): ReactNode {
+  const { giveUp } = useService(userPicturesOf);
+  return (
+    <View aria-hidden style={{ width: size, height: size }}>
+      <ErrorBoundary fallback={null} onError={() => giveUp(id)} resetKeys={[id]}>
+        <Suspense>
+          <UserPicture id={id} size={size} />
+        </Suspense>
+      </ErrorBoundary>
+    </View>
+  );
+}
+
 /** Decorative: the control round it carries the name. */
 export function Picture({ id, size }: DrawingProps): ReactNode {
   const { drawings } = useHost();
   const { picturePlate } = useTheme();
-  const square = { width: size, height: size };
 
-  if (id.startsWith(USER_PICTURE_PREFIX)) {
-    return (
-      <View aria-hidden style={square}>
-        <Suspense>
-          <UserPicture id={id} size={size} />
-        </Suspense>
-      </View>
-    );
-  }
+  if (id.startsWith(USER_PICTURE_PREFIX)) return <StoredPicture id={id} size={size} />;
   if (!picturePlate) return <drawings.View id={id} size={size} />;
+  const square = { width: size, height: size };
   return (
     <View style={[styles.plate, square, { backgroundColor: picturePlate, borderRadius: size / 7 }]}>
       <drawings.View id={id} size={size * 0.92} />
