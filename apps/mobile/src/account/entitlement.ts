@@ -1,6 +1,6 @@
 import type { Entitlement } from '@vireo/contracts';
 import { createStore, type StoreApi } from 'zustand';
-import { defineService } from '../host';
+import { defineService, takeTurns } from '../host';
 import { furthest, type Reading } from './meter';
 import { accountRecordOf, isSubscribed } from './record';
 import type { Failure, Reply } from './reply';
@@ -32,8 +32,8 @@ export const entitlementOf = defineService<EntitlementService>(host => {
   const record = accountRecordOf(host);
   const session = sessionOf(host);
   const state = createStore<RefreshState>(() => ({ pending: 0, failure: null, refreshes: 0 }));
+  const inLine = takeTurns();
   let readings = 0;
-  let lastInLine: Promise<unknown> = Promise.resolve();
   let waitingRefresh: Promise<Reply<Entitlement>> | undefined;
 
   /** A reading is the newest for certain only if no other arrived while it was on its way. */
@@ -65,9 +65,7 @@ export const entitlementOf = defineService<EntitlementService>(host => {
   /** Plans cannot be ordered as meters can, so they are asked for one at a time. */
   function inTurn(read: () => Promise<Reply<Entitlement>>): Promise<Reply<Entitlement>> {
     state.setState(({ pending }) => ({ pending: pending + 1 }));
-    const reply = lastInLine.then(read);
-    lastInLine = reply;
-    return reply;
+    return inLine(read);
   }
 
   const refresh: EntitlementService['refresh'] = () =>

@@ -49,13 +49,13 @@ export default function AccountScreen({ navigation }: ScreenProps<'Account'>): R
       <Plan />
       {entitlement?.active && (
         <>
-          <Allowance {...entitlement} />
           <Section>
             <NaturalVoiceLink
               icon={AudioLines}
               onSelect={() => navigation.navigate('NaturalVoice', undefined, { pop: true })}
             />
           </Section>
+          <Allowance {...entitlement} />
         </>
       )}
       {entitlement?.active === false && <Offer />}

@@ -41,6 +41,11 @@ export function NaturalVoicePicker(): ReactNode {
   const isListed = voices.some(voice => voice.id === chosenId);
   return (
     <>
+      {!isListed && (
+        <Callout warning={chosenId !== undefined}>
+          {t(chosenId === undefined ? 'naturalVoice.pickOne' : 'naturalVoice.withdrawn')}
+        </Callout>
+      )}
       <Section title={t('naturalVoice.voices', { language })} choiceOf={t('settings.voice')}>
         {voices.map(({ id, name, language: tag }) => (
           <ChoiceRow
@@ -54,13 +59,7 @@ export function NaturalVoicePicker(): ReactNode {
           />
         ))}
       </Section>
-      {isListed ? (
-        <SampleButton />
-      ) : (
-        <Callout warning={chosenId !== undefined}>
-          {t(chosenId === undefined ? 'naturalVoice.pickOne' : 'naturalVoice.withdrawn')}
-        </Callout>
-      )}
+      {isListed && <SampleButton />}
     </>
   );
 }
