@@ -78,6 +78,17 @@ describe('keys and chips', () => {
     ['hi ⇧sam ⇧⇧ok⇧ then', 'Hi Sam OK then'],
     ['⇧⇧⇧i⇧pad', 'iPad'],
     ['ct←a→s⌫', 'Cat'],
+    ['yes,2 more.1,250 in all', 'Yes, 2 more. 1,250 in all'],
+    ['mail jo.99@mail.net', 'Mail jo.99@mail.net'],
+    ["i don't.take 2.5mg.say (no).why", "I don't. Take 2.5mg. Say (no). Why"],
+    ['some watr now←←←←←[water]', 'Some water now'],
+    ['some wqter←←←⌫a[water]', 'Some water '],
+    ['some now←←←wa[water]', 'Some water now'],
+    ['somenow←←← wa[water]', 'Some water now'],
+    ['some wa[water]⌫s', 'Some waters'],
+    ['some wa[water]⌫⌫', 'Some wa'],
+    ['some wa[water]⌫⌫⌫', 'Some w'],
+    ['some wa[water]a⌫⌫⌫', 'Some wate'],
   ])('%s gives %j', (keys, text) => {
     press(keys);
     expect(draft().text).toBe(text);
@@ -86,6 +97,18 @@ describe('keys and chips', () => {
   it('echoes each word once, as it ends', () => {
     press('take 3.5 of my wat[water], please. ');
     expect(said()).toEqual(['Take', '3.5', 'of', 'my', 'water', 'please']);
+  });
+
+  it('echoes a number that ends a sentence', () => {
+    press('take 3.then ');
+    expect(said()).toEqual(['Take', '3.', 'Then']);
+  });
+
+  it('begins a new message on the letters', () => {
+    typing().showPage(0);
+    press('42');
+    messageOf(talker.host).clear();
+    expect(typing().state.getState().page).toBe(null);
   });
 
   it('inserts and says a chip that was pressed just as the chips changed', () => {

@@ -4,6 +4,7 @@ import type { Language } from '../i18n';
 import { messageOf, splice, talkOf, type Draft } from '../message';
 import { localeOf } from '../settings';
 import { suggestionsOf, type Suggestion } from '../suggestions';
+import { createCorrections } from './corrections';
 import {
   difference,
   eraseCharacter,
@@ -90,6 +91,7 @@ export const typingOf = defineService<Typing>(host => {
   let afterGivenSpace = endsWithTile(current());
   /** What the last key did. It counts only while nothing else has changed the message. */
   let lastKey: Typed | undefined;
+  const corrections = createCorrections();
 
   function place(settledTo = settledIn(current(), writing())): void {
     selectedFrom = undefined;
@@ -97,10 +99,11 @@ export const typingOf = defineService<Typing>(host => {
     state.setState({ placement: atCaret(), reading: reading() });
   }
 
-  message.state.subscribe(({ draft }, before) => {
+  message.state.subscribe(({ draft, cleared }, before) => {
     if (draft === before.draft) return;
     afterGivenSpace = endsWithTile(draft);
     place();
+    if (cleared === before.draft) settle(true);
   });
 
   /** Returns false if the message would be too long. */
@@ -119,6 +122,7 @@ export const typingOf = defineService<Typing>(host => {
     const addedSpaces = lastKey?.draft === draft ? lastKey.addedSpaces : 0;
     const spacing = { afterGivenSpace, addsSpaces, addedSpaces };
     lastKey = typeKey(draft, key, { writing: writing(), shift, ...spacing });
+    corrections.noteKey(key);
     if (lastKey.ended) talkOf(host).echo(lastKey.ended);
     return lastKey.draft;
   }
@@ -132,7 +136,10 @@ export const typingOf = defineService<Typing>(host => {
 
   function choose(chip: Suggestion): void {
     talkOf(host).echo(chip.spokenText);
-    const draft = insertChip(current(), chip, writing());
+    // Without spaces there is no telling where a word ends.
+    const typed = writing().separator ? corrections.withoutRestOfWord(current()) : current();
+    const draft = insertChip(typed, chip, writing());
+    corrections.noteChip(current(), draft);
     const whole = chip.rest ? splice(draft, draft.caret, draft.caret, chip.rest) : draft;
     if (commit(whole, draft.caret)) afterGivenSpace = draft.text.charAt(draft.caret - 1) === ' ';
     settle(true);
@@ -174,14 +181,18 @@ export const typingOf = defineService<Typing>(host => {
       commit(type(withoutSelection(), key, true), spellsWords ? Infinity : settled);
       settle(!spellsWords && /^[\p{L}\p{M} ]/u.test(key));
     },
-    backspace: () =>
-      void commit(
-        selectedFrom === undefined ? eraseCharacter(current(), writing()) : withoutSelection(),
-        settled
-      ),
+    backspace() {
+      if (selectedFrom !== undefined) commit(withoutSelection(), settled);
+      else
+        commit(
+          corrections.afterBackspace(current(), eraseCharacter(current(), writing())),
+          settled
+        );
+    },
     moveCaret(forward) {
       if (selectedFrom === undefined) commit(stepCaret(current(), forward));
       else commit(forward ? current() : { ...current(), caret: selectedFrom });
+      corrections.noteCaret(current());
     },
     pressShift: () => state.setState(({ shift }) => ({ shift: NEXT_SHIFT[shift] })),
     showPage: page => state.setState({ page }),
@@ -205,6 +216,7 @@ export const typingOf = defineService<Typing>(host => {
       if (end > draft.text.length) return;
       if (end === draft.caret && start === (selectedFrom ?? end)) return;
       commit({ ...draft, caret: end }, start < end ? end : undefined);
+      corrections.noteCaret(current());
       // What is typed over a selection begins a new reading.
       if (start < end) selectedFrom = settled = start;
       state.setState({ placement: undefined });

@@ -23,6 +23,8 @@ export interface Typed {
   addedSpaces?: number;
 }
 
+const ENDS_IN_NUMBER = /\p{N}\P{L}*$/u;
+
 /** Changes the text just before the caret, touching as little of it as it can. */
 function rewrite(draft: Draft, from: string, to: string): Draft {
   const offset = draft.caret - from.length;
@@ -36,23 +38,41 @@ function endWord(draft: Draft, key: string, { wordFixes }: Writing): Typed {
   const word = lastRun(fixed);
   // Only a space ends a number, which may yet go on as "3.5" or "10:30".
   const hasEnded =
-    /\p{L}\p{M}*['’"]?$/u.test(word) || (key.trim() === '' && /\p{N}\P{L}*$/u.test(word));
+    /\p{L}\p{M}*['’"]?$/u.test(word) || (key.trim() === '' && ENDS_IN_NUMBER.test(word));
   return { draft: rewrite(draft, before, fixed + key), ...(hasEnded && { ended: word }) };
 }
 
-function typeLetter(draft: Draft, key: string, context: KeyContext): Typed {
+/** Adds the space that a new word needs after punctuation. That also ends a number before it. */
+function beginWord(draft: Draft, context: KeyContext): Typed {
   const { writing, shift, addsSpaces, addedSpaces = 0 } = context;
-  const needsSpace = addsSpaces && shift !== 'small' && lacksSpace(lastRun(textBefore(draft)));
-  const spaced = needsSpace ? insert(draft, writing.separator) : draft;
-  const before = textBefore(spaced);
+  const run = lastRun(textBefore(draft));
+  if (!addsSpaces || shift === 'small' || !writing.separator || !lacksSpace(run))
+    return { draft, addedSpaces };
+  return {
+    draft: insert(draft, writing.separator),
+    addedSpaces: addedSpaces + 1,
+    ...(ENDS_IN_NUMBER.test(run) && { ended: run }),
+  };
+}
+
+/** "Yes,2" takes a space, and "1,250" and "3.5" do not. */
+function typeDigit(draft: Draft, key: string, context: KeyContext): Typed {
+  const begun = /\p{N}[.,،]$/u.test(textBefore(draft)) ? { draft } : beginWord(draft, context);
+  return { ...begun, draft: insert(begun.draft, key) };
+}
+
+function typeLetter(draft: Draft, key: string, context: KeyContext): Typed {
+  const { writing, shift } = context;
+  const begun = beginWord(draft, context);
+  const before = textBefore(begun.draft);
   const isCapital = isShifted(shift) || (shift === 'auto' && opensSentence(before, writing));
   // Letters that only spell the reading of a character have no use for capitals.
   const letter =
     isCapital && !(writing.reading && shift === 'auto') ? capitalOf(key, writing) : key;
   const word = lastRun(before);
   return {
-    draft: rewrite(spaced, word, writing.compose?.(word, letter) ?? word + letter),
-    addedSpaces: addedSpaces + spaced.caret - draft.caret,
+    ...begun,
+    draft: rewrite(begun.draft, word, writing.compose?.(word, letter) ?? word + letter),
   };
 }
 
@@ -78,13 +98,14 @@ function applyKey(draft: Draft, key: string, context: KeyContext): Typed {
     return { draft: typeOpeningMark(draft, key, writing, addsSpaces) };
   if (afterGivenSpace && isOneOf(writing.joiningMarks, key))
     return { draft: takeBackSpace(draft, key, writing) };
+  if (/^\p{N}/u.test(key)) return typeDigit(draft, key, context);
   return /^[\p{L}\p{M}]/u.test(key)
     ? typeLetter(draft, key, context)
     : { draft: insert(draft, key) };
 }
 
 /** The text and the key that show a full stop to have been part of an address. */
-const ADDRESS = /\. [a-z][\w.-]*[@/]$/i;
+const ADDRESS = /\. [a-z\d][\w.-]*[@/]$/i;
 
 /** Takes back the last few spaces after full stops, and their capitals: "jo. Lee" was "jo.lee". */
 function rejoin(draft: Draft, spaces: number): Draft {
@@ -95,7 +116,7 @@ function rejoin(draft: Draft, spaces: number): Draft {
   return rewrite(
     draft,
     typed,
-    typed.replace(/\. [a-z]/gi, gap => gap.replace(' ', '').toLowerCase())
+    typed.replace(/\. [a-z\d]/gi, gap => gap.replace(' ', '').toLowerCase())
   );
 }
 

@@ -1,10 +1,14 @@
 import { splice, type Draft } from '../../message';
 import { insert, isOneOf, lastRun, NO_BREAK, textBefore, type Writing } from './writing';
 
-/** After "yes," or "no." but not in "a.m.", "3.5" or an address. */
+/** A full stop after "don't", "2.5mg", a number, a bracket or a quotation. */
+const SURE_FULL_STOP = /(?:\p{L}['’]\p{L}|\d\.\d+\p{L}+|[\p{N})\]"”%])\.$/u;
+
+/** After "yes," or "no." but not in "a.m." or an address. */
 export function lacksSpace(run: string): boolean {
   if (/[@/]|^www\./i.test(run)) return false;
-  return /.[,;!?…،؛؟।]$|\u00a0[:»]$|^[^.]*(?:[\p{L}\p{M}]{2}|[가-힣])\.+$|\p{N}\.$/u.test(run);
+  if (SURE_FULL_STOP.test(run)) return true;
+  return /.[,;!?…،؛؟।]$|\u00a0[:»]$|^[^.]*(?:[\p{L}\p{M}]{2}|[가-힣])\.+$/u.test(run);
 }
 
 /** Puts a mark against the word before a given space. The space stays only if more text needs it. */
