@@ -29,7 +29,7 @@ export function ChipRow({ letters, onMore, renderEnd, width, height }: Props): R
     [suggester, before, reading, count, keyRows]
   );
 
-  const end = { width: device === 'tablet' ? 88 : 52, height };
+  const end = { width: device === 'tablet' ? 88 : 62, height };
   const buttons = [onMore, renderEnd].filter(Boolean).length;
   const size = { width: share(width - buttons * (end.width + gap), count, gap), height };
   return (

@@ -1,37 +1,19 @@
-import { BORDER, fontWeight, radius, space, useAppearance, useTextStyle } from '@vireo/design';
+import { BORDER, fontWeight, radius, useAppearance, useTextStyle } from '@vireo/design';
 import { useLayoutEffect, useRef, useState, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type TextInput, type TextStyle } from 'react-native';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import { painted, TextBox, useLayout, type Size } from '../controls';
 import { useHost, useServiceState } from '../host';
 import { MAX_MESSAGE_LENGTH, messageOf, talkOf } from '../message';
 import { useLanguage } from '../settings';
 import { changeOf, enterOf, isLateEcho, isUndo, scrollOf } from './fieldEvents';
+import { fieldType } from './fieldType';
 import { ReadingMark } from './ReadingMark';
 import { typedOverOf } from './typedOver';
 import { typingOf, type Span } from './typing';
 
 /** The field cuts a huge paste to this before laying it out. That is still too long, and is refused. */
 const LONGEST_PASTE = MAX_MESSAGE_LENGTH * 5;
-const LINE = 1.25;
-/** In ems. Chinese, Japanese and Korean characters take a whole one. */
-const LETTER_WIDTH = 0.55;
-
-/** Large type while the message fits, and then smaller, to show more of it. */
-function typeFor(text: string, { width, height }: Size, wanted: number): TextStyle {
-  const inner = height - 2 * BORDER;
-  const linesAt = (size: number): number => Math.max(1, Math.floor((inner - 4) / (size * LINE)));
-  const oneLine = (inner - 4) / LINE;
-  const large = Math.min(wanted, oneLine);
-  const letterWidth = large * (/[\u2e80-\ud7a3]/.test(text) ? 1 : LETTER_WIDTH);
-  const perLine = (width - 2 * space.md) / letterWidth;
-  const lines = text.split('\n').map(line => Math.max(1, Math.ceil(line.length / perLine)));
-  const fits = lines.reduce((sum, count) => sum + count) <= linesAt(large);
-  const fontSize = fits ? large : Math.max(17, Math.floor(Math.min(large * 0.72, oneLine / 2)));
-  const spare = inner - linesAt(fontSize) * fontSize * LINE;
-  const paddingVertical = linesAt(fontSize) > 2 ? space.sm : spare / 2;
-  return { fontSize, lineHeight: fontSize * LINE, paddingVertical };
-}
 
 interface Props extends Size {
   field: RefObject<TextInput | null>;
@@ -48,7 +30,8 @@ export function MessageField({ field, usesSystemKeys, ...size }: Props): ReactNo
   const text = useServiceState(messageOf, state => state.draft.text);
   const placement = useServiceState(typingOf, state => state.placement);
   const fontSize = (useLayout().device === 'tablet' ? 34 : 24) * textScale;
-  const type = [useTextStyle('body'), styles.type, typeFor(text, size, fontSize)];
+  const { above, ...fitted } = fieldType(text, size, fontSize);
+  const type = [useTextStyle('body'), styles.type, fitted];
   const reading = useServiceState(typingOf, state => state.reading);
   const { direction } = useLanguage();
   const [scrolled, setScrolled] = useState(0);
@@ -67,7 +50,7 @@ export function MessageField({ field, usesSystemKeys, ...size }: Props): ReactNo
   return (
     <View style={size}>
       <View style={[StyleSheet.absoluteFill, painted(theme.tones.plain), styles.ground]}>
-        {reading !== '' && <ReadingMark {...{ reading, type, scrolled }} />}
+        {reading !== '' && <ReadingMark {...{ reading, type }} scrolled={scrolled - above} />}
       </View>
       <TextBox
         ref={field}
@@ -99,6 +82,8 @@ export function MessageField({ field, usesSystemKeys, ...size }: Props): ReactNo
           styles.field,
           size,
           type,
+          // Text scrolls through padding, but not through a border, so no half line shows.
+          { borderTopWidth: BORDER + above },
           { caretColor: theme.accentText, writingDirection: direction },
         ]}
       />
