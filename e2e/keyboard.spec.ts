@@ -1,4 +1,4 @@
-import { expect, SMALL_PHONE, test, type App } from './support';
+import { expect, PHONE, SMALL_PHONE, test, type App } from './support';
 
 test.use({ serviceWorkers: 'allow' });
 
@@ -125,6 +125,21 @@ test('loses nothing to a paste, and keeps the caret in view in long text', async
   await field.evaluate(element => element.scrollTo(0, 500));
   await type(app, ['Move right']);
   await expect.poll(() => field.evaluate(box => box.scrollTop)).toBeLessThan(4);
+});
+
+test('loses no touch between or beside the keys', async ({ app, page }) => {
+  await page.setViewportSize(PHONE);
+  const field = await openKeyboard(app);
+  const boxOf = (name: string) =>
+    key(app, name).evaluate(element => element.getBoundingClientRect().toJSON());
+  await type(app, 'e');
+  const [w, mark] = [await boxOf('w'), await boxOf('?')];
+  await page.touchscreen.tap(1, w.top + 20);
+  await page.touchscreen.tap(w.left + 1, w.bottom - 1);
+  await page.touchscreen.tap(w.left + 9, w.top - 3);
+  await page.touchscreen.tap(PHONE.width - 1, w.top + 20);
+  await page.touchscreen.tap(mark.left + 9, mark.bottom + 5);
+  await expect(field).toHaveValue('Eqwwp?');
 });
 
 test('a caregiver sets the key order and the number of chips', async ({ app, page }) => {

@@ -4,7 +4,9 @@ import type { NativeSyntheticEvent } from 'react-native';
 declare module 'react-native' {
   interface ViewProps {
     onClick?(event: NativeSyntheticEvent<object>): void;
-    onKeyDownCapture?(): void;
+    onKeyDownCapture?(event: { key: string }): void;
+    onKeyUpCapture?(event: { key: string }): void;
+    onChangeCapture?(event: NativeSyntheticEvent<{ text?: string }>): void;
     dir?: 'ltr' | 'rtl';
     lang?: string;
     inert?: boolean;

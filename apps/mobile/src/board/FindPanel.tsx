@@ -15,6 +15,7 @@ import {
   type Size,
 } from '../controls';
 import { useService, useServiceState } from '../host';
+import { KeyBed } from '../selection';
 import { boardOf } from './state';
 import { createTileSearch } from './search';
 
@@ -24,26 +25,28 @@ interface LettersProps extends Size {
 }
 
 const Letters = memo(function Letters({ letters, onType, ...size }: LettersProps): ReactNode {
-  const { gap, device } = useLayout();
+  const { gap, padding, device } = useLayout();
   const rows = { phone: 4, tablet: 3, sidewaysPhone: 2 }[device];
   return (
-    <TileGrid
-      {...size}
-      grid={{ rows, cols: Math.max(1, Math.ceil(letters.length / rows)) }}
-      spacing={gap}
-      items={letters}
-      renderTile={(letter, key) => (
-        <ActionButton
-          {...key}
-          kind="key"
-          testID="key"
-          label={letter}
-          fontSize={26}
-          rollover
-          onSelect={() => onType(letter)}
-        />
-      )}
-    />
+    <KeyBed around={padding} above={gap}>
+      <TileGrid
+        {...size}
+        grid={{ rows, cols: Math.max(1, Math.ceil(letters.length / rows)) }}
+        spacing={gap}
+        items={letters}
+        renderTile={(letter, key) => (
+          <ActionButton
+            {...key}
+            kind="key"
+            testID="key"
+            label={letter}
+            fontSize={26}
+            rollover
+            onSelect={() => onType(letter)}
+          />
+        )}
+      />
+    </KeyBed>
   );
 });
 

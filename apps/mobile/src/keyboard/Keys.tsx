@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { directed, useLayout, type Size } from '../controls';
 import { useServiceState } from '../host';
+import { KeyBed } from '../selection';
 import { useLanguage } from '../settings';
 import { CharacterKey, ShiftKey } from './CharacterKey';
 import { keyGap } from './Key';
@@ -19,7 +20,8 @@ interface Props extends Size {
 
 /** Vireo's own keys. They know nothing of the message, so typing does not draw them again. */
 export const Keys = memo(function Keys({ letters, ...size }: Props): ReactNode {
-  const gap = keyGap(useLayout());
+  const layout = useLayout();
+  const gap = keyGap(layout);
   const { pages } = keyboardFor(useLanguage().code);
   const page = useServiceState(typingOf, state => state.page);
   const shown: Letters = (page === null ? null : pages[page]) ?? letters;
@@ -33,28 +35,30 @@ export const Keys = memo(function Keys({ letters, ...size }: Props): ReactNode {
   });
 
   return (
-    // Every script's rows are written as they are seen, so they are never mirrored.
-    <View {...directed('ltr', { width, margin: -gap / 2 })}>
-      {rows.map((row, line) => (
-        <View key={line} style={styles.row}>
-          {row.map((character, column) =>
-            character === SHIFT ? (
-              <ShiftKey key={column} {...keyIn(row)} />
-            ) : (
-              <CharacterKey
-                key={column}
-                {...keyIn(row)}
-                character={character}
-                layer={shown.shifted}
-              />
-            )
-          )}
+    <KeyBed around={layout.padding} above={layout.gap}>
+      {/* Every script's rows are written as they are seen, so they are never mirrored. */}
+      <View {...directed('ltr', { width, margin: -gap / 2 })}>
+        {rows.map((row, line) => (
+          <View key={line} style={styles.row}>
+            {row.map((character, column) =>
+              character === SHIFT ? (
+                <ShiftKey key={column} {...keyIn(row)} />
+              ) : (
+                <CharacterKey
+                  key={column}
+                  {...keyIn(row)}
+                  character={character}
+                  layer={shown.shifted}
+                />
+              )
+            )}
+          </View>
+        ))}
+        <View style={styles.row}>
+          <SpaceRow page={page} width={width} height={height} />
         </View>
-      ))}
-      <View style={styles.row}>
-        <SpaceRow page={page} width={width} height={height} />
       </View>
-    </View>
+    </KeyBed>
   );
 });
 

@@ -1,4 +1,5 @@
 export { useBorrowedFocus } from './focus';
+export { KeyBed } from './KeyBed';
 export { SelectionScope, useScope } from './scope';
 export { Selectable, type SelectableProps } from './Selectable';
 export { SelectionSurface } from './SelectionSurface';

@@ -2,7 +2,7 @@ import type { GestureResponderEvent, PointerEvent, ViewProps } from 'react-nativ
 import { defineService } from '../host';
 import { pressesOf } from './presses';
 import { selectionOf } from './selection';
-import type { Point, Target } from './target';
+import { nearestKey, type Point, type Target } from './target';
 
 const MOUSE = 'mouse';
 
@@ -10,10 +10,11 @@ interface PointerEvents {
   /** For the view round the whole app, which follows every finger wherever it began. */
   surface: ViewProps;
   forTarget(target: Target): ViewProps;
+  keyBed: ViewProps;
   /** Follows the mouse, which is null once it has left the window. One listener at a time. */
   followMouse(listener: ((point: Point | null) => void) | undefined): void;
-  /** When the screen, the mouse or a key was last used. */
-  lastUsedAt(): number;
+  /** Hears of a touch, a mouse move or typing, but not of a switch. Returns a function that stops. */
+  onUse(listener: () => void): () => void;
 }
 
 const pointOf = ({ pageX, pageY }: { pageX: number; pageY: number }): Point => ({
@@ -26,17 +27,28 @@ const changedTouches = (event: GestureResponderEvent): GestureResponderEvent['na
 
 const isMouse = (event: PointerEvent): boolean => event.nativeEvent.pointerType === MOUSE;
 
+/** Stops a browser from following a touch with a click. */
+function preventClick(event: GestureResponderEvent): void {
+  if (event.cancelable) event.preventDefault();
+}
+
 /** Reads touch, mouse, keyboard and screen-reader events as presses and selections. */
 export const pointerEventsOf = defineService<PointerEvents>(host => {
   const selection = selectionOf(host);
   const presses = pressesOf(host);
   /** The control that the touch now bubbling up to the surface began on. */
   let touched: Target | undefined;
+  let isOnKeyBed = false;
   /** A mouse's click carries the time of its release, and that press has already been handled. */
   let mouseReleasedAt: number | undefined;
   let onMouse: ((point: Point | null) => void) | undefined;
-  let usedAt = -Infinity;
-  const noteUse = (): void => void (usedAt = host.clock.elapsed());
+  let lastTyped = '';
+  const listeners = new Set<() => void>();
+  const noteUse = (): void => listeners.forEach(listener => listener());
+
+  function noteKey({ key }: { key: string }): void {
+    if (key !== ' ' && key !== 'Enter') noteUse();
+  }
 
   function activate(target: Target): void {
     if (target.isActive()) selection.select(target.action());
@@ -44,18 +56,32 @@ export const pointerEventsOf = defineService<PointerEvents>(host => {
 
   return {
     followMouse: listener => void (onMouse = listener),
-    lastUsedAt: () => usedAt,
+    onUse(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    keyBed: { onTouchStart: () => void (isOnKeyBed = true), onTouchEnd: preventClick },
     surface: {
-      onKeyDownCapture: noteUse,
+      // A browser reports keys, and a phone what they leave in a field.
+      onKeyDownCapture: noteKey,
+      onKeyUpCapture: noteKey,
+      onChangeCapture({ nativeEvent: { text = '' } }) {
+        const typed = text.replace(/\s/g, '');
+        if (typed !== lastTyped) noteUse();
+        lastTyped = typed;
+      },
       onTouchStart(event) {
         noteUse();
         // Android sends every finger to the first view touched, so later ones go by position.
         const isOnlyTouch = event.nativeEvent.touches.length === 1;
         for (const touch of changedTouches(event)) {
-          const target = isOnlyTouch ? touched : selection.targetAt(pointOf(touch));
-          if (target?.isActive()) presses.begin(touch.identifier, target, pointOf(touch));
+          const point = pointOf(touch);
+          const hit = isOnlyTouch ? touched : selection.targetAt(point);
+          const target = !hit && isOnKeyBed ? nearestKey(selection.activeTargets(), point) : hit;
+          if (target?.isActive()) presses.begin(touch.identifier, target, point);
         }
         touched = undefined;
+        isOnKeyBed = false;
       },
       onTouchMove: event =>
         changedTouches(event).forEach(touch => presses.move(touch.identifier, pointOf(touch))),
@@ -82,10 +108,7 @@ export const pointerEventsOf = defineService<PointerEvents>(host => {
     },
     forTarget: target => ({
       onTouchStart: () => void (touched = target),
-      onTouchEnd(event) {
-        // Stops a browser from following the touch with a click.
-        if (event.cancelable) event.preventDefault();
-      },
+      onTouchEnd: preventClick,
       onPointerDown(event) {
         if (!isMouse(event) || event.nativeEvent.button !== 0 || !target.isActive()) return;
         presses.begin(MOUSE, target, pointOf(event.nativeEvent));

@@ -46,6 +46,23 @@ export interface Target {
   showPressed(pressed: boolean): void;
 }
 
+/** A touch further above or below a row of keys than this was meant for something else. */
+const ROW_REACH = 12;
+
+const distanceOutside = (at: number, from: number, length: number): number =>
+  Math.max(from - at, 0, at - from - length);
+
+export function nearestKey(targets: readonly Target[], point: Point): Target | undefined {
+  const near = targets.flatMap(target => {
+    const rect = target.allowsRollover() ? target.measure() : undefined;
+    if (!rect) return [];
+    const across = distanceOutside(point.x, rect.x, rect.width);
+    const down = distanceOutside(point.y, rect.y, rect.height);
+    return down <= ROW_REACH ? [{ target, distance: Math.hypot(across, down) }] : [];
+  });
+  return near.sort((a, b) => a.distance - b.distance)[0]?.target;
+}
+
 export function contains(rect: Rect | undefined, { x, y }: Point, margin = 0): boolean {
   if (!rect) return false;
   return (

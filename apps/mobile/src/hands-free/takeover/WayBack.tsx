@@ -5,10 +5,8 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, painted, useLayout } from '../../controls';
 import { useHost } from '../../host';
-import { pointerEventsOf, Selectable, SelectionScope } from '../../selection';
-
-const UNUSED_MS = 45_000;
-const CHECK_MS = 1000;
+import { Selectable, SelectionScope } from '../../selection';
+import { watchAttendance } from '../attendance';
 
 /**
  * Someone who cannot aim may open a caregiver's page by accident, and cannot hit Board to leave.
@@ -24,12 +22,7 @@ export function WayBack({ onGo }: { onGo(): void }): ReactNode {
 
   useEffect(() => {
     if (isOffered) return;
-    const since = host.clock.elapsed();
-    const timer = setInterval(() => {
-      const usedAt = Math.max(since, pointerEventsOf(host).lastUsedAt());
-      if (host.clock.elapsed() - usedAt >= UNUSED_MS && !Keyboard.isVisible()) setOffered(true);
-    }, CHECK_MS);
-    return () => clearInterval(timer);
+    return watchAttendance(host, Keyboard, isAttended => setOffered(!isAttended));
   }, [host, isOffered]);
 
   function go(): void {
