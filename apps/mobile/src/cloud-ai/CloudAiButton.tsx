@@ -13,6 +13,7 @@ export function CloudAiButton(size: Size): ReactNode {
     <ActionButton
       {...size}
       icon={Sparkles}
+      fontSize={12}
       tone={open ? 'soft' : 'plain'}
       current={open}
       label={t('cloudAi.title')}

@@ -20,6 +20,10 @@ import { Picture, useShownPicture } from './Picture';
 const pictureSize = ({ width, height }: Size): number =>
   Math.floor(Math.min(height - 2 * space.sm, width / 4));
 
+/** A picture has a margin of its own, and bare text has none. */
+const sidePadding = ({ width }: Size, hasPicture: boolean): number =>
+  hasPicture ? space.sm : width < 600 ? space.md : space.xl;
+
 /** The room that a `SentenceTile` has for its text, and the sizes of type that it may use. */
 export function sentenceBox(
   tile: Size,
@@ -27,7 +31,10 @@ export function sentenceBox(
   textScale: number
 ): Size & { minSize: number; maxSize: number } {
   return {
-    width: tile.width - 2 * (BORDER + space.sm) - (hasPicture ? pictureSize(tile) + space.md : 0),
+    width:
+      tile.width -
+      2 * (BORDER + sidePadding(tile, hasPicture)) -
+      (hasPicture ? pictureSize(tile) + space.md : 0),
     height: tile.height - 2 * (BORDER + space.xs),
     minSize: 15,
     maxSize: Math.min(Math.max(tile.height / 4.5, 18), 30) * textScale,
@@ -55,6 +62,7 @@ export function SentenceTile({
   const paint = theme.tones[tone];
   const picture = useShownPicture(pictureId);
   const box = sentenceBox({ width, height }, picture !== null, textScale);
+  const paddingHorizontal = sidePadding({ width, height }, picture !== null);
   const captionBox = {
     ...box,
     height: caption ? box.height * 0.36 : 0,
@@ -79,7 +87,7 @@ export function SentenceTile({
       kind="tile"
       {...control}
       {...described}
-      style={[styles.tile, painted(paint), { width, height }]}
+      style={[styles.tile, painted(paint), { width, height, paddingHorizontal }]}
     >
       <View {...directed(direction, styles.face)}>
         {picture !== null && <Picture id={picture} size={pictureSize({ width, height })} />}
@@ -97,7 +105,7 @@ export function SentenceTile({
 }
 
 const styles = StyleSheet.create({
-  tile: { borderRadius: radius.lg, paddingHorizontal: space.sm },
+  tile: { borderRadius: radius.lg },
   face: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
   text: { flex: 1, alignItems: 'flex-start' },
 });

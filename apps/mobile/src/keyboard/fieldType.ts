@@ -37,12 +37,14 @@ export function fieldType(text: string, size: Size, wanted: number): FieldType {
 
   const lineHeight = lineHeightAt(fontSize);
   const spare = Math.max(0, height - linesAt(fontSize) * lineHeight);
-  const above = Math.floor(linesAt(fontSize) > 2 ? Math.min(spare / 2, space.sm) : spare / 2);
+  // A message that scrolls would show the tails of the line before.
+  const paddingTop = fits ? OVERHANG : 0;
+  const top = Math.floor(linesAt(fontSize) > 2 ? Math.min(spare / 2, space.sm) : spare / 2);
   return {
     fontSize,
     lineHeight,
-    above,
-    paddingTop: OVERHANG,
-    paddingBottom: OVERHANG + spare - above,
+    above: top + OVERHANG - paddingTop,
+    paddingTop,
+    paddingBottom: OVERHANG + spare - top,
   };
 }

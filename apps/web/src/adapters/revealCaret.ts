@@ -20,10 +20,10 @@ export function revealCaret(field: unknown): void {
   requestAnimationFrame(() => {
     const { scrollHeight, clientHeight, scrollTop } = field;
     if (scrollHeight <= clientHeight) return;
-    const { lineHeight, paddingTop } = getComputedStyle(field);
-    const margin = parseFloat(paddingTop);
+    const { lineHeight, paddingBottom } = getComputedStyle(field);
     const bottom = caretLineBottom(field);
     const top = bottom - parseFloat(lineHeight);
-    field.scrollTop = Math.max(Math.min(scrollTop, top - margin), bottom + margin - clientHeight);
+    const least = bottom + parseFloat(paddingBottom) - clientHeight;
+    field.scrollTop = Math.max(Math.min(scrollTop, top), least);
   });
 }
