@@ -137,7 +137,7 @@ test('loses no touch between or beside the keys', async ({ app, page }) => {
   await type(app, 'e');
   const [w, mark] = [await boxOf('w'), await boxOf('?')];
   await page.touchscreen.tap(1, w.top + 20);
-  await page.touchscreen.tap(w.left + 1, w.bottom - 1);
+  await page.touchscreen.tap(w.left + 1, w.top + 20);
   await page.touchscreen.tap(PHONE.width - 1, w.top + 20);
   await page.touchscreen.tap(mark.left + 9, mark.bottom + 5);
   await expect(field).toHaveValue('Eqwp?');

@@ -1,4 +1,4 @@
-import { space, Text, useTheme } from '@vireo/design';
+import { FittedText, fitText, space, useAppearance } from '@vireo/design';
 import Delete from 'lucide-react-native/icons/delete';
 import X from 'lucide-react-native/icons/x';
 import { memo, useCallback, useMemo, useState, type ReactNode } from 'react';
@@ -53,7 +53,7 @@ const Letters = memo(function Letters({ letters, onType, ...size }: LettersProps
 /** Looks a word up. Choosing a result lights the way to its tile, so that its place is learned. */
 export function FindPanel({ width, height }: Size): ReactNode {
   const { t } = useTranslation();
-  const theme = useTheme();
+  const { theme, textScale } = useAppearance();
   const { gap, rowHeight, device } = useLayout();
   const { seek, showPanel } = useService(boardOf);
   const catalog = useServiceState(catalogOf, state => state);
@@ -64,6 +64,13 @@ export function FindPanel({ width, height }: Size): ReactNode {
   const found = search.find(query);
   const below = height - rowHeight - 2 * gap;
   const results = { width, height: Math.round(below * 0.42) };
+  const advice = t(query ? 'board.notFound' : 'board.findAdvice');
+  const adviceBox = {
+    ...results,
+    width: width - 2 * space.lg,
+    minSize: 11,
+    maxSize: 16 * textScale,
+  };
   const grid = { rows: device === 'phone' ? 2 : 1, cols: device === 'phone' ? 4 : 6 };
   const button = {
     width: device === 'phone' ? 60 : 110,
@@ -119,10 +126,10 @@ export function FindPanel({ width, height }: Size): ReactNode {
           )}
         />
       ) : (
-        <View style={[results, styles.advice]}>
-          <Text role="status" centred color={theme.mutedText}>
-            {t(query ? 'board.notFound' : 'board.findAdvice')}
-          </Text>
+        <View role="status" style={[results, styles.advice]}>
+          <FittedText weight="regular" color={theme.mutedText} fit={fitText(advice, adviceBox)}>
+            {advice}
+          </FittedText>
         </View>
       )}
       <Letters
