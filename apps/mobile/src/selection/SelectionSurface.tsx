@@ -1,4 +1,5 @@
 import { lazy, Suspense, type ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 import { useService, useServiceState } from '../host';
 import { pointerEventsOf } from './pointerEvents';
@@ -25,7 +26,10 @@ export function SelectionSurface({ children }: { children: ReactNode }): ReactNo
   return (
     <View style={styles.surface} {...useService(pointerEventsOf).surface}>
       {children}
-      <Progress />
+      {/* A hold still selects if the ring's code cannot be fetched. */}
+      <ErrorBoundary fallback={null}>
+        <Progress />
+      </ErrorBoundary>
     </View>
   );
 }
