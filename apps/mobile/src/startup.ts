@@ -3,7 +3,7 @@ import { catalogOf } from './catalog';
 import { emergencyMessagesOf } from './emergency';
 import { defineService, LATE, within, type Host } from './host';
 import { purgeLegacyPictures } from './legacy';
-import { messageOf, talkOf } from './message';
+import { startUsageRecord } from './message';
 import { noticesOf } from './notices';
 import { phrasebookOf } from './phrasebook';
 import { pinOf } from './pin';
@@ -48,24 +48,6 @@ export async function startupOf(host: Host): Promise<RouteName> {
   }
   const isNew = storage.state.getState().usable && !settingsOf(host).state.getState().firstRunDone;
   return isNew ? 'FirstRun' : 'Board';
-}
-
-/** The record stays out of the web app's first chunk, and hears of what is said while it loads. */
-async function startUsageRecord(host: Host): Promise<void> {
-  const message = messageOf(host).state;
-  const loading = import('./usage').then(
-    ({ usageOf }) => usageOf(host),
-    () => null
-  );
-  talkOf(host).onTalk(async event => {
-    const { draft } = message.getState();
-    (await loading)?.count(event, draft);
-  });
-  // In a later task, as talk events are, so that an edit is drawn first.
-  message.subscribe((now, before) =>
-    setTimeout(async () => (await loading)?.follow(now, before), 0)
-  );
-  void (await loading)?.prune();
 }
 
 /** The work that can wait until the first screen is up. It is done once. */

@@ -15,3 +15,4 @@ export { spell } from './spelling';
 export { Strip } from './Strip';
 export { talkOf, type TalkEvent } from './talk';
 export { ToolsPanel } from './ToolsPanel';
+export { startUsageRecord } from './usageRecord';
