@@ -5,7 +5,8 @@ import { directed } from './direction';
 import { tileMeasures, type Grid } from './grids';
 import type { Size } from './layout';
 
-const STILL = { disabled: true };
+/** A list would otherwise scroll after its first row when that row is moved or filtered out. */
+export const STILL = { disabled: true };
 
 /** Reaches the cells past the list, which would otherwise measure all of them at each page turn. */
 const FillCell = createContext<(index: number) => ReactNode>(() => null);

@@ -17,7 +17,7 @@ export { PictureTile } from './PictureTile';
 export { sentenceBox, SentenceTile } from './SentenceTile';
 export { Row, Stage } from './Stage';
 export { TileBadge } from './TileBadge';
-export { TileGrid } from './TileGrid';
+export { STILL, TileGrid } from './TileGrid';
 export { TilePages } from './TilePages';
 export { TextBox, type TextBoxProps } from './TextBox';
 export { TouchShield } from './TouchShield';

@@ -1,8 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactNode, Ref } from 'react';
+import { STILL } from '../controls';
 
-/** The list would otherwise scroll after its first row when that row is moved or filtered out. */
-const STILL = { disabled: true };
 /** By default the list fills the screen a few rows at a time, and measures after each. */
 const AT_ONCE = { initialDrawBatchSize: 10 };
 
