@@ -53,8 +53,9 @@ export function Prompt({ round, question, height }: QuestionProps): ReactNode {
   const text = isSolved ? t('games.right') : asking;
   const { line, clue, flexDirection } = split({ width: width - INSET, height: height - INSET });
   const fit = fitText(text, { ...line, minSize: 11, maxSize: (isTablet ? 26 : 18) * textScale });
+  // As a tile, Next is where scanning starts.
   const action = isSolved
-    ? { icon: ArrowRight, label: t('common.next'), onSelect: next }
+    ? { icon: ArrowRight, label: t('common.next'), kind: 'tile' as const, onSelect: next }
     : { icon: Volume, label: t('games.hearAgain'), onSelect: sayQuestion };
 
   return (
