@@ -12,12 +12,18 @@ export function newDevice(parts: Partial<Host> = {}) {
   const database = sqliteDatabase(() => sqlite);
   const fakes = fakeHost();
 
-  async function launch(changes: Partial<Host> = {}): Promise<Host> {
+  /** Starts only as far as the first screen: no prediction, usage record or other background work. */
+  async function open(changes: Partial<Host> = {}): Promise<Host> {
     const host = { ...fakes, openDatabase: async () => database, ...parts, ...changes };
     await startupOf(host);
+    return host;
+  }
+
+  async function launch(changes: Partial<Host> = {}): Promise<Host> {
+    const host = await open(changes);
     await finishStartup(host);
     return host;
   }
 
-  return { sqlite, database, voices: fakes.voices, files: fakes.files, launch };
+  return { sqlite, database, voices: fakes.voices, files: fakes.files, open, launch };
 }

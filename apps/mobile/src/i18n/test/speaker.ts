@@ -1,4 +1,4 @@
-import { words, type Lexicon } from '@vireo/vocabulary';
+import { categories, type Lexicon } from '@vireo/vocabulary';
 import { newDevice } from '../../../test/device';
 import { formsOfLastWord } from '../../board/forms';
 import { catalogOf } from '../../catalog';
@@ -8,17 +8,19 @@ import { localeOf } from '../../settings';
 /** Someone using the real board in a language, with its own lexicon or a given one. */
 export async function speakerOf(code: string, lexicon?: Lexicon, separator?: ' ' | '') {
   const device = newDevice();
-  const host = await device.launch();
+  const host = await device.open();
   const [locale, message, talk] = [localeOf(host), messageOf(host), talkOf(host)];
   await locale.choose(code);
+  await catalogOf(host).loadAll();
   const { language } = locale.state.getState();
   if (lexicon)
     locale.state.setState({ lexicon, language: { ...language, separator: separator ?? ' ' } });
   const draft = () => message.state.getState().draft;
 
   function tap(wordId: string) {
-    const tiles = Object.values(catalogOf(host).state.getState().tiles).flat();
-    if (!words[wordId]) throw new Error(`There is no word "${wordId}".`);
+    const home = categories.find(({ wordIds }) => wordIds.includes(wordId));
+    if (!home) throw new Error(`There is no word "${wordId}".`);
+    const tiles = catalogOf(host).state.getState().tiles[home.id];
     talk.addTile(tiles.find(tile => tile.wordId === wordId));
   }
 
