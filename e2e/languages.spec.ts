@@ -17,47 +17,69 @@ const READINGS = {
   'zh-HK': ['ngo[我]jiu seoi[水]', '我要水'],
 };
 
-for (const { code, name, direction, separator } of languages) {
+async function tapThenType(app: App, { code, direction, separator }) {
+  const [[selections, sentence]] = (await samplesOf(code)).sentences;
+  const earlier = (await app.speech()).length;
+  await tapWords(app, code, selections.split(' '));
+  await expect.poll(async () => (await app.words.allTextContents()).join(separator)).toBe(sentence);
+
+  const taps = (await app.speech()).length;
+  await app.all('speak').tap();
+  await expect.poll(app.speech).toHaveLength(taps + 1);
+  const speech = (await app.speech()).slice(earlier);
+  const lexicon = await loadLexicon(code);
+  const spoken = selections.split(' ').reduce((text, id) => {
+    const { label, spoken = label } = lexicon.words[id];
+    return text.replace(label, spoken);
+  }, sentence);
+  expect(speech.at(-1).text).toBe(spoken);
+  expect(new Set(speech.map(({ voice }) => voice))).toEqual(new Set([code]));
+
+  const [words, tiles] = [await placesOf(app, 'message-word'), await placesOf(app, 'tile')];
+  expect(words[0].x > words.at(-1).x).toBe(direction === 'rtl');
+  expect(tiles[0].x).toBeLessThan(tiles[1].x);
+
+  const capitalised = sentence[0].toLocaleUpperCase(code) + sentence.slice(1);
+  const [keys, text] = READINGS[code] ?? [sentence, capitalised];
+  await app.press(textOf(code).message.clear);
+  const type = await openKeyboard(app, code);
+  await type(keys);
+  await expect(app.all('message')).toHaveValue(text);
+  const before = (await app.speech()).length;
+  await app.all('speak').tap();
+  await expect
+    .poll(async () => (await app.speech()).slice(before).at(-1))
+    .toMatchObject({ text, voice: code });
+}
+
+async function changeLanguage(app: App, from, to) {
+  const { frame, message, settings } = textOf(from.code);
+  await app.press(message.clear, frame.Caregiver, settings.title, settings.language);
+  const choice = app.page.getByRole('radio', { name: to.name, exact: true });
+  await choice.tap();
+  await expect(choice).toBeChecked();
+  await app.press(textOf(to.code).frame.Board);
+}
+
+// Starting the app costs more than a language's checks, so five languages share an install.
+for (let start = 0; start < languages.length; start += 5) {
+  const group = languages.slice(start, start + 5);
+  const codes = group.map(({ code }) => code).join(', ');
+
   test.describe(() => {
-    test.use({ locale: code });
+    test.use({ locale: group[0].code });
 
-    test(`${code}: "I want water" is tapped, then typed, to its voice`, async ({ app, page }) => {
-      const [[selections, sentence]] = (await samplesOf(code)).sentences;
+    test(`${codes}: "I want water" is tapped, then typed, to its voice`, async ({ app, page }) => {
+      test.slow();
       await page.goto('/');
-      await expect(page.getByRole('radio', { name, exact: true })).toBeChecked();
+      await expect(page.getByRole('radio', { name: group[0].name, exact: true })).toBeChecked();
       await app.firstRun();
-      await tapWords(app, code, selections.split(' '));
-      await expect
-        .poll(async () => (await app.words.allTextContents()).join(separator))
-        .toBe(sentence);
-
-      const taps = (await app.speech()).length;
-      await app.all('speak').tap();
-      await expect.poll(app.speech).toHaveLength(taps + 1);
-      const speech = await app.speech();
-      const lexicon = await loadLexicon(code);
-      const spoken = selections.split(' ').reduce((text, id) => {
-        const { label, spoken = label } = lexicon.words[id];
-        return text.replace(label, spoken);
-      }, sentence);
-      expect(speech.at(-1).text).toBe(spoken);
-      expect(new Set(speech.map(({ voice }) => voice))).toEqual(new Set([code]));
-
-      const [words, tiles] = [await placesOf(app, 'message-word'), await placesOf(app, 'tile')];
-      expect(words[0].x > words.at(-1).x).toBe(direction === 'rtl');
-      expect(tiles[0].x).toBeLessThan(tiles[1].x);
-
-      const capitalised = sentence[0].toLocaleUpperCase(code) + sentence.slice(1);
-      const [keys, text] = READINGS[code] ?? [sentence, capitalised];
-      await app.press(textOf(code).message.clear);
-      const type = await openKeyboard(app, code);
-      await type(keys);
-      await expect(app.all('message')).toHaveValue(text);
-      const before = (await app.speech()).length;
-      await app.all('speak').tap();
-      await expect
-        .poll(async () => (await app.speech()).slice(before).at(-1))
-        .toMatchObject({ text, voice: code });
+      for (const [index, language] of group.entries()) {
+        await test.step(language.code, async () => {
+          if (index > 0) await changeLanguage(app, group[index - 1], language);
+          await tapThenType(app, language);
+        });
+      }
     });
   });
 }

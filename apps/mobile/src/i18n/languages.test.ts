@@ -18,6 +18,10 @@ it.each(languages)('$code has its own keys, and a pack within its size', ({ code
   expect(statSync(pack).size).toBeLessThanOrEqual(code === 'en' ? 5_000_000 : 1_500_000);
 });
 
+it.each(languages)('$code is proposed on a device set to it', ({ code }) => {
+  expect(deviceLanguage([code]).code).toBe(code);
+});
+
 it.each([
   ['zh-Hans', 'zh zh-CN zh_SG zh-Hans-HK cmn-Hans-CN'],
   ['zh-Hant', 'zh-TW zh-Hant zh-Hant-US cmn-TW zh_TW_#Hant'],
