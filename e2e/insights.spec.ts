@@ -1,10 +1,11 @@
-import { expect, test } from './support';
+import { expect, MIDDAY, test } from './support';
 
 test('Insights counts each word once, shows no Safety word, and can be erased', async ({
   app,
   page,
 }) => {
   const chart = (name: RegExp | string) => page.getByRole('img', { name });
+  await page.clock.setSystemTime(MIDDAY);
   await app.firstRun();
   await app.tap('I', 'want', 'more', 'more');
   await app.press('Speak', 'Clear');

@@ -25,6 +25,8 @@ interface BackendOptions {
   databaseUrl?: string;
   /** Takes espeak's place, in tests. */
   speech?: SpeechEngine;
+  /** Where its clock starts, if not at the real time. */
+  startsAt?: number;
 }
 
 export interface Backend {
@@ -37,6 +39,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
   const { port, webOrigin, databaseUrl, speech = espeakVoice } = options;
   const stores = databaseUrl ? await openPostgresStores(databaseUrl) : createMemoryStores();
   const clock = createTestClock();
+  clock.set(options.startsAt ?? null);
   const shop = createShop(clock.now);
   const codes = new Map<string, string>();
   const traffic: Traffic = { next: null, delay: { ms: 0 }, requests: {} };

@@ -3,7 +3,7 @@ import { Hono } from 'hono';
 import { getMimeType } from 'hono/utils/mime';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { test as base, driveApp, expect } from '.';
+import { test as base, driveApp, expect, MIDDAY } from '.';
 import { startBackend } from '../../dev/backend';
 import { labelledVoice } from '../../dev/backend/test/labelledVoice';
 import { remoteControl, type RemoteControl } from '../../dev/backend/test/remoteControl';
@@ -40,14 +40,14 @@ export const test = base.extend<Fixtures>({
   hasVoices: [true, { option: true }],
   async cloud({ hasVoices }, provide) {
     const speech = hasVoices ? labelledVoice : { ...labelledVoice, listVoices: async () => [] };
-    const backend = await startBackend({ port: 0, speech });
+    const backend = await startBackend({ port: 0, speech, startsAt: MIDDAY });
     const site = await serveBuild(backend.url);
     await provide({ ...remoteControl(backend.url), siteUrl: `http://127.0.0.1:${site.port}` });
     await Promise.all([site.close(0), backend.close()]);
   },
   baseURL: ({ cloud }, provide) => provide(cloud.siteUrl),
   async user({ app, context, cloud }, provide) {
-    await context.clock.install();
+    await context.clock.install({ time: MIDDAY });
     await context.addInitScript(recordClips);
     await provide(driveCloudApp(app, cloud));
   },

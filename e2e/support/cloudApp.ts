@@ -78,7 +78,7 @@ export function driveCloudApp(app: App, cloud: RemoteControl) {
     /** Stops the app's timers, so that no deadline passes however slowly the steps run. */
     async withTimeStopped(steps: () => Promise<unknown>) {
       await expect(app.button('Emergency')).toBeVisible();
-      const now = Date.now();
+      const now = await page.evaluate(() => Date.now());
       // A running clock would be past this moment before it could be paused at it.
       await page.clock.setFixedTime(now);
       await page.clock.pauseAt(now);

@@ -6,6 +6,9 @@ export { expect };
 export { driveApp, type App } from './app';
 export * from './screens';
 
+/** Where clocks start, so that no day or month ends in the middle of a test. */
+export const MIDDAY = Date.parse('2027-01-13T12:00-05:00');
+
 const USUAL_VOICE: VoiceOptions = { voices: [{ name: 'Ada', lang: 'en-US' }], msPerCharacter: 1 };
 
 /** Drives the release build with recording voices, and fails on any uncaught error. */
