@@ -7,7 +7,8 @@ export default defineConfig({
   globalSetup: ['./e2e/support/serveRelease.ts', './e2e/support/cloudBuild.ts'],
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  // A test often waits for a frame or a timer, so it takes three to keep two cores busy.
+  workers: 3,
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
