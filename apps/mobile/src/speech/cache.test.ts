@@ -29,14 +29,14 @@ it('keeps to 500 MB, dropping the least recently used and never a pinned clip', 
     fc.asyncProperty(fc.array(step, { minLength: 20, maxLength: 40 }), async steps => {
       let now = 0;
       const device = newDevice({ clock: { now: () => now, elapsed: () => 0 } });
-      let cache = speechCacheOf(await device.launch());
+      let cache = speechCacheOf(await device.open());
       let model: { key: string; size: number; pinned?: boolean }[] = [];
       const total = (clips: typeof model) => clips.reduce((sum, clip) => sum + clip.size, 0);
 
       for (const { action, key, size, deviceTime } of steps) {
         now = deviceTime;
         const known = model.find(clip => clip.key === key);
-        if (action === 'restart') cache = speechCacheOf(await device.launch());
+        if (action === 'restart') cache = speechCacheOf(await device.open());
         else if (known && action === 'pin') {
           await cache.pin([key]);
           known.pinned = true;
