@@ -19,10 +19,14 @@ export const noticesOf = defineService<Notices>(host => {
   const state = createStore<{ notice: Notice | null }>(() => ({ notice: null }));
   const show: Notices['show'] = (key, values) => state.setState({ notice: { key, values } });
 
-  storageOf(host).state.subscribe((now, before) => {
+  const storage = storageOf(host).state;
+  const follow: Parameters<typeof storage.subscribe>[0] = (now, before) => {
     if (now.failedWrites > before.failedWrites) show('storage.writeFailed');
     if (before.usable && !now.usable && !now.successor) show('storage.unusable');
-  });
+  };
+  storage.subscribe(follow);
+  // Storage may have failed before anything asked for the notices.
+  follow(storage.getState(), storage.getInitialState());
 
   return { state, show, dismiss: () => state.setState({ notice: null }) };
 });
