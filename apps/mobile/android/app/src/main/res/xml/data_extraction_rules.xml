@@ -1,4 +1,4 @@
-<!-- Nothing goes to a cloud. A direct move to a new device takes the user's words, and no sign-in. -->
+<!-- Notes and usage never leave the device. A backup file takes the boards to a new one. -->
 <data-extraction-rules>
   <cloud-backup>
     <exclude domain="root" path="."/>
@@ -8,6 +8,10 @@
     <exclude domain="external" path="."/>
   </cloud-backup>
   <device-transfer>
-    <include domain="file" path="vireo"/>
+    <exclude domain="root" path="."/>
+    <exclude domain="file" path="."/>
+    <exclude domain="database" path="."/>
+    <exclude domain="sharedpref" path="."/>
+    <exclude domain="external" path="."/>
   </device-transfer>
 </data-extraction-rules>
