@@ -1,9 +1,9 @@
 import type { Host } from '@vireo/mobile/host';
-import type { Settings } from '../../apps/mobile/src/settings';
+import type { ThemeName } from '../../packages/design/src/themes';
 
 /** Puts `showTheme` in the console. It recolours whatever is on screen, and stores nothing. */
 export function withThemeSwitch(host: Host): Host {
-  async function showTheme(theme: Settings['theme']): Promise<void> {
+  async function showTheme(theme: ThemeName): Promise<void> {
     const { settingsOf } = await import('../../apps/mobile/src/settings');
     settingsOf(host).state.setState({ theme });
   }
