@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, PictureTile, share } from '../controls';
 import { SearchBox } from '../forms';
+import { useServiceState } from '../host';
+import { localeOf } from '../settings';
 import { createPictureSearch } from './search';
 import { createPictureSuggester } from './suggest';
 import { usePictures } from './usePictures';
@@ -28,9 +30,16 @@ export function PictureSearch({ hint, chosenId, onChoose, onSuggest }: Props): R
   const [rows, setRows] = useState(FIRST_ROWS);
   const [width, setWidth] = useState(0);
   const pictures = usePictures();
+  const lexicon = useServiceState(localeOf, locale => locale.lexicon);
 
-  const suggest = useMemo(() => createPictureSuggester(pictures), [pictures]);
-  useEffect(() => void onSuggest?.(suggest(hint)), [onSuggest, suggest, hint]);
+  const suggests = onSuggest !== undefined;
+  const suggest = useMemo(
+    () => suggests && createPictureSuggester(pictures, lexicon),
+    [suggests, pictures, lexicon]
+  );
+  useEffect(() => {
+    if (suggest) onSuggest?.(suggest(hint));
+  }, [onSuggest, suggest, hint]);
 
   const query = typed.trim() || hint.trim();
   const search = useMemo(() => createPictureSearch(pictures), [pictures]);
