@@ -1,6 +1,6 @@
 import type { Tile } from '../catalog';
 import { defineService } from '../host';
-import { messageOf, piecesOf, spell, talkOf } from '../message';
+import { EMPTY_DRAFT, messageOf, piecesOf, spell, talkOf } from '../message';
 import { localeOf } from '../settings';
 
 /** Boards label an ending as "-ing" or "+s", and a letter bare. */
@@ -24,20 +24,25 @@ export const pressKeyOf = defineService(host => {
     if (ENDING.test(label))
       return endWord(letters, localeOf(host).state.getState().language.separator);
     talk.echo(row.spokenText ?? letters);
-    // A question mark belongs to the word before it, even one from a tile.
-    const isMark = /^[.,!?]/.test(letters);
+    // A question mark or "'s" belongs to the word before it, even one from a tile.
+    const isMark = /^[.,!?'’]/.test(letters);
     message.edit(draft =>
       spell(draft, letters, (isMark ? draft.text.trimEnd() : draft.text).length)
     );
   }
 
   return (tile: Tile): void => {
-    for (const action of tile.row.actions?.split('\n') ?? []) {
+    const actions = tile.row.actions?.split('\n') ?? [];
+    // Clear also stops speech, which would silence a key that speaks first.
+    const clear = actions.includes(':speak')
+      ? () => message.edit(() => EMPTY_DRAFT)
+      : message.clear;
+    for (const action of actions) {
       if (action.startsWith('+')) addLetters(action.slice(1), tile);
       if (action === ':space') endWord('', ' ');
       if (action === ':backspace') talk.backspace();
-      if (action === ':clear') message.clear();
-      if (action === ':speak') talk.speakOrStop();
+      if (action === ':clear') clear();
+      if (action === ':speak') talk.speak();
     }
   };
 });

@@ -22,7 +22,9 @@ export interface Talk {
   addTile(tile: Tile): void;
   /** Takes back the letter just spelled, or else the last word and what it did to those before it. */
   backspace(): void;
-  /** Speaks the message and keeps it. While it is being spoken, stops it instead. */
+  /** Speaks the message and keeps it. */
+  speak(): void;
+  /** The same, but while a message is being spoken it stops that instead. */
   speakOrStop(): void;
   /** Says something whole, leaving the message alone. */
   sayPhrase(text: string, spokenText?: string | null): void;
@@ -58,6 +60,20 @@ export const talkOf = defineService<Talk>(host => {
     lastSaid = { text, spokenText };
   }
 
+  function speak(mayStop: boolean): void {
+    const { draft } = message.state.getState();
+    const text = draft.text.trim();
+    const isRepeat =
+      text === lastSaid?.text && host.clock.elapsed() - speakPressedAt < DOUBLE_TAP_MS;
+    if (isRepeat) return;
+    speakPressedAt = host.clock.elapsed();
+    if (mayStop && speech.state.getState().speaking === 'message') return speech.stop();
+    if (!text) return notices.show('message.empty');
+    sayWhole('message', text, spokenTextOf(draft));
+    // As chosen, so that a private word is known even inside l'anus or 성기를.
+    emit({ type: 'message', text, words: draft.marks.flatMap(mark => mark.chosen ?? mark) });
+  }
+
   return {
     echo,
     onTalk: listener => void listeners.push(listener),
@@ -74,19 +90,8 @@ export const talkOf = defineService<Talk>(host => {
       void message.edit(
         draft => unspell(draft) ?? removeLastWord(draft, localeOf(host).state.getState())
       ),
-    speakOrStop() {
-      const { draft } = message.state.getState();
-      const text = draft.text.trim();
-      const isRepeat =
-        text === lastSaid?.text && host.clock.elapsed() - speakPressedAt < DOUBLE_TAP_MS;
-      if (isRepeat) return;
-      speakPressedAt = host.clock.elapsed();
-      if (speech.state.getState().speaking === 'message') return speech.stop();
-      if (!text) return notices.show('message.empty');
-      sayWhole('message', text, spokenTextOf(draft));
-      // As chosen, so that a private word is known even inside l'anus or 성기를.
-      emit({ type: 'message', text, words: draft.marks.flatMap(mark => mark.chosen ?? mark) });
-    },
+    speak: () => speak(false),
+    speakOrStop: () => speak(true),
     sayPhrase(text, spokenText) {
       sayWhole('phrase', text, spokenText ?? text);
       emit({ type: 'phrase', text });

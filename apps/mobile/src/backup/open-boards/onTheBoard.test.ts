@@ -5,6 +5,7 @@ import { visibleWords } from '../../catalog';
 import { applyEditOf, saveCategory } from '../../editor/edits';
 import { messageOf, talkOf } from '../../message';
 import { settingsOf } from '../../settings';
+import { speechOf } from '../../speech';
 import { board, linkTo, obz } from '../test/boards.mts';
 import { startCaregiver } from '../test/caregiver';
 
@@ -13,7 +14,7 @@ const key = (label: string, action = `+${label}`) => ({ label, action });
 const KEYS = [
   [...[...'cart2?'].map(letter => key(letter)), { action: '+é' }, key('-ing', '+ing')],
   [...['space', 'backspace', 'clear', 'speak'].map(name => key(name, `:${name}`)), key('_', '+ ')],
-  ['play'],
+  ['play', key("'s"), { label: 'send', actions: [':speak', ':clear'] }],
 ];
 
 async function onImportedBoards() {
@@ -84,6 +85,7 @@ test.each([
   ['space c a r space space 2 2 _ é', 'car 22 é'],
   ['play -ing c a t', 'playing cat'],
   ['play ?', 'play?'],
+  ["play 's play", "play's play "],
   ['play c a r backspace t', 'play cat'],
   ['play c a r space backspace', 'play '],
   ['play c a clear t', 't'],
@@ -113,4 +115,14 @@ test('a spelled word is heard whole, its letters are no words, and its keys outl
   const other = await startCaregiver();
   await other.restore(await backUp());
   expect(other.seen(Boolean)).toEqual(seen(Boolean));
+});
+
+test('a key that speaks and then clears lets the message be heard, even on a double tap', async () => {
+  const { host, device, tap, text } = await onImportedBoards();
+  device.voices.speak = () => new Promise(() => {});
+  tap('Keys', 'play');
+  for (const label of ['send', 'send']) {
+    tap(label);
+    expect([text(), speechOf(host).state.getState().speaking]).toEqual(['', 'message']);
+  }
 });
