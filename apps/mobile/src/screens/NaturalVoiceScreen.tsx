@@ -2,7 +2,7 @@ import { CORE_ID } from '@vireo/vocabulary';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSubscribed } from '../account';
-import { catalogOf, shown } from '../catalog';
+import { catalogOf, isWord, shown } from '../catalog';
 import { Button } from '../controls';
 import { useEmergencyMessages } from '../emergency';
 import { Callout, Page, Section, SwitchRow } from '../forms';
@@ -23,7 +23,7 @@ export default function NaturalVoiceScreen({ navigation }: ScreenProps<'NaturalV
     () => ({
       emergency: messages.map(message => message.text),
       core: shown(coreTiles)
-        .filter(tile => tile.opensCategoryId === null)
+        .filter(isWord)
         .map(tile => tile.spokenText),
     }),
     [messages, coreTiles]
