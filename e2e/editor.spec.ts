@@ -30,7 +30,7 @@ test('check 3: a tile added with no picture shows its label in large type', asyn
   page,
 }) => {
   await openEditor(app);
-  await app.press('Back a page', 'Add a word, row 2, column 3');
+  await app.press('Add');
   await expect(field(app, 'Label')).toBeFocused();
   await app.press('Save');
   await expect(page.getByText('This cannot be empty.')).toBeVisible();
@@ -149,7 +149,9 @@ test('a category is made, takes a moved tile, and hands it on when deleted', asy
   await openEditor(app);
   await app.press('Move');
   await editorTile(app, 'more').tap();
-  await app.press(/change category$/, 'Add');
+  await app.press(/change category$/);
+  await expect(app.button('Reorder')).toBeVisible();
+  await app.press('Add');
   await field(app, 'Name').fill('Railway');
   await page.getByLabel('Search pictures').fill('trains');
   await page

@@ -4,6 +4,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Move from 'lucide-react-native/icons/move';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -18,13 +19,17 @@ const TOOLS = [
   ['hide', EyeOff],
 ] as const;
 
+/** On a narrower page the tools take a row of their own. */
+const ONE_ROW_FROM = 540;
+
 interface Props {
   view: EditorView;
   onCategories(): void;
+  onAdd(): void;
   onMore(): void;
 }
 
-export function Toolbar({ view, onCategories, onMore }: Props): ReactNode {
+export function Toolbar({ view, onCategories, onAdd, onMore }: Props): ReactNode {
   const { t } = useTranslation();
   const layout = useLayout();
   const { turnTo, takeTool } = useService(editorOf);
@@ -33,13 +38,13 @@ export function Toolbar({ view, onCategories, onMore }: Props): ReactNode {
   const { name } = view.category;
 
   const pageWidth = layout.width + 2 * (layout.padding - space.lg);
-  const oneRow = layout.device !== 'phone';
+  const oneRow = pageWidth >= ONE_ROW_FROM;
   const groupWidth = oneRow ? share(pageWidth, 2, gap) : pageWidth;
-  const width = share(groupWidth, TOOLS.length + 1, gap);
+  const width = share(groupWidth, TOOLS.length + 2, gap);
   const button = {
     width,
     height,
-    ...(width > 100 && ({ iconPlace: 'beside', fontSize: 16 } as const)),
+    ...(width > 130 && ({ iconPlace: 'beside', fontSize: 16 } as const)),
   };
 
   return (
@@ -70,6 +75,13 @@ export function Toolbar({ view, onCategories, onMore }: Props): ReactNode {
             onSelect={() => takeTool(tool)}
           />
         ))}
+        <ActionButton
+          {...button}
+          tone="primary"
+          icon={Plus}
+          label={t('editor.add')}
+          onSelect={onAdd}
+        />
         <ActionButton {...button} icon={Ellipsis} label={t('editor.more')} onSelect={onMore} />
       </View>
     </View>

@@ -10,7 +10,7 @@ import { useBoards } from '../useBoards';
 import { EditorGrid } from './EditorGrid';
 import { hidingsOf } from './hiding';
 import { Toolbar } from './Toolbar';
-import { editorView, type EditorView } from './view';
+import { editorView, nextGap, type EditorView } from './view';
 
 interface Props {
   /** What the Board shows. */
@@ -35,11 +35,18 @@ export function VocabularyEditor({
   const { lineHeight = 0 } = useTextStyle('caption');
   const boards = useBoards();
   const { categoryId, page, tool, carried } = useServiceState(editorOf, state => state);
-  const { takeTool, followBoard } = editorOf(host);
+  const { takeTool, turnTo, followBoard } = editorOf(host);
   useLayoutEffect(() => followBoard(boardAt), [followBoard, boardAt]);
 
   // Whoever comes next must not move or hide a word with their first tap.
   useEffect(() => () => takeTool('edit'), [takeTool]);
+
+  function addTile(view: EditorView): void {
+    const gap = nextGap(view);
+    takeTool('edit');
+    turnTo(gap.page);
+    onEditTile(gap.place);
+  }
 
   async function offerMore(view: EditorView): Promise<void> {
     const hidings = hidingsOf(view);
@@ -62,7 +69,12 @@ export function VocabularyEditor({
   const minHeight = lineHeight * (device === 'phone' ? 2 : 1);
   return (
     <View style={styles.editor}>
-      <Toolbar view={view} onCategories={onCategories} onMore={() => void offerMore(view)} />
+      <Toolbar
+        view={view}
+        onCategories={onCategories}
+        onAdd={() => addTile(view)}
+        onMore={() => void offerMore(view)}
+      />
       <View style={[styles.advice, { minHeight }]}>
         <Text variant="caption" centred aria-live="polite">
           {carried ? t('editor.placeAdvice', { label: carried.label }) : t(`editor.${tool}Advice`)}

@@ -2,6 +2,7 @@ import { CORE_ID } from '@vireo/vocabulary';
 import {
   cellsOf,
   pageCountOf,
+  pageOf,
   pagingOf,
   type CatalogState,
   type Category,
@@ -54,4 +55,16 @@ export function editorView(
     column: (index % grid.cols) + 1,
   }));
   return { category, core, grid, page, pageCount, cells, tiles };
+}
+
+/** The first gap on the page in view or after it. */
+export function nextGap({ category, grid, page, tiles }: EditorView): {
+  place: Place;
+  page: number;
+} {
+  const paging = pagingOf(category, grid);
+  const taken = new Set(tiles.map(tile => tile.slot));
+  let slot = page * paging.slotsPerPage;
+  while (taken.has(slot)) slot++;
+  return { place: { categoryId: category.id, slot }, page: pageOf(slot, paging) };
 }
