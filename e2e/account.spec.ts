@@ -35,8 +35,9 @@ test.describe('on a small phone', () => {
     await expect(user.text('No subscription')).toBeVisible();
 
     await cloud.dev('store', { outcome: 'failed' });
+    await user.button('Buy subscription').evaluate(buy => buy.scrollIntoView({ block: 'end' }));
     await user.press('Buy subscription');
-    await expect(user.text('The store could not finish that')).toBeVisible();
+    await expect(user.text('The store could not finish that')).toBeInViewport();
     await cloud.dev('store', { outcome: 'active' });
     await user.press('Buy subscription');
     await expect(user.text('Subscription active')).toBeVisible();

@@ -39,6 +39,7 @@ export function Purchases({ active }: { active: boolean }): ReactNode {
       {!active && Array.isArray(voices) && voices.length === 0 && (
         <Callout warning>{t('account.noVoices', { language })}</Callout>
       )}
+      {problem && !isResolved && <Callout warning>{t(`account.purchase.${problem}`)}</Callout>}
       <ButtonRow>
         {!active && (
           <Button
@@ -56,7 +57,6 @@ export function Purchases({ active }: { active: boolean }): ReactNode {
           onSelect={() => void purchase('restore')}
         />
       </ButtonRow>
-      {problem && !isResolved && <Callout warning>{t(`account.purchase.${problem}`)}</Callout>}
     </>
   );
 }
