@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useAppearance } from '@vireo/design';
-import { useMemo, useState, type ComponentType, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ComponentType, type ReactNode } from 'react';
 import { shallow } from 'zustand/shallow';
 import { boardOf } from '../board';
 import { DialogLayer, dialogsOf } from '../controls';
@@ -16,7 +16,7 @@ import { noticesOf } from '../notices';
 import { pinOf } from '../pin';
 import { ShownTextLayer, speechOf } from '../speech';
 import type { RouteName, RouteParams } from './routeParams';
-import { caregiverRoutes, openRoutes } from './routes';
+import { caregiverRoutes, openRoutes, preloadCaregiverScreens } from './routes';
 import { ScreenShell } from './ScreenShell';
 
 const Stack = createNativeStackNavigator<RouteParams>();
@@ -51,6 +51,9 @@ export function Navigator({ first }: { first: RouteName }): ReactNode {
   const [{ current, emergencyOnly, isPractising }, setPlace] = useState(placeOf([first]));
   const isCaregiving = current === 'Caregiver';
   const isHandsFree = useInputMode() !== 'touch';
+  useEffect(() => {
+    if (isCaregiving) void preloadCaregiverScreens(host);
+  }, [host, isCaregiving]);
 
   /** The Board stays mounted underneath. Emergency goes on top, so that it closes nothing. */
   function go(name: Destination): void {

@@ -1,3 +1,3 @@
 export { Navigator } from './Navigator';
 export type { RouteName } from './routeParams';
-export { preloadScreens } from './lazyScreen';
+export { preloadScreens } from './routes';

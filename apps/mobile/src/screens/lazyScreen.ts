@@ -1,7 +1,7 @@
 import { createElement, use, type ComponentType, type ReactNode } from 'react';
 import { lullOf, type Host } from '../host';
 
-const loaders: (() => Promise<unknown>)[] = [];
+const loaders = new Map<unknown, () => Promise<unknown>>();
 const failedLoads: { forget(): void }[] = [];
 
 /** Lets each screen that could not be fetched be asked for again. */
@@ -23,16 +23,17 @@ export function lazyScreen<Props extends object>(
         throw error;
       }
     ));
-  loaders.push(load);
-  return function LazyScreen(props: Props): ReactNode {
+  function LazyScreen(props: Props): ReactNode {
     return createElement(screen ?? use(load()), props);
-  };
+  }
+  loaders.set(LazyScreen, load);
+  return LazyScreen;
 }
 
 /** One at a time, so that no tap waits for long. */
-export async function preloadScreens(host: Host): Promise<void> {
-  for (const load of loaders) {
+export async function preload(host: Host, screens: readonly unknown[]): Promise<void> {
+  for (const screen of screens) {
     await lullOf(host).wait();
-    await load().catch(forgetFailedLoads);
+    await loaders.get(screen)?.().catch(forgetFailedLoads);
   }
 }

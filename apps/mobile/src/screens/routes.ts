@@ -1,8 +1,9 @@
 import type { ComponentType } from 'react';
+import type { Host } from '../host';
 import BoardScreen from './BoardScreen';
 import ElsewhereScreen from './ElsewhereScreen';
 import EmergencyScreen from './EmergencyScreen';
-import { lazyScreen } from './lazyScreen';
+import { lazyScreen, preload } from './lazyScreen';
 import type { RouteName, ScreenProps } from './routeParams';
 
 type Routes = { [Name in RouteName]?: ComponentType<ScreenProps<Name>> };
@@ -55,3 +56,10 @@ export const caregiverRoutes: Routes = {
   SignIn: lazyScreen(() => import('./SignInScreen')),
   NaturalVoice: lazyScreen(() => import('./NaturalVoiceScreen')),
 };
+
+/** Those one tap from the Board. Most days nobody opens the rest. */
+export const preloadScreens = (host: Host): Promise<void> =>
+  preload(host, [...Object.values(openRoutes), caregiverRoutes.Caregiver]);
+
+export const preloadCaregiverScreens = (host: Host): Promise<void> =>
+  preload(host, Object.values(caregiverRoutes));
