@@ -7,6 +7,7 @@ import { ActionButton } from './ActionButton';
 import { densestGrid, roomiestGrid, type Grid } from './grids';
 import type { Size } from './layout';
 import { useLayout } from './LayoutProvider';
+import { pagesOf, pageWith } from './pages';
 import { PageTurner, pageTurnerWidth } from './PageTurner';
 import { Row } from './Stage';
 import { TileGrid } from './TileGrid';
@@ -49,11 +50,11 @@ export function TilePages<Item>(props: Props<Item>): ReactNode {
 
   const area = { width, height: height - rowHeight - gap };
   const grid = gridFor(props, area, gap);
-  const perPage = grid.rows * grid.cols;
-  const pageCount = Math.max(1, Math.ceil(items.length / perPage));
-  const [wanted, setPage] = useState(Math.floor(startAt / perPage));
+  const pages = pagesOf(items, grid.rows * grid.cols);
+  const pageCount = Math.max(1, pages.length);
+  const [wanted, setPage] = useState(pageWith(pages, startAt));
   const page = Math.min(wanted, pageCount - 1);
-  const goal = props.pointTo === undefined ? page : Math.floor(props.pointTo / perPage);
+  const goal = props.pointTo === undefined ? page : pageWith(pages, props.pointTo);
   const way = goal > page ? 'next' : 'previous';
 
   const closeWidth = width >= 600 ? 110 : 60;
@@ -105,7 +106,7 @@ export function TilePages<Item>(props: Props<Item>): ReactNode {
           {...area}
           grid={grid}
           spacing={gap}
-          items={items.slice(page * perPage, (page + 1) * perPage)}
+          items={pages[page]?.items ?? []}
           renderTile={renderTile}
         />
       )}
