@@ -48,11 +48,12 @@ test.describe('on a phone', () => {
     await expect(page.getByRole('radio')).toHaveText([/Ada/, /Bo/]);
     await page.getByRole('radio', { name: 'Bo' }).tap();
     await app.press('Next');
-    await expect(page.getByRole('img', { name: 'Preview of a 4 by 4 grid' })).toBeVisible();
+    await expect(page.getByRole('img', { name: 'Preview of the 4 by 4 grid' })).toBeVisible();
     await app.setGrid({ rows: 2, cols: 2 });
 
     await app.press('Emergency', 'I need help', 'Close', 'Next', 'Skip');
     await expect(app.all('tile')).toHaveText(['want', 'more', 'help', 'stop']);
+    await expect(app.tile('want').getByText('want')).toHaveCSS('font-family', 'Inter, sans-serif');
     await expect.poll(app.speech).toMatchObject([
       { text: 'Hello, this is my voice.', voice: 'Bo' },
       { text: 'I need help', voice: 'Bo' },

@@ -1,4 +1,15 @@
-/* Noto supplies the scripts that Inter lacks, under the one family name that React Native allows. */
+/*
+ * React Native allows one family name. Without a second, Chinese, Japanese, Korean and any text
+ * whose font is still loading would take the browser's default, which is often a serif.
+ */
+[dir],
+[dir] > span,
+input,
+textarea {
+  font-family: Inter, sans-serif !important;
+}
+
+/* Noto supplies the other scripts that Inter lacks, under Inter's name. */
 
 @font-face {
   font-family: Inter;

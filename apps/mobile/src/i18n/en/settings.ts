@@ -38,7 +38,7 @@ export const settings = {
   board: 'Board',
   grid: 'Grid size',
   gridSize: '{{rows}} × {{cols}}',
-  gridPreview: 'Preview of a {{rows}} by {{cols}} grid',
+  gridPreview: 'Preview of the {{rows}} by {{cols}} grid',
   rows: 'Rows',
   columns: 'Columns',
   tilesTooSmall: 'On this screen the tiles would be under {{size}} points, which is hard to hit.',
