@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 import type { Host } from '../host';
 import { speakerOf } from '../i18n/test/speaker';
+import { sensitiveTestOf } from '../usage';
 import { localeOf, selfWordOf } from '.';
 
 const callForHelp = (host: Host) => localeOf(host).translator.t('emergency.messages.help');
@@ -27,6 +28,13 @@ it('rewords ready-made messages, after a restart too, until it is changed back',
   expect(callForHelp(restarted)).toBe('Cháu cần giúp đỡ');
   await selfWordOf(restarted).update({ selfWord: 'tôi' });
   expect(callForHelp(restarted)).toBe('Tôi cần giúp đỡ');
+});
+
+it('keeps a Safety sentence private in the usual word too', async () => {
+  const { host } = await speakerOf('vi');
+  await selfWordOf(host).update({ selfWord: 'mình' });
+  const sentences = ['mình', 'tôi', 'con'].map(word => `có người làm ${word} đau`);
+  expect(sentences.filter(sensitiveTestOf(host))).toEqual(sentences);
 });
 
 it('leaves other languages alone', async () => {

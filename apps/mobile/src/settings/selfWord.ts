@@ -38,7 +38,8 @@ const rewordWord = ({ grammar, ...word }: WordText, reword: Reword): WordText =>
   ...word,
   label: reword(word.label),
   alt: reword(word.alt),
-  forms: word.forms.map(reword),
+  // No wording is lost, since a Safety sentence is known as private by its forms.
+  forms: [...new Set([word.label, ...word.forms].map(reword).concat(word.label))].slice(1),
   grammar: grammar && {
     ...grammar,
     forms: grammar.forms.map(form => ({ ...form, text: reword(form.text) })),
