@@ -98,6 +98,11 @@ describe('corrections', () => {
     });
   });
 
+  it('find a misspelled private word, but make none of stray keys', () => {
+    expect(chip('my vajina', 'vagina')).toMatchObject({ kind: 'correction' });
+    expect(chip('I like zzqx', 'sex')).toBeUndefined();
+  });
+
   it('wait until exact matches run out', () => {
     expect(predictor.predict('I want to st', { count: 5 }).map(each => each?.kind)).not.toContain(
       'correction'

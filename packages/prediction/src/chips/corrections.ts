@@ -12,11 +12,15 @@ const BY_SOUND = 0.003;
 const MOST_BY_SOUND = 12;
 const WORDS_PER_SLIP = 1;
 
-function soundingLike({ dictionary, rules }: Knowledge, key: string): Word[] {
+function soundingLike({ dictionary, rules, isSensitive }: Knowledge, key: string): Word[] {
   if (!dictionary) return [];
   const { sounds } = dictionary.pack;
   const ids = idsIn(sounds, equalTo(sounds.keys, rewrite(key, rules.soundFolds)));
-  return ids.slice(0, MOST_BY_SOUND).map(dictionary.wordAt);
+  // Stray keys can sound like anything, so a private word must at least start as it was typed.
+  return ids
+    .slice(0, MOST_BY_SOUND)
+    .map(dictionary.wordAt)
+    .filter(word => word.key[0] === key[0] || !isSensitive(word.spelling));
 }
 
 /** Words that `key` does not begin, but would without a slip or if spelled by sound. */
