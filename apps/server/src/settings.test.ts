@@ -10,6 +10,10 @@ test('.env.example is valid as it stands, and a blank setting is unset', () => {
   expect(readSettings(example)).toMatchObject({ PORT: 8787, PIPER_URL: undefined });
 });
 
+test('the server, which speaks plain HTTP, stays on loopback unless told otherwise', () => {
+  expect(readSettings({ ...example, LISTEN_HOST: '' }).LISTEN_HOST).toBe('127.0.0.1');
+});
+
 test('settings are taken as people paste them', () => {
   const { publicKey } = generateKeyPairSync('ed25519');
   const settings = readSettings({

@@ -25,7 +25,7 @@ const settingsSchema = z.object({
   PORT: z.coerce.number(PORT_RULE).int(PORT_RULE).min(0, PORT_RULE).max(65_535, PORT_RULE),
   SMTP_URL: url(/^smtps?$/, 'smtps://user:password@host'),
   MAIL_FROM: z.string().regex(/\S@\S/, 'must hold an email address'),
-  LISTEN_HOST: z.string().optional(),
+  LISTEN_HOST: z.string().default('127.0.0.1'),
   WEB_ORIGIN: url(/^https?$/, 'https://app.example.com')
     .transform(address => new URL(address).origin)
     .optional(),

@@ -14,7 +14,7 @@ export interface Listener {
 export async function listen(
   app: { fetch: Parameters<typeof getRequestListener>[0] },
   port: number,
-  host?: string
+  host: string
 ): Promise<Listener> {
   const server = createServer(getRequestListener(app.fetch)).listen(port, host);
   await once(server, 'listening');
