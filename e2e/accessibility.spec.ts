@@ -26,7 +26,8 @@ test('the audits leave out no route', () => {
   expect(new Set(audited)).toEqual(new Set(source.match(/(?<=^ {2})[A-Z]\w+(?=:)/gm)));
 });
 
-test('first run and a second tab pass the audit', ({ user }) => audit(user, beforeSettings, ['light', 'dark']));
+test('first run and a second tab pass the audit', ({ user }) =>
+  audit(user, beforeSettings, ['light', 'dark']));
 
 for (const [name, stops] of Object.entries(tours)) {
   test(`the ${name} screens pass the audit in every theme`, async ({ user }) => {
