@@ -62,6 +62,14 @@ describe('the pack builder', () => {
     expect(offered(predictor, 'hungry so I would like some ')[0]).toBe('bread');
   });
 
+  it('keeps the rarest words of a supplement, ahead of commoner ones', async () => {
+    const supplement = { name: 'care', lines: () => ['pass the washcloth'] };
+    const { predictor } = await build(['the wine', 'the wine', 'pass the wrench'], {
+      recipe: { supplement, minCount: 2, maxWords: 3 },
+    });
+    expect(offered(predictor, 'pass the w')).toEqual(['washcloth']);
+  });
+
   it('leaves out stock names, but not the same letters as a word', async () => {
     const { predictor } = await build(
       ['Där är Tom.', 'Jag ser Tom.', 'Koppen är tom.', 'Här är Mary.'],

@@ -49,7 +49,7 @@ export async function buildPack(
 ): Promise<Uint8Array> {
   const { text, words } = await prepareText(corpus, lexicon, recipe, rules);
   const trie = { ...buildTrie(text, FIRST_WORD + words.length), repeats: recipe.repeats };
-  const { model, ranked } = trainNgrams(trie, recipe.targetSource);
+  const { model, ranked } = trainNgrams(trie, recipe);
   const wordProbabilities = model[0]?.probabilities ?? new Float32Array();
   words.forEach(({ required }, index) => {
     const id = FIRST_WORD + index;

@@ -2,9 +2,14 @@ import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 
-export interface Corpus {
+export interface Source {
+  name: string;
   /** One sentence a line. */
-  sources: { name: string; lines(): string[] }[];
+  lines(): string[];
+}
+
+export interface Corpus {
+  sources: Source[];
   /** Each word's readings, most usual first. */
   readings: ReadonlyMap<string, readonly string[]>;
 }
@@ -36,5 +41,17 @@ export function readCorpus(folder: string): Corpus {
       lines: () => linesOf(join(folder, file)),
     })),
     readings: readReadings(join(folder, 'readings.tsv.gz')),
+  };
+}
+
+/** One source from a folder of plain text files, named after the folder. */
+export function readTopics(folder: string): Source {
+  return {
+    name: basename(folder),
+    lines: () =>
+      readdirSync(folder)
+        .filter(file => file.endsWith('.txt'))
+        .sort()
+        .flatMap(file => readFileSync(join(folder, file), 'utf8').trim().split('\n')),
   };
 }

@@ -33,8 +33,9 @@ export function tokenise(
   const starts: number[] = [];
   const sources = new Map<string, number[]>();
   const board = { name: BOARD_SOURCE, lines: () => boardLabels(lexicon) };
+  const supplements = recipe.supplement ? [recipe.supplement] : [];
 
-  for (const source of [...corpus.sources, board]) {
+  for (const source of [...corpus.sources, ...supplements, board]) {
     const stockNames = recipe.stockNames?.[source.name];
     const sentences: number[] = [];
     sources.set(source.name, sentences);

@@ -23,6 +23,7 @@ interface Tally extends Word {
   count: number;
   edited: number;
   inTarget: number;
+  inSupplement: boolean;
   /** The evidence for writing it as `text`. */
   support: number;
 }
@@ -43,6 +44,7 @@ function tally(
   const counts = new Float64Array(forms.length);
   const edited = new Float64Array(forms.length);
   const inTarget = new Float64Array(forms.length);
+  const inSupplement = new Set<number>();
   const midSentence = new Float64Array(forms.length);
   for (const [source, sentences] of text.sources) {
     const isEdited = recipe.editedSources?.includes(source) ?? true;
@@ -51,6 +53,7 @@ function tally(
       add(counts, form, 1);
       if (isEdited) add(edited, form, 1);
       if (source === recipe.targetSource) add(inTarget, form, 1);
+      if (source === recipe.supplement?.name) inSupplement.add(form);
       if (text.tokens[at - 1] !== BOUNDARY) add(midSentence, form, isEdited ? EDITED_ADVANTAGE : 1);
     });
   }
@@ -64,12 +67,14 @@ function tally(
       count: 0,
       edited: 0,
       inTarget: 0,
+      inSupplement: false,
       support: 0,
     };
     tallies.set(word.spelling, total);
     total.count += counts[number] ?? 0;
     total.edited += edited[number] ?? 0;
     total.inTarget += inTarget[number] ?? 0;
+    total.inSupplement ||= inSupplement.has(number);
     const support =
       (midSentence[number] ?? 0) *
       (form === word.spelling && !recipe.capitalisesNouns ? LOWER_CASE_ADVANTAGE : 1);
@@ -81,6 +86,15 @@ function tally(
 function isTypo({ text, spelling, count, edited }: Tally): boolean {
   const isName = text !== spelling && count >= FREQUENT_NAME && text.length > 3;
   return edited < count * LEAST_EDITED_SHARE && !isName;
+}
+
+function byClaimToRoom(a: Tally, b: Tally): number {
+  return (
+    Number(b.inSupplement) - Number(a.inSupplement) ||
+    b.count - a.count ||
+    // Small texts have more words that occur once than there is room for.
+    (a.count === 1 ? b.inTarget - a.inTarget : 0)
+  );
 }
 
 interface WordSources {
@@ -97,11 +111,10 @@ export function chooseWords(
   rules: LanguageRules
 ): PackWord[] {
   const frequent = tally(text, forms, recipe, rules)
-    .filter(word => word.count >= recipe.minCount && !isTypo(word) && !hasDigit(word.text))
-    .filter(word => !recipe.omitted?.test(word.spelling))
+    .filter(word => word.inSupplement || (word.count >= recipe.minCount && !isTypo(word)))
+    .filter(word => !hasDigit(word.text) && !recipe.omitted?.test(word.spelling))
     .filter(word => !rules.reading || readings.has(word.text))
-    // Small texts have more words that occur once than there is room for.
-    .sort((a, b) => b.count - a.count || (a.count === 1 ? b.inTarget - a.inTarget : 0))
+    .sort(byClaimToRoom)
     .slice(0, recipe.maxWords);
   const needed = new Map(
     required.map(form => wordOf(form, rules)).map(word => [word.spelling, word])

@@ -1,5 +1,6 @@
 import { BOARD_SOURCE, type Text } from '../corpus/tokenise';
 import { shuffled } from '../numbers';
+import type { Recipe } from '../recipes';
 import { mix, type Estimates } from './mixture';
 import { chooseParts, rankByLikeness } from './parts';
 import type { Trie } from './trie';
@@ -11,11 +12,12 @@ const HELD_OUT_OF_TARGET = 1_400;
 const HELD_OUT_OF_OTHERS = 500;
 const HELD_OUT_WITHOUT_TARGET = 2_000;
 
-function holdOut({ sources }: Text, targetSource?: string): number[] {
+/** A supplement's messages predict each other too well, so they have no say in the weights. */
+function holdOut({ sources }: Text, { targetSource, supplement }: Recipe): number[] {
   const each = (targetSource ? HELD_OUT_OF_OTHERS : HELD_OUT_WITHOUT_TARGET) / sources.size;
   return [...sources].flatMap(([name, sentences]) => {
     const most = name === targetSource ? HELD_OUT_OF_TARGET : each;
-    return name === BOARD_SOURCE
+    return name === BOARD_SOURCE || name === supplement?.name
       ? []
       : shuffled(sentences, 2).slice(0, Math.min(most, sentences.length * HELD_OUT_SHARE));
   });
@@ -47,11 +49,9 @@ function partsWithout(
  * Fits the mixture's weights on held-out sentences, then makes the model from all of them. Also
  * returns the sentences outside the target source, most like it first.
  */
-export function trainNgrams(
-  trie: Trie,
-  targetSource?: string
-): { model: Estimates[]; ranked: number[] } {
-  const heldOut = holdOut(trie.text, targetSource);
+export function trainNgrams(trie: Trie, recipe: Recipe): { model: Estimates[]; ranked: number[] } {
+  const { targetSource } = recipe;
+  const heldOut = holdOut(trie.text, recipe);
   const weights = fitWeights(
     trie,
     partsWithout(trie, new Set(heldOut), targetSource).parts,

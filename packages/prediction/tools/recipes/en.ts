@@ -1,4 +1,6 @@
+import { fileURLToPath } from 'node:url';
 import { anyWord } from '../../src/languages/common';
+import { readTopics } from '../corpus/read';
 import type { Recipe } from './types';
 
 export const en: Recipe = {
@@ -7,6 +9,7 @@ export const en: Recipe = {
   maxWords: 32_000,
   minCount: 4,
   targetSource: 'imagine-train',
+  supplement: readTopics(fileURLToPath(new URL('../everyday', import.meta.url))),
   network: { rows: [8_000, 5_000, 3_000, 1_000, 5_000], textShare: 0.5, passes: 2 },
   editedSources: [
     'tatoeba',
@@ -14,6 +17,7 @@ export const en: Recipe = {
     'pratham-stories',
     'synthetic-persona-chat',
     'mts-dialog',
+    'everyday',
   ],
   stockNames: {
     tatoeba: anyWord(

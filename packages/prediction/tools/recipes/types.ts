@@ -1,6 +1,6 @@
 import type { Rewrite, WordTest } from '../../src/languages';
 import type { Segmenter } from '../../src/text/sentences';
-import type { Corpus } from '../corpus/read';
+import type { Corpus, Source } from '../corpus/read';
 
 /** Cuts unspaced text into words. `readings` holds those of every word that it has cut. */
 export interface Reader extends Pick<Corpus, 'readings'> {
@@ -36,6 +36,8 @@ export interface Recipe {
   editedSources?: readonly string[];
   /** The source most like what users say. Sentences that resemble it get more weight. */
   targetSource?: string;
+  /** One more source, written to fill the others' gaps. None of its words is left out as rare. */
+  supplement?: Source;
   /** Above 1, short n-grams count repeats, so as to stand in for long ones that are pruned. */
   repeats?: number;
   /** Without this, the pack holds n-grams alone. */
