@@ -135,11 +135,13 @@ test('a page is hidden at once and revealed word by word, and tabs are hidden an
   await expect(app.all('tile')).toHaveText(['want']);
   expect(await app.tile('want').boundingBox()).toEqual(place);
 
+  const tabPlace = await app.tab('Food').boundingBox();
   await app.tab('Food').tap();
   await app.press('Caregiver', 'Vocabulary', 'Food, change category', 'Hide Chat', 'Reorder');
   await app.press('Feelings', 'Core', 'Done', 'Board');
   await expect(app.all('tab').nth(1)).toHaveText('Feelings');
   await expect(app.tab('Chat')).toHaveCount(0);
+  expect(await app.tab('Food').boundingBox()).toEqual(tabPlace);
 });
 
 test('a category is made, takes a moved tile, and hands it on when deleted', async ({

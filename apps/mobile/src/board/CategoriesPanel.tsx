@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { catalogOf, tabCategories } from '../catalog';
+import { catalogOf, tabSlots } from '../catalog';
 import { PictureTile, TilePages, type Size } from '../controls';
 import { useService, useServiceState } from '../host';
+import { MOST_TABS } from './boardLayout';
 import { boardOf } from './state';
 
 const SMALLEST: Size = { width: 72, height: 60 };
@@ -14,7 +15,7 @@ export function CategoriesPanel({
   const { t } = useTranslation();
   const { open, showPanel } = useService(boardOf);
   const { rows, cols } = useServiceState(catalogOf, state => state.grid);
-  const all = tabCategories(useServiceState(catalogOf, state => state.categories));
+  const slots = tabSlots(useServiceState(catalogOf, state => state.categories));
   // Someone who chose a few large tiles gets categories nearly as large.
   const minTile =
     rows * cols <= 9
@@ -24,12 +25,12 @@ export function CategoriesPanel({
     <TilePages
       {...size}
       title={t('board.categories')}
-      items={all}
+      items={slots}
       minTile={minTile}
-      enlarge
+      sizedFor={MOST_TABS}
       startAt={Math.max(
         0,
-        all.findIndex(({ id }) => id === litId)
+        slots.findIndex(tab => tab !== null && tab.id === litId)
       )}
       onClose={() => showPanel(null)}
       renderTile={({ id, name, pictureId, colour }, tile) => (

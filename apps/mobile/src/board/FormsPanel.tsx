@@ -23,13 +23,14 @@ export function FormsPanel(size: Size): ReactNode {
     close();
   }
 
+  const forms = formsOfLastWord(draft, locale, visibleWords(catalog));
   return (
     <TilePages
       {...size}
       title={t('board.forms')}
-      items={formsOfLastWord(draft, locale, visibleWords(catalog))}
+      items={forms}
       minTile={{ width: 96, height: 64 }}
-      enlarge
+      sizedFor={forms.length}
       onClose={close}
       empty={
         <EmptyState icon={WholeWord} title={t('board.noForms')} advice={t('board.noFormsAdvice')} />

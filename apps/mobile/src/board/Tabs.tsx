@@ -3,7 +3,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { catalogOf, tabCategories } from '../catalog';
+import { catalogOf, tabCategories, tabSlots } from '../catalog';
 import { ActionButton, share, useLayout } from '../controls';
 import { useService, useServiceState } from '../host';
 import { boardOf } from './state';
@@ -23,13 +23,15 @@ export function Tabs({ width, columns, currentId, litId }: Props): ReactNode {
   const { gap, rowHeight } = useLayout();
   const { showPanel } = useService(boardOf);
   const recentId = useServiceState(boardOf, state => state.recentId);
-  const all = tabCategories(useServiceState(catalogOf, state => state.categories));
+  const categories = useServiceState(catalogOf, state => state.categories);
+  const [all, slots] = [tabCategories(categories), tabSlots(categories)];
 
   const recent = all.find(({ id }) => id === recentId) ?? all.find(({ id }) => id !== CORE_ID);
   const tabs =
     columns === null
       ? [...all.filter(({ id }) => id === CORE_ID), ...(recent ? [recent] : [])]
-      : all.slice(0, all.length > MOST_TABS ? MOST_TABS - 1 : MOST_TABS);
+      : Array.from({ length: MOST_TABS - Number(slots.length > MOST_TABS) }, (_, at) => slots[at]);
+  const hasTab = (id: string): boolean => tabs.some(tab => tab?.id === id);
   // Rounded down, so that a row's last tab never wraps.
   const size = {
     width: Math.floor(share(width, columns ?? 3, gap) * 2) / 2,
@@ -38,25 +40,29 @@ export function Tabs({ width, columns, currentId, litId }: Props): ReactNode {
 
   return (
     <View style={[styles.tabs, { width, gap }]}>
-      {tabs.map(category => (
-        <Tab
-          key={category.id}
-          {...size}
-          category={category}
-          current={category.id === currentId}
-          lit={category.id === litId}
-          align={columns ? 'flex-start' : 'center'}
-        />
-      ))}
-      {tabs.length < all.length && (
+      {tabs.map((category, at) =>
+        !category ? (
+          <View key={at} style={size} />
+        ) : (
+          <Tab
+            key={category.id}
+            {...size}
+            category={category}
+            current={category.id === currentId}
+            lit={category.id === litId}
+            align={columns ? 'flex-start' : 'center'}
+          />
+        )
+      )}
+      {all.some(({ id }) => !hasTab(id)) && (
         <ActionButton
           {...size}
-          tone={tabs.some(({ id }) => id === currentId) ? 'quiet' : 'current'}
+          tone={hasTab(currentId) ? 'quiet' : 'current'}
           icon={LayoutGrid}
           iconPlace="beside"
           fontSize={size.width > 130 ? 16 : 12}
           label={t('board.all', { total: all.length })}
-          lit={litId !== undefined && !tabs.some(({ id }) => id === litId)}
+          lit={litId !== undefined && !hasTab(litId)}
           onSelect={() => showPanel('categories')}
         />
       )}

@@ -18,4 +18,12 @@ export {
   type CategoryRow,
   type TileRow,
 } from './rows';
-export { isWord, shown, shownTiles, tabCategories, visibleWords, waysIn } from './visible';
+export {
+  isWord,
+  shown,
+  shownTiles,
+  tabCategories,
+  tabSlots,
+  visibleWords,
+  waysIn,
+} from './visible';

@@ -4,8 +4,12 @@ import type { Category, Tile } from './resolve';
 export const shown = <Item extends { hidden: boolean }>(items: readonly Item[] = []): Item[] =>
   items.filter(item => !item.hidden);
 
+/** A hidden category leaves a gap, so that the way to every other word stays the same. */
+export const tabSlots = (categories: readonly Category[]): (Category | null)[] =>
+  categories.filter(({ parentId }) => parentId === null).map(tab => (tab.hidden ? null : tab));
+
 export const tabCategories = (categories: readonly Category[]): Category[] =>
-  shown(categories).filter(category => category.parentId === null);
+  tabSlots(categories).filter(tab => tab !== null);
 
 // Kept for each list of categories, since an imported set may have thousands of links.
 const shownIds = new WeakMap<readonly Category[], Set<string>>();

@@ -18,8 +18,8 @@ interface Props<Item> extends Size {
   items: readonly (Item | null)[];
   /** The page holds as many tiles of at least this size as fit. */
   minTile: Size;
-  /** Lets a short list's tiles grow to fill the page. Not for a list that grows: it would move them. */
-  enlarge?: boolean;
+  /** Lets the tiles grow until this many fill a page. A change in it moves them. */
+  sizedFor?: number;
   /** Keeps these columns whatever the list holds, and adds rows only as it needs them. */
   leastGrid?: Grid;
   renderTile(item: Item, size: Size): ReactNode;
@@ -33,9 +33,9 @@ interface Props<Item> extends Size {
 }
 
 function gridFor<Item>(props: Props<Item>, area: Size, gap: number): Grid {
-  const { items, minTile, enlarge, leastGrid } = props;
+  const { items, minTile, sizedFor, leastGrid } = props;
   const densest = densestGrid(area, minTile, gap);
-  if (!leastGrid) return enlarge ? roomiestGrid(area, densest, items.length) : densest;
+  if (!leastGrid) return sizedFor ? roomiestGrid(area, densest, sizedFor) : densest;
   const { rows, cols } = leastGrid;
   return { cols, rows: Math.max(rows, Math.min(densest.rows, Math.ceil(items.length / cols))) };
 }

@@ -32,13 +32,14 @@ export function ToolsPanel({ extra = [], onClose, ...size }: Props): ReactNode {
     );
   }
 
+  const tools = [...useTools(), ...extra];
   return (
     <TilePages
       {...size}
       title={t('message.tools')}
-      items={[...useTools(), ...extra]}
+      items={tools}
       minTile={{ width: 88, height: 72 }}
-      enlarge
+      sizedFor={tools.length}
       renderTile={renderTool}
       onClose={onClose}
     />
