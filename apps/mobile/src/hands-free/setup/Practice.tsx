@@ -34,7 +34,7 @@ export function Practice({ onClose }: { onClose(): void }): ReactNode {
       })}
       items={WORD_IDS}
       minTile={MIN_TILE}
-      enlarge
+      sizedFor={WORD_IDS.length}
       renderTile={(id, size) => (
         <PictureTile
           {...size}
