@@ -1,11 +1,13 @@
 /** Each kind of noun, with the particle that answers each call. */
 const PARTICLES = {
-  thing: 'GA:が WO:を NI.TO.GO:に AT.EAT:で ASK:は',
+  thing: 'GA:が WO.SUFFER:を NI.TO.GO:に AT.EAT:で ASK:は',
   food: 'GA:が WO.EAT:を ASK:は',
   vehicle: 'GA.TO:が WO:を NI:に GO.AT.EAT:で ASK:は',
   // People and animals act as often as they are acted on, so を is left to the speaker.
-  being: 'GA:が NI.GIVE:に ASK:は',
-  pronoun: 'WA.ASK:は OBJ:を GIVE:に',
+  being: 'GA:が NI.GIVE.SUFFER:に ASK:は',
+  // Before a passive in Safety, anyone but the speaker is the one who did it.
+  pronoun: 'WA.ASK:は OBJ:を GIVE.SUFFER:に',
+  speaker: 'WA.ASK:は OBJ:を GIVE:に',
   pointer: 'GA:が WO.EAT:を NI:に AT.GO:で WA.ASK:は',
 };
 
