@@ -35,9 +35,7 @@ export default function GridScreen({ navigation }: ScreenProps<'Grid'>): ReactNo
         />
       }
     >
-      <Callout warning={changed}>
-        {t('settings.gridMovesWords', { ...inUse }).replace(' × ', '\u00a0×\u00a0')}
-      </Callout>
+      <Callout warning={changed}>{t('settings.gridMovesWords', { ...inUse })}</Callout>
       <GridPicker grid={grid} area={boardLayout(useLayout(), grid).gridArea} onChange={setGrid} />
     </Page>
   );

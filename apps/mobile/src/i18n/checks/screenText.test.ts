@@ -13,14 +13,14 @@ it.each(translated)('%s: screen text is whole, with no English left', async code
 });
 
 const original = {
-  a: { hello: 'Hello, {{name}}', pin: 'PIN', size: '{{rows}} × {{cols}}' },
+  a: { hello: 'Hello, {{name}}', pin: 'PIN', size: '{{rows}}\u00a0×\u00a0{{cols}}' },
   steps_one: '{{count}} step',
   steps_other: '{{count}} steps',
 };
 
 it('finds each kind of fault in a translation', () => {
   const russian = {
-    a: { hello: 'Привет, {{имя}}', pin: 'PIN', size: '{{rows}} × {{cols}}', old: 'Старое' },
+    a: { hello: 'Привет, {{имя}}', pin: 'PIN', size: '{{rows}}\u00a0×\u00a0{{cols}}', old: 'Старое' },
     steps_one: 'один шаг',
     steps_few: '{{count}} шага',
     steps_other: '{{count}} шага',
