@@ -29,7 +29,7 @@ const PICNIC = obz([
     'Picnic',
     [
       [{ label: 'rug', image_id: 1, background_color: 'rgb(200, 90, 40)' }, null],
-      [null, linkTo('Basket')],
+      [{ label: 's', action: '+s' }, linkTo('Basket')],
     ],
     { license, images: [{ id: 1, data: dataUri(svg('rug')), license }] }
   ),
@@ -59,7 +59,7 @@ async function setUp(host: Host, pictureId: string) {
   await pinOf(host).set(await pinOf(host).prepare(PIN));
   await phrasebookOf(host).add({ text: 'Tea for two', folder: 'Café', pictureId, onWatch: true });
   await phrasebookOf(host).remove(['starter:hello']);
-  const messages = [...BUILT_IN_MESSAGES, { id: 'own', text: 'Ring Niamh', pictureId }];
+  const messages = [...BUILT_IN_MESSAGES, null, { id: 'own', text: 'Ring Niamh', pictureId }];
   await storeRecord(host, { messages, medicalNotes: 'Asthma', phone: '555 0100' });
   const steps = [{ id: 'bus', label: 'Bus', time: '08:15', pictureId }];
   await storageOf(host).write([
