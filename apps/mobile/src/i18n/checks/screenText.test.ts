@@ -20,7 +20,12 @@ const original = {
 
 it('finds each kind of fault in a translation', () => {
   const russian = {
-    a: { hello: 'Привет, {{имя}}', pin: 'PIN', size: '{{rows}}\u00a0×\u00a0{{cols}}', old: 'Старое' },
+    a: {
+      hello: 'Привет, {{имя}}',
+      pin: 'PIN',
+      size: '{{rows}}\u00a0×\u00a0{{cols}}',
+      old: 'Старое',
+    },
     steps_one: 'один шаг',
     steps_few: '{{count}} шага',
     steps_other: '{{count}} шага',
