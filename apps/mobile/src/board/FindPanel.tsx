@@ -1,10 +1,10 @@
 import { FittedText, fitText, space, useAppearance } from '@vireo/design';
 import Delete from 'lucide-react-native/icons/delete';
 import X from 'lucide-react-native/icons/x';
-import { memo, useCallback, useMemo, useState, type ReactNode } from 'react';
+import { memo, useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { catalogOf, visibleWords } from '../catalog';
+import { catalogOf, fromCatalog, visibleWords } from '../catalog';
 import {
   ActionButton,
   PictureTile,
@@ -14,7 +14,7 @@ import {
   useLayout,
   type Size,
 } from '../controls';
-import { useService, useServiceState } from '../host';
+import { useHost, useService, useServiceState } from '../host';
 import { KeyBed } from '../selection';
 import { boardOf } from './state';
 import { createTileSearch } from './search';
@@ -50,14 +50,16 @@ const Letters = memo(function Letters({ letters, onType, ...size }: LettersProps
   );
 });
 
+const tileSearchOf = fromCatalog(catalog => createTileSearch(visibleWords(catalog)));
+
 /** Looks a word up. Choosing a result lights the way to its tile, so that its place is learned. */
 export function FindPanel({ width, height }: Size): ReactNode {
   const { t } = useTranslation();
   const { theme, textScale } = useAppearance();
   const { gap, rowHeight, device } = useLayout();
   const { seek, showPanel } = useService(boardOf);
-  const catalog = useServiceState(catalogOf, state => state);
-  const search = useMemo(() => createTileSearch(visibleWords(catalog)), [catalog]);
+  const host = useHost();
+  const search = useServiceState(catalogOf, () => tileSearchOf(host));
   const [query, setQuery] = useState('');
   const type = useCallback((letter: string) => setQuery(typed => typed + letter), []);
 

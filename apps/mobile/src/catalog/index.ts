@@ -27,3 +27,4 @@ export {
   visibleWords,
   waysIn,
 } from './visible';
+export { fromCatalog } from './derived';

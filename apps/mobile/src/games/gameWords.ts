@@ -1,6 +1,5 @@
 import { categories, words } from '@vireo/vocabulary';
-import { catalogOf, visibleWords, type Tile } from '../catalog';
-import type { Host } from '../host';
+import { fromCatalog, visibleWords, type Tile } from '../catalog';
 import { searchKey } from '../i18n';
 import { localeOf } from '../settings';
 import { sensitiveTestOf } from '../usage';
@@ -12,7 +11,7 @@ const UNDERCLOTHES = ['bra', 'underwear'];
 const ENOUGH_WORDS = 12;
 
 /** The visible words with a picture. None is sensitive or mature, whoever made its tile. */
-export function gameWords(host: Host): Tile[] {
+export const gameWords = fromCatalog((catalog, host): readonly Tile[] => {
   const isSensitive = sensitiveTestOf(host);
   const { lexicon } = localeOf(host).state.getState();
   const mature = Object.entries(lexicon.words)
@@ -24,7 +23,7 @@ export function gameWords(host: Host): Tile[] {
     return isSensitive(text) || mature.some(word => key.includes(word));
   };
 
-  return visibleWords(catalogOf(host).state.getState()).filter(
+  return visibleWords(catalog).filter(
     ({ pictureId, sensitive, wordId, row }) =>
       pictureId !== null &&
       !sensitive &&
@@ -32,7 +31,7 @@ export function gameWords(host: Host): Tile[] {
       !words[wordId ?? '']?.mature &&
       ![row.label, row.spokenText].some(isUnfit)
   );
-}
+});
 
 /** Narrows words to everyday ones and a caregiver's own categories, where that leaves enough. */
 export function preferEveryday(tiles: readonly Tile[]): readonly Tile[] {

@@ -17,26 +17,29 @@ type Random = () => number;
 const QUESTIONS_A_ROUND = 5;
 const STEPS = { fewest: 3, most: 4 };
 
-const shuffled = <Item>(items: readonly Item[], random: Random): Item[] =>
-  items
-    .map(item => ({ item, place: random() }))
-    .sort((a, b) => a.place - b.place)
-    .map(({ item }) => item);
+/** In a random order, drawn only as far as they are read. */
+function* drawn<Item>(items: readonly Item[], random: Random): Generator<Item> {
+  const left = [...items];
+  while (left.length > 0) yield* left.splice(Math.floor(random() * left.length), 1);
+}
+
+const shuffled = <Item>(items: readonly Item[], random: Random): Item[] => [
+  ...drawn(items, random),
+];
 
 const areAlike = (a: Tile, b: Tile): boolean =>
   a.pictureId === b.pictureId ||
   sameTextKey(a.label) === sameTextKey(b.label) ||
   sameTextKey(a.spokenText) === sameTextKey(b.spokenText);
 
-/** The first tiles of which no two look, read or sound the same. */
-const firstDistinct = (tiles: readonly Tile[], count: number): Tile[] =>
-  tiles.reduce<Tile[]>(
-    (taken, tile) =>
-      taken.length < count && !taken.some(other => areAlike(tile, other))
-        ? [...taken, tile]
-        : taken,
-    []
-  );
+/** Adds the first tiles that look, read and sound like no other, up to `count` in all. */
+function firstDistinct(tiles: Iterable<Tile>, count: number, ...taken: Tile[]): Tile[] {
+  for (const tile of tiles) {
+    if (taken.length === count) break;
+    if (!taken.some(other => areAlike(tile, other))) taken.push(tile);
+  }
+  return taken;
+}
 
 /** The longest unbroken stretches of a sequence that the user has the words for. */
 function stretchesOf(sequence: Sequence, tiles: readonly Tile[]): Tile[][] {
@@ -73,11 +76,11 @@ export function questionsFor(
   const pool = preferEveryday(tiles);
   // The smallest grid has four tiles.
   const choiceCount = cells >= 12 ? 6 : 4;
-  return firstDistinct(shuffled(pool, random), QUESTIONS_A_ROUND)
+  return firstDistinct(drawn(pool, random), QUESTIONS_A_ROUND)
     .map(answer => ({
       ask: game,
       answers: [answer],
-      choices: shuffled(firstDistinct([answer, ...shuffled(pool, random)], choiceCount), random),
+      choices: shuffled(firstDistinct(drawn(pool, random), choiceCount, answer), random),
     }))
     .filter(({ choices }) => choices.length > 1);
 }

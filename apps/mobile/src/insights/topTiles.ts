@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { catalogOf, type CatalogState, type Tile } from '../catalog';
+import { fromCatalog, type Tile } from '../catalog';
 import type { Host } from '../host';
 import { sql, storageOf } from '../storage';
 import { sensitiveTestOf } from '../usage';
@@ -14,14 +14,8 @@ const TOP_TILES = 20;
 /** Two JSON lists in step, since thousands of rows would be slow to hand over. */
 const usesRow = z.object({ ids: z.string(), counts: z.string() });
 
-// The catalog has a new state after each edit and each change of language.
-const knownTwins = new WeakMap<CatalogState, ReadonlyMap<string, Tile>>();
-
 /** A word that stands in several categories is one tile to the reader. This finds it by any id. */
-function firstTwinsOf(catalog: CatalogState): ReadonlyMap<string, Tile> {
-  const known = knownTwins.get(catalog);
-  if (known) return known;
-
+const firstTwinsOf = fromCatalog((catalog): ReadonlyMap<string, Tile> => {
   const byFace = new Map<string, Tile>();
   const byId = new Map<string, Tile>();
   for (const tile of Object.values(catalog.tiles).flat()) {
@@ -31,9 +25,8 @@ function firstTwinsOf(catalog: CatalogState): ReadonlyMap<string, Tile> {
     byFace.set(face, first);
     byId.set(tile.id, first);
   }
-  knownTwins.set(catalog, byId);
   return byId;
-}
+});
 
 /** The tiles most used between two local dates, both included. Read the whole catalog first. */
 export async function readTopTiles(host: Host, from: string, to: string): Promise<TileUses[]> {
@@ -46,7 +39,7 @@ export async function readTopTiles(host: Host, from: string, to: string): Promis
   const ids: string[] = JSON.parse(row?.ids ?? '[]');
   const counts: number[] = JSON.parse(row?.counts ?? '[]');
 
-  const twins = firstTwinsOf(catalogOf(host).state.getState());
+  const twins = firstTwinsOf(host);
   const totals = new Map<Tile, TileUses>();
   ids.forEach((id, index) => {
     const tile = twins.get(id);

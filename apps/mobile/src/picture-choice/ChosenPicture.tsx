@@ -4,11 +4,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, painted, Picture } from '../controls';
-import { usePictures } from './usePictures';
+import { useHost } from '../host';
+import { namedPicturesOf } from './library';
 
 export function ChosenPicture({ id, onRemove }: { id: string; onRemove(): void }): ReactNode {
   const { t } = useTranslation();
-  const name = usePictures().find(picture => picture.id === id)?.label ?? t('pictures.ownPhoto');
+  const name =
+    namedPicturesOf(useHost()).find(picture => picture.id === id)?.label ?? t('pictures.ownPhoto');
   return (
     <View style={[styles.chosen, painted(useTheme().tones.quiet)]}>
       <View accessible role="img" aria-label={t('pictures.chosen', { name })}>

@@ -4,11 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, PictureTile, share } from '../controls';
 import { SearchBox } from '../forms';
-import { useServiceState } from '../host';
-import { localeOf } from '../settings';
-import { createPictureSearch } from './search';
-import { createPictureSuggester } from './suggest';
-import { usePictures } from './usePictures';
+import { useHost } from '../host';
+import { pictureSearchOf, pictureSuggesterOf } from './library';
 
 const LEAST_SIDE = 80;
 const FIRST_ROWS = 2;
@@ -29,21 +26,15 @@ export function PictureSearch({ hint, chosenId, onChoose, onSuggest }: Props): R
   const [typed, setTyped] = useState('');
   const [rows, setRows] = useState(FIRST_ROWS);
   const [width, setWidth] = useState(0);
-  const pictures = usePictures();
-  const lexicon = useServiceState(localeOf, locale => locale.lexicon);
+  const host = useHost();
 
-  const suggests = onSuggest !== undefined;
-  const suggest = useMemo(
-    () => suggests && createPictureSuggester(pictures, lexicon),
-    [suggests, pictures, lexicon]
-  );
+  // An empty form has nothing to look for, so it opens without indexing the pictures.
   useEffect(() => {
-    if (suggest) onSuggest?.(suggest(hint));
-  }, [onSuggest, suggest, hint]);
+    onSuggest?.(hint ? pictureSuggesterOf(host)(hint) : null);
+  }, [onSuggest, host, hint]);
 
   const query = typed.trim() || hint.trim();
-  const search = useMemo(() => createPictureSearch(pictures), [pictures]);
-  const found = useMemo(() => search(query), [search, query]);
+  const found = useMemo(() => (query ? pictureSearchOf(host)(query) : []), [host, query]);
   const least = LEAST_SIDE * Math.min(textScale, 1.5);
   const columns = Math.max(1, Math.floor((width + space.sm) / (least + space.sm)));
   const side = Math.floor(share(width, columns, space.sm));
