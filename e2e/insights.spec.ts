@@ -21,6 +21,14 @@ test('Insights counts each word once, shows no Safety word, and can be erased', 
   await page.getByRole('switch', { name: 'Show each day' }).tap();
   await expect(page.getByText(/: \d words$/)).toHaveCount(30);
 
+  await app.press('Board', 'Clear');
+  await app.tab('Core').tap();
+  await app.tap('go', 'look', 'that');
+  await app.press('Speak', 'Caregiver', 'Insights');
+  await chart(/: 7 words$/).hover();
+  await page.mouse.wheel(0, 100);
+  await expect(chart(/: used /)).toHaveCount(6);
+
   await app.press('Erase this record', 'Delete');
   await expect(page.getByText(/^Nothing was counted/)).toBeVisible();
   await expect(chart(/: used /)).toHaveCount(0);

@@ -1,8 +1,8 @@
 import { space, Text } from '@vireo/design';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { LongList } from '../forms';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useLayout } from '../controls';
 import type { Formats } from './formats';
 import { GameProgress } from './GameProgress';
 import type { Report } from './report';
@@ -16,10 +16,11 @@ interface Props {
   footer: ReactNode;
 }
 
-/** Only a few rows show under the first chart. */
-const FIRST_ROWS = { initialDrawBatchSize: 5 };
+/** The least that the title and the first chart take, and that each tile does. */
+const ABOVE_TILES = 540;
+const ROW_HEIGHT = 60;
 
-/** The report as one list, so that only the rows and charts in view are drawn. */
+/** The report. What lies below the screen is drawn once someone scrolls. */
 export function ReportList({
   report: { days, topTiles },
   formats,
@@ -27,38 +28,40 @@ export function ReportList({
   footer,
 }: Props): ReactNode {
   const { t } = useTranslation();
+  const [hasScrolled, setScrolled] = useState(false);
+  const rowsInView = Math.max(1, Math.ceil((useLayout().height - ABOVE_TILES) / ROW_HEIGHT));
+  const drawn = hasScrolled ? topTiles : topTiles.slice(0, rowsInView);
   const most = Math.max(...topTiles.map(({ uses }) => uses));
-  const opening = (
-    <View style={styles.group}>
+
+  return (
+    <ScrollView contentContainerStyle={styles.column} onScroll={() => setScrolled(true)}>
       {header}
       <WordsADay days={days} formats={formats} />
       <Text variant="heading" role="heading" aria-level={2}>
         {t('insights.topTiles')}
       </Text>
       {topTiles.length === 0 && <Text variant="caption">{t('insights.noTiles')}</Text>}
-    </View>
-  );
-  const tiles = topTiles.map(entry => ({
-    id: entry.tile.id,
-    view: <TileBar {...entry} most={most} figure={formats.number.format(entry.uses)} />,
-  }));
-  const closing = (
-    <View style={styles.group}>
-      <GameProgress days={days} formats={formats} />
-      {footer}
-    </View>
-  );
-
-  return (
-    <LongList
-      data={[{ id: 'opening', view: opening }, ...tiles, { id: 'closing', view: closing }]}
-      overrideProps={FIRST_ROWS}
-      renderItem={({ item }) => <View style={styles.row}>{item.view}</View>}
-    />
+      {drawn.map(entry => (
+        <TileBar
+          key={entry.tile.id}
+          {...entry}
+          most={most}
+          figure={formats.number.format(entry.uses)}
+        />
+      ))}
+      {drawn.length < topTiles.length ? (
+        <View style={styles.undrawn} />
+      ) : (
+        <>
+          <GameProgress days={days} formats={formats} />
+          {footer}
+        </>
+      )}
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  group: { gap: space.lg },
-  row: { paddingBottom: space.lg },
+  column: { gap: space.lg, paddingBottom: space.xl },
+  undrawn: { height: 1000 },
 });
