@@ -32,6 +32,7 @@ export function createBrowserHost(database: DatabaseAccess): Host {
     sharing,
     ownerCheck,
     languageTags: navigator.languages,
+    prefersDark: matchMedia('(prefers-color-scheme: dark)').matches,
     textScale: parseFloat(getComputedStyle(document.documentElement).fontSize) / USUAL_FONT_PX,
     randomBytes: count => crypto.getRandomValues(new Uint8Array(count)),
     hapticTap: () => navigator.vibrate?.(10),

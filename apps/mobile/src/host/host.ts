@@ -39,6 +39,8 @@ export interface Host {
   firstWeekday?: number;
   /** The system's text size, on a host that does not report it through `fontScale`. */
   textScale?: number;
+  /** The system is in dark mode, so a new install starts in the dark theme. */
+  prefersDark?: boolean;
   randomBytes(count: number): Uint8Array;
   hapticTap(): void;
   /** Keeps the screen on while the app is in front. */

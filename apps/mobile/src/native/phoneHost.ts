@@ -11,7 +11,7 @@ import * as Manipulator from 'expo-image-manipulator';
 import * as KeepAwake from 'expo-keep-awake';
 import * as LocalAuthentication from 'expo-local-authentication';
 import { getCalendars, getLocales } from 'expo-localization';
-import { AppState, BackHandler, Platform, Share } from 'react-native';
+import { Appearance, AppState, BackHandler, Platform, Share } from 'react-native';
 import { AudioContext } from 'react-native-audio-api';
 import * as fs from 'react-native-fs';
 import Haptics from 'react-native-haptic-feedback';
@@ -80,6 +80,7 @@ export function createPhoneHost(): Host {
     sharing: createSharing(Clipboard, Share),
     ownerCheck: createOwnerCheck(LocalAuthentication),
     languageTags: getLocales().map(locale => locale.languageTag),
+    prefersDark: Appearance.getColorScheme() === 'dark',
     hourCycle: getCalendars()[0].uses24hourClock ? 'h23' : 'h12',
     // Expo counts from Sunday.
     firstWeekday: (getCalendars()[0].firstWeekday ?? 2) - 1 || 7,

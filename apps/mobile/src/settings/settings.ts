@@ -1,7 +1,6 @@
 import { themeNames } from '@vireo/design/tokens';
-import { Appearance } from 'react-native';
 import * as z from 'zod/mini';
-import { useServiceState } from '../host';
+import { defineService, useServiceState } from '../host';
 import { defineStoredState } from '../storage';
 
 export interface Range {
@@ -39,9 +38,7 @@ const shape = z.object({
   gridRows: numberIn(ranges.gridRows, 4),
   gridCols: numberIn(ranges.gridCols, 4),
   tileSpacing: numberIn(ranges.tileSpacing, 8),
-  theme: z.catch(z.enum(themeNames), () =>
-    Appearance.getColorScheme() === 'dark' ? 'dark' : 'light'
-  ),
+  theme: z.catch(z.enum(themeNames), 'light'),
   returnToCore: onOrOff(false),
   boardSuggestions: onOrOff(true),
   showMatureWords: onOrOff(false),
@@ -54,7 +51,13 @@ const shape = z.object({
 
 export type Settings = z.infer<typeof shape>;
 
-export const settingsOf = defineStoredState('profile', shape);
+const storedSettingsOf = defineStoredState('profile', shape);
+
+export const settingsOf = defineService(host => {
+  const settings = storedSettingsOf(host);
+  if (host.prefersDark && !settings.state.getState().firstRunDone) settings.state.setState({ theme: 'dark' });
+  return settings;
+});
 
 export const useSetting = <Name extends keyof Settings>(name: Name): Settings[Name] =>
   useServiceState(settingsOf, settings => settings[name]);
