@@ -55,7 +55,8 @@ const storedSettingsOf = defineStoredState('profile', shape);
 
 export const settingsOf = defineService(host => {
   const settings = storedSettingsOf(host);
-  if (host.prefersDark && !settings.state.getState().firstRunDone) settings.state.setState({ theme: 'dark' });
+  if (host.prefersDark && !settings.state.getState().firstRunDone)
+    settings.state.setState({ theme: 'dark' });
   return settings;
 });
 
